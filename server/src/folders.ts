@@ -1,0 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the built bundle both lie one folder below the server's root.
+export const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
+export const webAppFolder = fileURLToPath(new URL('../../app/dist', import.meta.url));
