@@ -1,0 +1,97 @@
+CREATE TABLE "flyer_pages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flyer_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"image_url" text NOT NULL,
+	"thumbnail_url" text NOT NULL,
+	"width_px" integer NOT NULL,
+	"height_px" integer NOT NULL,
+	"hotspots" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flyers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"title" text,
+	"valid_from" date NOT NULL,
+	"valid_to" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"flyer_id" uuid,
+	"product_id" uuid,
+	"name" text NOT NULL,
+	"brand" text,
+	"category" text NOT NULL,
+	"themes" text[] NOT NULL,
+	"keywords" text[] NOT NULL,
+	"kinds" text[] NOT NULL,
+	"price" integer,
+	"regular_price" integer,
+	"card_price" integer,
+	"priced_per_value" double precision,
+	"priced_per_measure" text,
+	"size_value" double precision,
+	"size_measure" text,
+	"unit" text NOT NULL,
+	"unit_price" integer,
+	"promotion" jsonb,
+	"prior_low" integer,
+	"barcode" text,
+	"image_url" text,
+	"valid_from" date NOT NULL,
+	"valid_to" date,
+	"search" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "past_prices" (
+	"product_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"price" integer NOT NULL,
+	"valid_from" date NOT NULL,
+	"valid_to" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pictures" (
+	"name" text PRIMARY KEY NOT NULL,
+	"webp" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"imported_at" timestamp with time zone NOT NULL,
+	"current_until" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"search_key" integer GENERATED ALWAYS AS IDENTITY (sequence name "stores_search_key_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"logo_url" text,
+	"locale" text NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"branches" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"classifier_version" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "flyer_pages" ADD CONSTRAINT "flyer_pages_flyer_id_flyers_id_fk" FOREIGN KEY ("flyer_id") REFERENCES "public"."flyers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flyers" ADD CONSTRAINT "flyers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flyers" ADD CONSTRAINT "flyers_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "flyer_pages_index" ON "flyer_pages" USING btree ("flyer_id","index");--> statement-breakpoint
+CREATE INDEX "flyers_store" ON "flyers" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "offers_source" ON "offers" USING btree ("store_id","source_id");--> statement-breakpoint
+CREATE INDEX "offers_product" ON "offers" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "offers_search" ON "offers" USING gin ("search");--> statement-breakpoint
+CREATE INDEX "past_prices_product" ON "past_prices" USING btree ("product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sources_name" ON "sources" USING btree ("store_id","name");--> statement-breakpoint
+CREATE UNIQUE INDEX "stores_name" ON "stores" USING btree (lower("name"));
