@@ -1,0 +1,108 @@
+import type { Aisle } from '../entry';
+
+export const saladLeaves: Aisle = {
+  defaults: { category: 'vegetables', usual: '200 g', icon: 'leafy-green', forms: ['fresh'] },
+  kinds: {
+    salad: { en: 'salad, green salad', de: 'Salat, Blattsalat', icon: 'green-salad' },
+    lettuce: {
+      en: 'lettuce',
+      de: 'grüner Salat, Salatkopf, Salatköpfe',
+      parent: 'salad',
+      also: ['vegetable'],
+      usual: '1 piece',
+      pieceGrams: 350,
+      icon: 'leafy-green',
+    },
+    'iceberg-lettuce': {
+      en: 'iceberg lettuce, iceberg',
+      de: 'Eisbergsalat, Eissalat, Eisberg',
+      parent: 'lettuce',
+      pieceGrams: 550,
+    },
+    'romaine-lettuce': {
+      en: 'romaine lettuce, romaine, romaine hearts, cos lettuce, cos hearts, ~cos',
+      de: 'Romanasalat, Römersalat, Romana',
+      parent: 'lettuce',
+      pieceGrams: 400,
+    },
+    'little-gem-lettuce': {
+      en: 'little gem lettuce, little gem, gem lettuce, baby gem, lettuce hearts',
+      de: 'Salatherzen, Romanaherzen, Romanasalatherzen, Miniromana',
+      parent: 'lettuce',
+      usual: '2 piece',
+      pieceGrams: 130,
+    },
+    'butterhead-lettuce': {
+      en: 'butterhead lettuce, round lettuce, butter lettuce, boston lettuce, bibb lettuce',
+      de: 'Kopfsalat, Häuptelsalat, Buttersalat',
+      parent: 'lettuce',
+      pieceGrams: 250,
+    },
+    'leaf-lettuce': {
+      en: 'leaf lettuce, oak leaf lettuce, oakleaf lettuce, coral lettuce, lollo rosso, batavia',
+      de: 'Eichblattsalat, Lollo Rosso, Lollo Bionda, Lollo Biondo, Bataviasalat, Batavia, Pflücksalat, Krauthäuptel, Multicolorsalat',
+      brands: 'Salanova',
+      parent: 'lettuce',
+      pieceGrams: 280,
+    },
+    'mixed-salad': {
+      en: 'mixed salad, salad mix, salad leaves, mixed leaves, mixed leaf salad, baby leaf salad, leaf salad, bagged salad, salad bag, salad blend, salad greens, mixed greens, spring mix, mesclun, garden salad, leaf mix, lettuce mix',
+      de: 'Salatmischung, Salatmix, Mischsalat, gemischter Salat, Blattsalatmix, Beutelsalat, Wildkräutersalat, Gartensalat',
+      parent: 'salad',
+    },
+    'salad-kit': {
+      en: 'salad kit, chopped salad, chopped kit, salad bowl, side salad',
+      de: 'Salatschale, Salatbowl, Fertigsalat, Snacksalat',
+      parent: 'salad',
+      usual: '300 g',
+      themes: ['quick-dinner'],
+    },
+    'caesar-salad': {
+      en: 'caesar salad, caesar salad kit, caesar kit',
+      de: 'Caesar Salat, Caesar Salad',
+      parent: 'salad-kit',
+    },
+    rocket: {
+      en: 'rocket, arugula, wild rocket, rocket leaves, rocket salad, roquette',
+      de: 'Rucola, Rukola, Rauke, Rucolasalat',
+      parent: 'salad',
+      usual: '100 g',
+      icon: 'leafy-green',
+    },
+    'lambs-lettuce': {
+      en: "lamb's lettuce, lambs lettuce, corn salad @GB, mâche",
+      de: 'Feldsalat, Vogerlsalat, Ackersalat, Rapunzelsalat',
+      parent: 'salad',
+      usual: '150 g',
+      icon: 'leafy-green',
+    },
+    endive: {
+      en: 'curly endive, frisée, escarole',
+      de: 'Endivien, Endiviensalat, Frisée, Friséesalat, Zuckerhutsalat',
+      parent: 'salad',
+      usual: '1 piece',
+      pieceGrams: 450,
+    },
+    chicory: {
+      en: 'chicory, endive, belgian endive, witlof',
+      de: 'Chicorée',
+      parent: 'vegetable',
+      usual: '300 g',
+      pieceGrams: 130,
+      icon: 'leafy-green',
+    },
+    radicchio: { en: 'radicchio', de: 'Radicchio', parent: 'salad', pieceGrams: 250 },
+    watercress: {
+      en: 'watercress, water cress',
+      de: 'Brunnenkresse',
+      usual: '100 g',
+      icon: 'herb',
+    },
+    cress: {
+      en: 'cress, salad cress, garden cress, mustard cress',
+      de: 'Kresse, Gartenkresse',
+      usual: '1 piece',
+      icon: 'seedling',
+    },
+  },
+};
