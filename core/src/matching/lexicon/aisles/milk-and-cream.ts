@@ -1,0 +1,192 @@
+import type { Aisle } from '../entry';
+
+export const milkAndCream: Aisle = {
+  defaults: { category: 'dairy', usual: '1 l', icon: 'glass-of-milk' },
+  kinds: {
+    milk: {
+      en: "milk, cow's milk, cows milk, fresh milk, white milk, filtered milk",
+      de: 'Milch, Kuhmilch, Frischmilch, Trinkmilch, Heumilch, Weidemilch, Landmilch, Alpenmilch, Bergbauernmilch',
+      brands: 'Cravendale',
+      themes: ['breakfast'],
+    },
+    'whole-milk': {
+      en: 'whole milk, full cream milk, full fat milk, homogenized milk, homo milk, vitamin d milk, jersey milk',
+      de: 'Vollmilch, Frischvollmilch',
+      parent: 'milk',
+    },
+    'semi-skimmed-milk': {
+      en: 'semi-skimmed milk, reduced fat milk, partly skimmed milk, low fat milk, lowfat milk, lite milk, light milk, ~semi-skimmed',
+      de: 'fettarme Milch, Halbfettmilch, Leichtmilch, teilentrahmte Milch, fettarme Frischmilch',
+      parent: 'milk',
+    },
+    'skimmed-milk': {
+      en: 'skimmed milk, skim milk, fat free milk, nonfat milk, non-fat milk, no fat milk',
+      de: 'Magermilch, entrahmte Milch',
+      parent: 'milk',
+    },
+    'long-life-milk': {
+      en: 'long life milk, longlife milk, uht milk, shelf stable milk',
+      de: 'H-Milch, Haltbarmilch, haltbare Milch',
+      parent: 'milk',
+    },
+    'long-life-whole-milk': {
+      en: 'long life whole milk, uht whole milk, long life full cream milk, full cream long life milk',
+      de: 'H-Vollmilch, haltbare Vollmilch',
+      parent: 'whole-milk',
+      also: ['long-life-milk'],
+    },
+    'lactose-free-milk': {
+      en: 'lactose free milk',
+      de: 'laktosefreie Milch, lactosefreie Milch',
+      brands: 'Lactaid',
+      parent: 'milk',
+    },
+    'goat-milk': { en: "goat's milk, goats milk, goat milk", de: 'Ziegenmilch' },
+    'sheep-milk': { en: "sheep's milk, sheep milk", de: 'Schafmilch, Schafsmilch' },
+    buttermilk: { en: 'buttermilk, butter milk', de: 'Buttermilch', usual: '500 ml' },
+    'soured-milk': {
+      en: 'soured milk, sour milk, cultured milk',
+      de: 'Sauermilch, Dickmilch, Acidophilusmilch',
+      usual: '500 ml',
+    },
+    kefir: { en: 'kefir, kefir drink, milk kefir', de: 'Kefir', usual: '500 ml' },
+    'whey-drink': {
+      en: 'whey drink',
+      de: 'Molke, Trinkmolke, Molkedrink, Fruchtmolke',
+      brands: 'Lattella',
+      usual: '500 ml',
+    },
+    'flavoured-milk': {
+      en: 'flavoured milk, flavored milk, milkshake, milk shake, milk drink, vanilla milk',
+      de: 'Milchmischgetränk, Milchgetränk, Milchdrink, Milchshake, Vanillemilch, Fruchtmilch',
+      brands: 'Yazoo, Frijj, Müllermilch, Big M',
+      usual: '500 ml',
+      icon: 'cup-with-straw',
+    },
+    'chocolate-milk': {
+      en: 'chocolate milk, choc milk, chocolate flavoured milk, chocolate flavored milk, chocolate milkshake, chocolate lowfat milk, chocolate whole milk',
+      de: 'Schokomilch, Kakaomilch, Schokoladenmilch, Kakaotrunk, Schokodrink',
+      brands: 'TruMoo, Chocomel',
+      parent: 'flavoured-milk',
+      usual: '1 l',
+    },
+    'strawberry-milk': {
+      en: 'strawberry milk, strawberry flavoured milk, strawberry milkshake',
+      de: 'Erdbeermilch',
+      parent: 'flavoured-milk',
+    },
+    'banana-milk': {
+      en: 'banana milk, banana flavoured milk, banana milkshake',
+      de: 'Bananenmilch',
+      parent: 'flavoured-milk',
+    },
+    eggnog: { en: 'eggnog, egg nog', de: 'Eggnog' },
+    'plant-milk': {
+      en: 'plant milk, plant based milk, non-dairy milk, dairy free milk, vegan milk, milk alternative, plant based beverage, non-dairy beverage, nut milk',
+      de: 'Pflanzendrink, Pflanzenmilch, Milchalternative, Milchersatz, vegane Milch',
+      themes: ['plant-based', 'breakfast'],
+    },
+    'oat-milk': {
+      en: 'oat milk, oatmilk, oat drink, oat beverage, oat barista, barista oat',
+      de: 'Haferdrink, Hafermilch, Hafer Barista, Barista Hafer',
+      brands: 'Oatly, Minor Figures, Planet Oat',
+      parent: 'plant-milk',
+    },
+    'almond-milk': {
+      en: 'almond milk, almondmilk, almond drink, almond beverage',
+      de: 'Mandeldrink, Mandelmilch',
+      brands: 'Almond Breeze',
+      parent: 'plant-milk',
+    },
+    'soy-milk': {
+      en: 'soy milk, soya milk, soymilk, soya drink, soy drink, soy beverage',
+      de: 'Sojadrink, Sojamilch',
+      brands: 'Bonsoy',
+      parent: 'plant-milk',
+    },
+    'rice-milk': {
+      en: 'rice milk, ricemilk, rice drink, rice beverage',
+      de: 'Reisdrink, Reismilch',
+      brands: 'Rice Dream',
+      parent: 'plant-milk',
+    },
+    'coconut-drink': {
+      en: 'coconut drink, coconut milk drink, coconut beverage, coconut milk beverage, coconutmilk',
+      de: 'Kokosdrink, Kokosnussdrink',
+      parent: 'plant-milk',
+    },
+    'cashew-milk': {
+      en: 'cashew milk, cashewmilk, cashew drink, cashew beverage',
+      de: 'Cashewdrink, Cashewmilch',
+      parent: 'plant-milk',
+    },
+    'hazelnut-milk': {
+      en: 'hazelnut milk, hazelnut drink',
+      de: 'Haselnussdrink, Haselnussmilch',
+      parent: 'plant-milk',
+    },
+    'macadamia-milk': { en: 'macadamia milk', de: 'Macadamiadrink', parent: 'plant-milk' },
+    'pea-milk': { en: 'pea milk, pea drink', de: 'Erbsendrink', parent: 'plant-milk' },
+    'spelt-milk': {
+      en: 'spelt milk, spelt drink',
+      de: 'Dinkeldrink, Dinkelmilch',
+      parent: 'plant-milk',
+    },
+    cream: {
+      en: 'cream, fresh cream, dairy cream, pure cream',
+      de: 'Sahne, Obers, Rahm, süße Sahne',
+      usual: '300 ml',
+    },
+    'whipping-cream': {
+      en: 'whipping cream, thickened cream',
+      de: 'Schlagsahne, Schlagobers, Schlagrahm',
+      parent: 'cream',
+    },
+    'double-cream': {
+      en: 'double cream, heavy cream, heavy whipping cream, extra thick cream, dollop cream',
+      de: 'Crème double, Konditorsahne',
+      parent: 'whipping-cream',
+    },
+    'single-cream': {
+      en: 'single cream, light cream, table cream, pouring cream',
+      de: 'leichte Sahne',
+      parent: 'cream',
+    },
+    'cooking-cream': {
+      en: 'cooking cream, culinary cream',
+      de: 'Kochsahne, Kochcreme, Kochobers',
+      brands: 'Cremefine, QimiQ',
+      parent: 'cream',
+    },
+    'whipped-cream': {
+      en: 'whipped cream, squirty cream, spray cream, aerosol cream, whipped topping, whipped dairy topping',
+      de: 'Sprühsahne, Sprühobers, Sprühschlagobers',
+      brands: 'Cool Whip, Reddi-wip',
+      usual: '250 g',
+    },
+    'clotted-cream': { en: 'clotted cream', de: 'Clotted Cream, Streichrahm', usual: '200 g' },
+    'sour-cream': {
+      en: 'sour cream, soured cream',
+      de: 'saure Sahne, Sauerrahm, Schmand, Sour Cream',
+      usual: '300 g',
+    },
+    'creme-fraiche': { en: 'crème fraîche', de: 'Crème fraîche, Crème légère', usual: '200 g' },
+    'half-and-half': {
+      en: 'half and half, half & half, half and half cream, half & half cream, coffee cream',
+      de: 'Kaffeesahne, Kaffeeobers, Kaffeerahm',
+      usual: '500 ml',
+    },
+    'coffee-creamer': {
+      en: 'coffee creamer, creamer, coffee whitener',
+      de: 'Kaffeeweißer',
+      brands: 'Coffee Mate, International Delight',
+      usual: '500 ml',
+    },
+    'plant-cream': {
+      en: 'plant cream, cream alternative, alternative to cream, oat cream, soya cream, vegan cream',
+      de: 'Pflanzensahne, Hafersahne, Sojasahne, Hafer Cuisine, Soja Cuisine, Schlagcreme, vegane Sahne',
+      brands: 'Elmlea, Schlagfix',
+      usual: '250 ml',
+    },
+  },
+};

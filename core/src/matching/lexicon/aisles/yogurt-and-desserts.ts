@@ -1,0 +1,186 @@
+import type { Aisle } from '../entry';
+
+export const yogurtAndDesserts: Aisle = {
+  defaults: { category: 'dairy', usual: '500 g', icon: 'custard' },
+  kinds: {
+    yogurt: {
+      en: 'yogurt, yoghurt, yogourt, yoghourt',
+      de: 'Joghurt, Jogurt, Yoghurt, Rahmjoghurt, Sahnejoghurt',
+      brands:
+        'Activia, Yoplait, Müller Corner, Müller Light, Müllerlight, Onken, Noosa, Iögo, Jalna, Vaalia, Gippsland Dairy',
+      themes: ['breakfast'],
+      icon: 'bowl-with-spoon',
+    },
+    'natural-yogurt': {
+      en: 'natural yogurt, natural yoghurt, plain yogurt, plain yoghurt, plain yogourt, pot set yoghurt',
+      de: 'Naturjoghurt, Joghurt natur, Naturjogurt',
+      parent: 'yogurt',
+    },
+    'greek-yogurt': {
+      en: 'greek yogurt, greek yoghurt, greek yogourt, greek style yogurt, greek style yoghurt, strained yogurt, greek nonfat yogurt',
+      de: 'griechischer Joghurt, Joghurt griechischer Art, Joghurt nach griechischer Art',
+      brands: 'Fage, Chobani, Oikos',
+      parent: 'yogurt',
+    },
+    'natural-greek-yogurt': {
+      en: 'plain greek yogurt, natural greek yogurt, natural greek yoghurt, greek natural yogurt, greek style natural yogurt, greek style natural yoghurt',
+      de: 'griechischer Naturjoghurt, griechischer Joghurt natur',
+      parent: 'greek-yogurt',
+      also: ['natural-yogurt'],
+    },
+    'fruit-yogurt': {
+      en: 'fruit yogurt, fruit yoghurt, flavoured yogurt, flavoured yoghurt, flavored yogurt',
+      de: 'Fruchtjoghurt, Fruchtjogurt',
+      brands: 'Almighurt, Froop, Obstgarten, Der Große Bauer, Jogobella',
+      parent: 'yogurt',
+    },
+    'kids-yogurt': {
+      en: 'kids yogurt, kids yoghurt, yogurt tubes, yogurt pouches, yoghurt pouches',
+      de: 'Kinderjoghurt',
+      brands: 'Frubes, Go-Gurt, Munch Bunch',
+      parent: 'yogurt',
+      usual: '300 g',
+      themes: ['lunchbox'],
+    },
+    skyr: {
+      en: 'skyr, skyr yogurt, icelandic yogurt, icelandic style yogurt',
+      de: 'Skyr',
+      brands: "Siggi's",
+      parent: 'yogurt',
+    },
+    'plant-yogurt': {
+      en: 'dairy free yogurt, dairy free yoghurt, non-dairy yogurt, vegan yogurt, plant based yogurt, yogurt alternative, yoghurt alternative, alternative to yogurt, oat yogurt, oatgurt',
+      de: 'Joghurtalternative, veganer Joghurt, Pflanzenjoghurt, Haferjoghurt, Hafergurt, Kokosgurt',
+      themes: ['plant-based'],
+      icon: 'bowl-with-spoon',
+    },
+    'soy-yogurt': {
+      en: 'soya yogurt, soy yogurt, soya yoghurt, soy yoghurt',
+      de: 'Sojajoghurt, Sojagurt, Sojaghurt',
+      parent: 'plant-yogurt',
+    },
+    'yogurt-drink': {
+      en: 'yogurt drink, yoghurt drink, drinking yogurt, drinking yoghurt, drinkable yogurt, yogurt smoothie',
+      de: 'Trinkjoghurt, Joghurtdrink, Joghurtgetränk',
+      brands: 'Yop, Danimals',
+      usual: '600 ml',
+      icon: 'cup-with-straw',
+    },
+    'probiotic-drink': {
+      en: 'probiotic drink, fermented milk drink',
+      de: 'probiotischer Drink',
+      brands: 'Actimel, Yakult, DanActive',
+      parent: 'yogurt-drink',
+    },
+    ayran: { en: 'ayran', de: 'Ayran', parent: 'yogurt-drink' },
+    lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
+    quark: {
+      en: 'quark, curd cheese, twarog',
+      de: 'Quark, Topfen, Speisequark, Speisetopfen, Sahnequark',
+      icon: 'bowl-with-spoon',
+    },
+    'low-fat-quark': {
+      en: 'low fat quark, fat free quark',
+      de: 'Magerquark, Magertopfen, Speisequark Magerstufe',
+      parent: 'quark',
+    },
+    'herb-quark': {
+      en: 'herb quark',
+      de: 'Kräuterquark, Kräutertopfen, Frühlingsquark',
+      usual: '200 g',
+      icon: 'bowl-with-spoon',
+    },
+    'fromage-frais': {
+      en: 'fromage frais',
+      de: 'Fruchtquark, Quarkcreme, Topfencreme, Quarkdessert, Fruchttopfen',
+      brands: 'Petits Filous, Fruchtzwerge',
+      usual: '300 g',
+      themes: ['lunchbox'],
+    },
+    dessert: {
+      en: 'desserts, dessert pots, pudding @GB @AU',
+      de: 'Dessert, Nachtisch, Nachspeise',
+      brands: 'Gü',
+      usual: '400 g',
+    },
+    'cream-pudding': {
+      en: 'pudding @US @CA, pudding cups, pudding snacks, dairy dessert, chocolate pots',
+      de: 'Pudding, Sahnepudding, Schokopudding, Schokoladenpudding, Vanillepudding, Dessertcreme',
+      brands: 'Dany Sahne, Danette, Grand Dessert, Zott Monte, YoGo',
+      parent: 'dessert',
+    },
+    custard: {
+      en: 'custard, pouring custard, crème anglaise',
+      de: 'Vanillesoße, Vanillesauce',
+      parent: 'dessert',
+      usual: '500 g',
+    },
+    'rice-pudding': {
+      en: 'rice pudding, creamed rice, rice dessert',
+      de: 'Milchreis',
+      brands: 'Müller Rice',
+      parent: 'dessert',
+    },
+    'semolina-pudding': {
+      en: 'semolina pudding',
+      de: 'Grießpudding, Grießbrei, Grießkoch',
+      parent: 'dessert',
+    },
+    mousse: {
+      en: 'mousse, chocolate mousse',
+      de: 'Mousse, Mousse au Chocolat, Schokomousse',
+      parent: 'dessert',
+      usual: '250 g',
+    },
+    trifle: { en: 'trifle', de: 'Trifle, Schichtdessert', parent: 'dessert' },
+    tiramisu: { en: 'tiramisu', de: 'Tiramisu', parent: 'dessert', icon: 'shortcake' },
+    'panna-cotta': {
+      en: 'panna cotta, pannacotta',
+      de: 'Panna Cotta',
+      parent: 'dessert',
+      usual: '200 g',
+    },
+    'creme-caramel': {
+      en: 'crème caramel, flan @US @CA',
+      de: 'Crème Caramel, Karamellpudding, Flan',
+      parent: 'dessert',
+    },
+    'creme-brulee': {
+      en: 'crème brûlée',
+      de: 'Crème brûlée, Crema Catalana',
+      parent: 'dessert',
+      usual: '200 g',
+    },
+    'red-berry-pudding': {
+      en: 'red berry pudding, summer pudding',
+      de: 'Rote Grütze, Grütze, Fruchtgrütze',
+      parent: 'dessert',
+    },
+    'sponge-pudding': {
+      en: 'sponge pudding, sticky toffee pudding, sticky date pudding, steamed pudding, spotted dick, lava cake',
+      de: 'Mohr im Hemd, Schokosoufflé, Lavakuchen',
+      parent: 'dessert',
+    },
+    'bread-pudding': {
+      en: 'bread pudding, bread and butter pudding',
+      de: 'Scheiterhaufen, Ofenschlupfer',
+      parent: 'dessert',
+    },
+    'christmas-pudding': {
+      en: 'christmas pudding, plum pudding',
+      de: 'Plumpudding',
+      parent: 'dessert',
+    },
+    'fruit-crumble': {
+      en: 'fruit crumble, apple crumble, rhubarb crumble, cobbler, ~crumble',
+      de: 'Crumble',
+      parent: 'dessert',
+    },
+    profiterole: {
+      en: 'profiteroles, cream puffs, choux buns',
+      de: 'Windbeutel, Profiteroles, Brandteigkrapfen',
+      parent: 'dessert',
+      usual: '250 g',
+    },
+  },
+};
