@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moneySchema } from './money';
+import { moneySchema, type Money } from './money';
 
 const ruleSchema = z.discriminatedUnion('type', [
   /** "3 for 3.00" */
@@ -22,3 +22,13 @@ export const promotionSchema = z.object({
   needsCard: z.boolean(),
 });
 export type Promotion = z.infer<typeof promotionSchema>;
+
+/** What one pack costs without a card: its price, or else its share of a multibuy. */
+export function singlePrice(offer: {
+  price: Money | null;
+  promotion?: Promotion | null;
+}): Money | null {
+  if (offer.price !== null) return offer.price;
+  const rule = offer.promotion?.needsCard ? null : offer.promotion?.rule;
+  return rule?.type === 'multibuy' ? Math.round(rule.price / rule.count) : null;
+}

@@ -18,3 +18,21 @@ export const storeSchema = z
   })
   .meta({ id: 'Store' });
 export type Store = z.infer<typeof storeSchema>;
+
+const earthRadiusKm = 6371;
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+
+function greatCircleKm(from: Place, to: Place): number {
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  return 2 * earthRadiusKm * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** How far the nearest branch is, or null for a store with none. */
+export function distanceKm(store: Pick<Store, 'branches'>, from: Place): number | null {
+  if (store.branches.length === 0) return null;
+  return store.branches.reduce((km, branch) => Math.min(km, greatCircleKm(from, branch)), Infinity);
+}
