@@ -1,0 +1,173 @@
+import type { Aisle } from '../entry';
+
+export const baking: Aisle = {
+  defaults: { category: 'pantry', usual: '200 g', icon: 'cupcake', themes: ['baking'] },
+  kinds: {
+    yeast: {
+      en: "yeast, baker's yeast",
+      de: 'Hefe, Germ, Backhefe, Hefewürfel, Frischhefe',
+      usual: '50 g',
+      icon: 'bread',
+    },
+    'dried-yeast': {
+      en: 'dried yeast, dry yeast, instant yeast, fast action yeast, easy bake yeast',
+      de: 'Trockenhefe, Trockengerm, Trockenbackhefe',
+      parent: 'yeast',
+    },
+    'nutritional-yeast': {
+      en: 'nutritional yeast, yeast flakes',
+      de: 'Hefeflocken',
+      usual: '125 g',
+      themes: ['plant-based'],
+      icon: 'jar',
+    },
+    'sourdough-starter': {
+      en: 'sourdough starter',
+      de: 'Sauerteigextrakt, Sauerteigansatz',
+      usual: '75 g',
+      icon: 'bread',
+    },
+    'baking-powder': {
+      en: 'baking powder',
+      de: 'Backpulver, Weinsteinbackpulver',
+      brands: 'Backin',
+      usual: '150 g',
+    },
+    'baking-soda': {
+      en: 'baking soda, bicarbonate of soda, bicarb, bicarb soda, bi carb soda, sodium bicarbonate',
+      de: 'Natron, Speisesoda, Backsoda',
+    },
+    'cream-of-tartar': { en: 'cream of tartar', de: 'Weinstein', usual: '100 g' },
+    'xanthan-gum': {
+      en: 'xanthan gum, guar gum',
+      de: 'Xanthan, Guarkernmehl, Johannisbrotkernmehl',
+      usual: '100 g',
+    },
+    gelatine: {
+      en: 'gelatine, gelatin, leaf gelatine',
+      de: 'Gelatine, Blattgelatine',
+      usual: '30 g',
+    },
+    pectin: { en: 'pectin, agar, agar agar', de: 'Pektin, Agar-Agar, Geliermittel', usual: '30 g' },
+    'cake-glaze': { en: 'cake glaze', de: 'Tortenguss, Tortengelee', usual: '36 g' },
+    'cream-stabiliser': {
+      en: 'cream stabiliser, cream stabilizer',
+      de: 'Sahnesteif',
+      usual: '40 g',
+    },
+    'baking-extract': {
+      en: 'baking extract, food flavouring, food flavoring, lemon extract, peppermint extract, orange extract, rose water, orange blossom water',
+      de: 'Backaroma, Rumaroma, Zitronenaroma, Rosenwasser',
+      usual: '50 ml',
+    },
+    'vanilla-extract': {
+      en: 'vanilla extract, vanilla essence, vanilla flavouring, vanilla paste, vanilla bean paste',
+      de: 'Vanilleextrakt, Vanillearoma, Vanillepaste',
+      parent: 'baking-extract',
+    },
+    'almond-extract': {
+      en: 'almond extract, almond essence',
+      de: 'Bittermandelaroma, Mandelaroma',
+      parent: 'baking-extract',
+    },
+    'food-colouring': {
+      en: 'food colouring, food coloring, food colour, food color, food dye',
+      de: 'Lebensmittelfarbe, Speisefarbe',
+      usual: '40 ml',
+    },
+    'cake-decoration': {
+      en: 'cake decorations, edible decorations, edible glitter, sugar decorations, cake topper',
+      de: 'Tortendeko, Zuckerdekor, Backdekor, Hagelzucker',
+      usual: '75 g',
+    },
+    sprinkle: {
+      en: 'sprinkles, hundreds and thousands, sugar strands, nonpareils, sugar pearls',
+      de: 'Zuckerstreusel, Schokostreusel, Streudekor, Zuckerperlen',
+      parent: 'cake-decoration',
+    },
+    icing: {
+      en: 'icing, frosting, buttercream, writing icing',
+      de: 'Zuckerguss, Glasur, Kuchenglasur, Zuckerschrift, Tortencreme',
+      usual: '400 g',
+    },
+    'fondant-icing': {
+      en: 'fondant icing, ready to roll icing, sugar paste, ~fondant',
+      de: 'Fondant, Rollfondant',
+      parent: 'icing',
+      usual: '500 g',
+    },
+    marzipan: { en: 'marzipan, almond paste', de: 'Marzipan, Marzipanrohmasse' },
+    'chocolate-chip': {
+      en: 'chocolate chips, choc chips, baking chips, chocolate morsels, ~chocolate chunks',
+      de: 'Schokotropfen, Schokotröpfchen, Schokoladentropfen, Raspelschokolade, Schokoraspel',
+      icon: 'chocolate-bar',
+    },
+    'cooking-chocolate': {
+      en: 'cooking chocolate, baking chocolate, couverture, chocolate melts, candy melts',
+      de: 'Kuvertüre, Blockschokolade, Kochschokolade, Backschokolade',
+      icon: 'chocolate-bar',
+    },
+    'cocoa-powder': {
+      en: 'cocoa powder, cacao powder, baking cocoa, ~cocoa',
+      de: 'Backkakao, Kakaopulver',
+      usual: '250 g',
+      icon: 'chocolate-bar',
+    },
+    'cacao-nib': { en: 'cacao nibs, cocoa nibs', de: 'Kakaonibs', icon: 'chocolate-bar' },
+    'desiccated-coconut': {
+      en: 'desiccated coconut, shredded coconut, coconut flakes, flaked coconut',
+      de: 'Kokosraspel, Kokosflocken, Kokosette',
+      icon: 'coconut',
+    },
+    'glace-cherry': {
+      en: 'glacé cherries, maraschino cherries, cocktail cherries, candied cherries',
+      de: 'Belegkirschen, Cocktailkirschen',
+      icon: 'cherries',
+    },
+    'mixed-peel': { en: 'mixed peel, candied peel', de: 'Orangeat, Zitronat, Aranzini' },
+    mincemeat: { en: 'mincemeat, fruit mince', de: 'Mincemeat', usual: '400 g', icon: 'jar' },
+    'pie-filling': {
+      en: 'pie filling, fruit filling, pumpkin purée',
+      de: 'Kuchenfüllung, Mohnfüllung, Mohnback',
+      usual: '400 g',
+      icon: 'canned-food',
+    },
+    suet: { en: 'suet', de: 'Nierenfett', brands: 'Atora' },
+    'baking-wafer': { en: 'baking wafers, wafer paper', de: 'Backoblaten', usual: '40 g' },
+    'baking-mix': { en: 'baking mix', de: 'Backmischung', brands: 'Bisquick', usual: '400 g' },
+    'cake-mix': {
+      en: 'cake mix, cupcake mix, sponge mix',
+      de: 'Kuchenbackmischung, Kuchenmischung',
+      parent: 'baking-mix',
+    },
+    'brownie-mix': { en: 'brownie mix', de: 'Brownie-Backmischung', parent: 'baking-mix' },
+    'muffin-mix': { en: 'muffin mix', de: 'Muffin-Backmischung', parent: 'baking-mix' },
+    'cookie-mix': { en: 'cookie mix', de: 'Keksbackmischung', parent: 'baking-mix' },
+    'bread-mix': {
+      en: 'bread mix, pizza base mix, pizza crust mix, cornbread mix, scone mix',
+      de: 'Brotbackmischung',
+      parent: 'baking-mix',
+      usual: '500 g',
+      icon: 'bread',
+    },
+    'pancake-mix': {
+      en: 'pancake mix, waffle mix, batter mix, pancake shaker, yorkshire pudding mix',
+      de: 'Pfannkuchenmischung, Pfannkuchenteig, Palatschinkenteig',
+      parent: 'baking-mix',
+      icon: 'pancakes',
+    },
+    'dessert-mix': {
+      en: 'dessert mix, pudding mix, instant pudding, custard powder, jelly crystals',
+      de: 'Puddingpulver, Dessertpulver',
+      brands: 'Angel Delight',
+      usual: '100 g',
+      icon: 'custard',
+    },
+    'wafer-cone': {
+      en: 'wafer cones, waffle cones, sugar cones, ice cream wafers',
+      de: 'Eiswaffeln, Waffeltüten',
+      usual: '12 piece',
+      icon: 'soft-ice-cream',
+    },
+  },
+};

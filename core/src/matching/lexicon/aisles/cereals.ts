@@ -1,0 +1,83 @@
+import type { Aisle } from '../entry';
+
+export const cereals: Aisle = {
+  defaults: { category: 'pantry', usual: '500 g', icon: 'bowl-with-spoon', themes: ['breakfast'] },
+  kinds: {
+    cereal: {
+      en: 'cereal, breakfast cereal',
+      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals',
+      brands:
+        "Cheerios, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
+    },
+    cornflake: { en: 'cornflakes, corn flakes', de: 'Cornflakes, Corn Flakes', parent: 'cereal' },
+    'frosted-flake': {
+      en: 'frosted flakes',
+      de: 'gezuckerte Cornflakes',
+      brands: 'Frosties',
+      parent: 'cereal',
+    },
+    'bran-flake': {
+      en: 'bran flakes, raisin bran, sultana bran, fruit and fibre, fruit n fibre',
+      de: 'Kleieflakes, Vollkornflakes',
+      brands: 'All-Bran',
+      parent: 'cereal',
+    },
+    'wheat-biscuit': {
+      en: 'wheat biscuits, wheat bisks',
+      de: 'Weizenbiscuits',
+      brands: 'Weetabix, Weet-Bix, Oatibix, Vita Brits',
+      parent: 'cereal',
+    },
+    'shredded-wheat': {
+      en: 'shredded wheat, mini wheats, malted wheats, malt wheats',
+      de: 'Weizenkissen',
+      brands: 'Toppas',
+      parent: 'cereal',
+    },
+    'crisp-rice-cereal': {
+      en: 'crisp rice cereal, rice pops, rice snaps, puffed rice, rice puffs',
+      de: 'Reispops',
+      brands: 'Rice Krispies, Rice Bubbles, Coco Pops',
+      parent: 'cereal',
+    },
+    'puffed-wheat': {
+      en: 'puffed wheat, wheat puffs',
+      de: 'Puffweizen, Weizenpops, Dinkelpops',
+      parent: 'cereal',
+    },
+    muesli: {
+      en: 'muesli, bircher muesli',
+      de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli',
+      brands: 'Vitalis',
+      parent: 'cereal',
+    },
+    granola: {
+      en: 'granola, oat clusters',
+      de: 'Granola, Knuspermüsli',
+      parent: 'cereal',
+      also: ['muesli'],
+    },
+    oat: {
+      en: 'oats, porridge oats, rolled oats, oatmeal, porridge, quick oats, steel cut oats, jumbo oats, old fashioned oats',
+      de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken',
+      usual: '750 g',
+    },
+    'instant-oat': {
+      en: 'instant oats, instant oatmeal, instant porridge, porridge pot, porridge sachets, oat sachets, overnight oats',
+      de: 'Instant-Haferflocken, Overnight Oats',
+      brands: 'Oat So Simple, Ready Brek',
+      parent: 'oat',
+      usual: '300 g',
+    },
+    'grain-flake': {
+      en: 'grain flakes, spelt flakes, rye flakes, barley flakes',
+      de: 'Dinkelflocken, Getreideflocken, Hirseflocken',
+    },
+    'toaster-pastry': {
+      en: 'toaster pastries, toaster strudel',
+      de: 'Toastergebäck',
+      brands: 'Pop-Tarts',
+      usual: '380 g',
+    },
+  },
+};

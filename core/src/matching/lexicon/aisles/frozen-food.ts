@@ -1,0 +1,170 @@
+import type { Aisle } from '../entry';
+
+export const frozenFood: Aisle = {
+  defaults: { category: 'frozen', usual: '500 g', icon: 'snowflake' },
+  kinds: {
+    pizza: {
+      en: 'pizza',
+      de: 'Pizza, Pizzen, Tiefkühlpizza, Steinofenpizza',
+      brands:
+        "DiGiorno, Ristorante, Goodfella's, Chicago Town, Red Baron, Tombstone, Die Ofenfrische, Gustavo Gusto",
+      usual: '400 g',
+      pieceGrams: 400,
+      themes: ['quick-dinner'],
+      icon: 'pizza',
+    },
+    'margherita-pizza': {
+      en: 'margherita pizza, pizza margherita, cheese pizza, ~margherita',
+      de: 'Pizza Margherita',
+      parent: 'pizza',
+    },
+    'pepperoni-pizza': {
+      en: 'pepperoni pizza, pizza pepperoni, salami pizza',
+      de: 'Pizza Salami, Salamipizza, Pizza Salame',
+      parent: 'pizza',
+    },
+    'pizza-snack': {
+      en: 'pizza snacks, pizza rolls, pizza pockets, pizza bites, pizza baguette, pizza subs',
+      de: 'Pizzabaguette, Pizzatasche, Pizzaschnecke, Bistro Baguette',
+      brands: 'Hot Pockets, Bagel Bites, Piccolinis, Pizza Pops',
+      usual: '250 g',
+      icon: 'pizza',
+    },
+    'tarte-flambee': { en: 'tarte flambée', de: 'Flammkuchen', usual: '300 g', icon: 'pizza' },
+    'french-fry': {
+      en: 'french fries, fries, chips @GB @IE, oven chips, frozen chips, home chips, straight cut chips, steak cut chips, crinkle cut chips @GB @IE, chunky chips, steakhouse chips, cooked chips, beer battered chips',
+      de: 'Pommes, Pommes frites, Fritten, Backofen Frites, Frites',
+      usual: '1 kg',
+      icon: 'french-fries',
+    },
+    'sweet-potato-fry': {
+      en: 'sweet potato fries',
+      de: 'Süßkartoffelpommes',
+      parent: 'french-fry',
+      usual: '500 g',
+    },
+    'potato-wedge': {
+      en: 'potato wedges, ~wedges',
+      de: 'Kartoffelspalten, Kartoffelecken, Wedges',
+      usual: '750 g',
+      icon: 'french-fries',
+    },
+    'hash-brown': {
+      en: 'hash browns, hashbrown, rosti, hash brown potatoes, potato pancakes, latkes, potato patties',
+      de: 'Rösti, Röstiecken, Kartoffelpuffer, Reibekuchen, Erdäpfelpuffer',
+      themes: ['breakfast'],
+      icon: 'potato',
+    },
+    croquette: {
+      en: 'croquettes, potato croquettes, tater tots, potato gems, potato waffles, potato smiles, potato puffs, potato shapes',
+      de: 'Kroketten, Herzoginkartoffeln, Kartoffeltaschen',
+      icon: 'potato',
+    },
+    'roast-potato': {
+      en: 'roast potatoes, roasties, home fries, parmentier potatoes',
+      de: 'Bratkartoffeln, Röstkartoffeln',
+      usual: '800 g',
+      icon: 'potato',
+    },
+    'onion-ring': { en: 'onion rings', de: 'Zwiebelringe', icon: 'onion' },
+    'yorkshire-pudding': {
+      en: 'yorkshire puddings, yorkshires',
+      de: 'Yorkshire Pudding',
+      usual: '230 g',
+      icon: 'pie',
+    },
+    'mozzarella-stick': {
+      en: 'mozzarella sticks, jalapeno poppers, halloumi fries, breaded camembert, breaded brie',
+      de: 'Mozzarella Sticks, Backcamembert, Chili Cheese Nuggets',
+      usual: '250 g',
+      themes: ['party'],
+      icon: 'cheese-wedge',
+    },
+    'breaded-chicken': {
+      en: 'breaded chicken, crumbed chicken, battered chicken, fried chicken, southern fried chicken, crispy chicken, chicken schnitzel, breaded chicken breast, breaded chicken steak, chicken breast schnitzel',
+      de: 'paniertes Hähnchen, Backhendl, Hähnchenschnitzel, Knusperhähnchen',
+      themes: ['quick-dinner'],
+      icon: 'poultry-leg',
+    },
+    'chicken-nugget': {
+      en: 'chicken nuggets, nuggets, chicken dippers, popcorn chicken, chicken popcorn, chicken bites, chicken poppers, chicken pops, chicken breast nuggets, chicken fries, boneless wings',
+      de: 'Chicken Nuggets, Nuggets, Hähnchennuggets, Hühnernuggets',
+      parent: 'breaded-chicken',
+    },
+    'chicken-goujon': {
+      en: 'chicken goujons, chicken tenders, chicken strips, chicken fingers, chicken breast strips, chicken breast goujons, chicken breast tenders, ~goujons',
+      de: 'Hähnchensticks, Chicken Strips',
+      parent: 'breaded-chicken',
+    },
+    'chicken-kiev': {
+      en: 'chicken kiev, chicken kyiv, kiev, kyiv, cordon bleu',
+      de: 'Cordon bleu, Hähnchen Kiew',
+      parent: 'breaded-chicken',
+    },
+    'corn-dog': { en: 'corn dogs, dagwood dog', de: 'Corn Dog', icon: 'hot-dog' },
+    'ice-cream': {
+      en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae',
+      de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato',
+      brands:
+        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's, Blue Bell",
+      usual: '900 ml',
+      icon: 'ice-cream',
+    },
+    'vanilla-ice-cream': {
+      en: 'vanilla ice cream, vanilla bean ice cream, ice cream vanilla',
+      de: 'Vanilleeis',
+      parent: 'ice-cream',
+    },
+    'chocolate-ice-cream': {
+      en: 'chocolate ice cream',
+      de: 'Schokoladeneis, Schokoeis',
+      parent: 'ice-cream',
+    },
+    'ice-cream-bar': {
+      en: 'ice cream bars, ice cream sticks, choc ice, ice cream lolly',
+      de: 'Stieleis, Eis am Stiel, Eisriegel',
+      brands: 'Magnum, Klondike, Nogger, Golden Gaytime',
+      parent: 'ice-cream',
+      usual: '400 ml',
+    },
+    'ice-cream-cone': {
+      en: 'ice cream cones, sundae cones',
+      de: 'Eishörnchen, Waffeleis, Eistüte, Hörncheneis',
+      brands: 'Cornetto',
+      parent: 'ice-cream',
+      usual: '400 ml',
+      icon: 'soft-ice-cream',
+    },
+    'ice-cream-sandwich': {
+      en: 'ice cream sandwiches',
+      de: 'Sandwicheis, Eissandwich',
+      parent: 'ice-cream',
+      usual: '500 ml',
+    },
+    'ice-lolly': {
+      en: 'ice lollies, lollies @GB @IE, ice pops, popsicle, icy poles, ice blocks @AU, freezer pops, freezies, fruit pops, italian ice',
+      de: 'Wassereis, Fruchteis, Eislutscher',
+      brands: 'Calippo, Zooper Dooper, Solero, Twinni',
+      usual: '400 ml',
+      icon: 'shaved-ice',
+    },
+    sorbet: {
+      en: 'sorbet, sorbetto, sherbet @US @CA',
+      de: 'Sorbet',
+      usual: '500 ml',
+      icon: 'shaved-ice',
+    },
+    'frozen-yogurt': {
+      en: 'frozen yogurt, frozen yoghurt, froyo',
+      de: 'Frozen Yogurt, Joghurteis',
+      usual: '500 ml',
+      icon: 'soft-ice-cream',
+    },
+    'ice-cube': {
+      en: 'ice cubes, crushed ice, bagged ice, party ice, ~ice',
+      de: 'Eiswürfel, Crushed Ice',
+      usual: '2 kg',
+      icon: 'ice',
+    },
+  },
+};

@@ -1,0 +1,116 @@
+import type { Aisle } from '../entry';
+
+export const oilsAndVinegars: Aisle = {
+  defaults: { category: 'pantry', usual: '500 ml', icon: 'pouring-liquid' },
+  kinds: {
+    'cooking-oil': { en: 'cooking oil, oil', de: 'Öl, Speiseöl', usual: '1 l' },
+    'olive-oil': {
+      en: 'olive oil',
+      de: 'Olivenöl',
+      parent: 'cooking-oil',
+      usual: '750 ml',
+      icon: 'olive',
+    },
+    'extra-virgin-olive-oil': {
+      en: 'extra virgin olive oil, olive oil extra virgin, evoo',
+      de: 'natives Olivenöl extra, Olivenöl nativ extra, Olivenöl extra vergine',
+      parent: 'olive-oil',
+    },
+    'vegetable-oil': {
+      en: 'vegetable oil, frying oil, soybean oil',
+      de: 'Pflanzenöl, Bratöl, Frittieröl, Tafelöl',
+      parent: 'cooking-oil',
+    },
+    'sunflower-oil': { en: 'sunflower oil', de: 'Sonnenblumenöl', parent: 'vegetable-oil' },
+    'rapeseed-oil': { en: 'rapeseed oil, canola oil', de: 'Rapsöl', parent: 'vegetable-oil' },
+    'corn-oil': { en: 'corn oil', de: 'Maiskeimöl, Keimöl', parent: 'vegetable-oil' },
+    'peanut-oil': { en: 'peanut oil, groundnut oil', de: 'Erdnussöl', parent: 'cooking-oil' },
+    'rice-bran-oil': { en: 'rice bran oil', de: 'Reiskeimöl', parent: 'cooking-oil' },
+    'grapeseed-oil': {
+      en: 'grapeseed oil, grape seed oil',
+      de: 'Traubenkernöl',
+      parent: 'cooking-oil',
+      usual: '500 ml',
+    },
+    'avocado-oil': { en: 'avocado oil', de: 'Avocadoöl', parent: 'cooking-oil', usual: '500 ml' },
+    'coconut-oil': {
+      en: 'coconut oil',
+      de: 'Kokosöl, Kokosfett',
+      parent: 'cooking-oil',
+      usual: '500 ml',
+      icon: 'coconut',
+    },
+    'sesame-oil': {
+      en: 'sesame oil, sesame seed oil',
+      de: 'Sesamöl',
+      parent: 'cooking-oil',
+      usual: '250 ml',
+    },
+    'flaxseed-oil': {
+      en: 'flaxseed oil, linseed oil',
+      de: 'Leinöl',
+      parent: 'cooking-oil',
+      usual: '250 ml',
+    },
+    'pumpkin-seed-oil': {
+      en: 'pumpkin seed oil',
+      de: 'Kürbiskernöl, Kernöl',
+      parent: 'cooking-oil',
+      usual: '250 ml',
+    },
+    'walnut-oil': { en: 'walnut oil', de: 'Walnussöl', parent: 'cooking-oil', usual: '250 ml' },
+    'flavoured-oil': {
+      en: 'flavoured oil, infused oil, truffle oil, garlic oil',
+      de: 'Würzöl, Trüffelöl, Knoblauchöl',
+      usual: '250 ml',
+    },
+    'chilli-oil': {
+      en: 'chilli oil, chili oil, chili crisp',
+      de: 'Chiliöl',
+      parent: 'flavoured-oil',
+    },
+    'cooking-spray': {
+      en: 'cooking spray, oil spray, spray oil, baking spray',
+      de: 'Ölspray, Backtrennspray',
+      brands: 'Frylight',
+      usual: '200 ml',
+    },
+    'duck-fat': {
+      en: 'duck fat, goose fat, beef dripping, beef tallow',
+      de: 'Gänseschmalz, Entenfett, Rindertalg',
+      usual: '250 g',
+      icon: 'jar',
+    },
+    vinegar: { en: 'vinegar', de: 'Essig, Kräuteressig' },
+    'balsamic-vinegar': {
+      en: 'balsamic vinegar, ~balsamic',
+      de: 'Balsamico, Balsamessig, Aceto Balsamico, Balsamicoessig, Condimento Bianco',
+      parent: 'vinegar',
+    },
+    'apple-cider-vinegar': {
+      en: 'apple cider vinegar, cider vinegar',
+      de: 'Apfelessig, Obstessig',
+      parent: 'vinegar',
+    },
+    'white-vinegar': {
+      en: 'white vinegar, distilled vinegar, spirit vinegar',
+      de: 'Tafelessig, Branntweinessig, Essigessenz',
+      parent: 'vinegar',
+    },
+    'malt-vinegar': { en: 'malt vinegar', de: 'Malzessig', parent: 'vinegar' },
+    'wine-vinegar': { en: 'wine vinegar, sherry vinegar', de: 'Weinessig', parent: 'vinegar' },
+    'red-wine-vinegar': { en: 'red wine vinegar', de: 'Rotweinessig', parent: 'wine-vinegar' },
+    'white-wine-vinegar': { en: 'white wine vinegar', de: 'Weißweinessig', parent: 'wine-vinegar' },
+    'rice-vinegar': {
+      en: 'rice vinegar, rice wine vinegar',
+      de: 'Reisessig',
+      parent: 'vinegar',
+      usual: '250 ml',
+    },
+    'balsamic-glaze': {
+      en: 'balsamic glaze',
+      de: 'Balsamicocreme, Crema di Balsamico',
+      usual: '250 ml',
+    },
+  },
+};

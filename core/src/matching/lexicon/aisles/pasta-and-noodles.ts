@@ -1,0 +1,116 @@
+import type { Aisle } from '../entry';
+
+export const pastaAndNoodles: Aisle = {
+  defaults: { category: 'pantry', usual: '500 g', icon: 'spaghetti', themes: ['quick-dinner'] },
+  kinds: {
+    pasta: { en: 'pasta, pasta shapes', de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln' },
+    spaghetti: {
+      en: 'spaghetti, spaghettini, spaghettoni',
+      de: 'Spaghetti, Spagetti, Spaghettini',
+      parent: 'pasta',
+    },
+    penne: {
+      en: 'penne, penne rigate, pennette, mostaccioli',
+      de: 'Penne, Penne Rigate',
+      parent: 'pasta',
+    },
+    fusilli: {
+      en: 'fusilli, rotini, pasta spirals, pasta twists, spirali, ~spirals',
+      de: 'Fusilli, Spiralnudeln, Spirelli',
+      parent: 'pasta',
+    },
+    macaroni: {
+      en: 'macaroni, elbow macaroni, elbow pasta, cavatappi, ~elbows',
+      de: 'Makkaroni, Maccheroni, Hörnchennudeln',
+      parent: 'pasta',
+    },
+    rigatoni: {
+      en: 'rigatoni, tortiglioni, ziti, paccheri',
+      de: 'Rigatoni, Tortiglioni',
+      parent: 'pasta',
+    },
+    farfalle: {
+      en: 'farfalle, bow tie pasta, pasta bows',
+      de: 'Farfalle, Schmetterlingsnudeln',
+      parent: 'pasta',
+    },
+    tagliatelle: {
+      en: 'tagliatelle, fettuccine, fettucine, pappardelle',
+      de: 'Tagliatelle, Bandnudeln, Fettuccine, Pappardelle',
+      parent: 'pasta',
+    },
+    linguine: { en: 'linguine, linguini', de: 'Linguine, Bavette', parent: 'pasta' },
+    bucatini: { en: 'bucatini', de: 'Bucatini', parent: 'pasta' },
+    'angel-hair': {
+      en: 'angel hair, angel hair pasta, capellini',
+      de: 'Capellini',
+      parent: 'pasta',
+    },
+    'pasta-shell': {
+      en: 'pasta shells, conchiglie, conchiglioni, shell pasta, jumbo shells',
+      de: 'Muschelnudeln, Conchiglie',
+      parent: 'pasta',
+    },
+    orecchiette: { en: 'orecchiette', de: 'Orecchiette', parent: 'pasta' },
+    orzo: { en: 'orzo, risoni', de: 'Orzo, Kritharaki, Risoni', parent: 'pasta' },
+    'soup-pasta': {
+      en: 'soup pasta, ditalini, pastina, stelline, alphabet pasta',
+      de: 'Suppennudeln, Fadennudeln, Buchstabennudeln',
+      parent: 'pasta',
+    },
+    'lasagne-sheet': {
+      en: 'lasagne sheets, lasagna sheets, lasagna noodles, lasagne pasta, lasagna pasta, oven ready lasagna, pasta sheets',
+      de: 'Lasagneplatten, Lasagneblätter',
+    },
+    cannelloni: { en: 'cannelloni, manicotti', de: 'Cannelloni', usual: '250 g' },
+    'filled-pasta': {
+      en: 'filled pasta, stuffed pasta',
+      de: 'gefüllte Nudeln, gefüllte Pasta',
+      usual: '300 g',
+    },
+    tortellini: {
+      en: 'tortellini, tortelloni, cappelletti',
+      de: 'Tortellini, Tortelloni, Cappelletti',
+      parent: 'filled-pasta',
+    },
+    ravioli: {
+      en: 'ravioli, agnolotti, girasoli, mezzelune',
+      de: 'Ravioli, Girasoli',
+      parent: 'filled-pasta',
+    },
+    gnocchi: { en: 'gnocchi', de: 'Gnocchi' },
+    spaetzle: { en: 'spaetzle', de: 'Spätzle, Knöpfle, Eierspätzle, Nockerl' },
+    'potato-noodle': { en: 'potato noodles', de: 'Schupfnudeln' },
+    noodle: {
+      en: 'noodles, stir fry noodles, wok noodles, hokkien noodles',
+      de: 'Asia-Nudeln, Woknudeln, Mie-Nudeln',
+      usual: '300 g',
+      icon: 'steaming-bowl',
+    },
+    'egg-noodle': { en: 'egg noodles', de: 'Mie-Eiernudeln', parent: 'noodle' },
+    'rice-noodle': {
+      en: 'rice noodles, rice vermicelli, rice stick noodles, vermicelli, pad thai noodles',
+      de: 'Reisnudeln, Reisbandnudeln',
+      parent: 'noodle',
+    },
+    udon: { en: 'udon, udon noodles', de: 'Udon, Udon-Nudeln', parent: 'noodle' },
+    soba: { en: 'soba, soba noodles', de: 'Soba, Soba-Nudeln', parent: 'noodle' },
+    'glass-noodle': {
+      en: 'glass noodles, bean thread noodles',
+      de: 'Glasnudeln',
+      parent: 'noodle',
+    },
+    'konjac-noodle': {
+      en: 'konjac noodles, shirataki',
+      de: 'Konjaknudeln, Shirataki',
+      parent: 'noodle',
+    },
+    'instant-noodle': {
+      en: 'instant noodles, ramen, ramen noodles, cup noodles, noodle cup, noodle pot, noodle bowl, ramyun, mi goreng, ramen noodle soup, 2 minute noodles',
+      de: 'Instantnudeln, Ramen, Nudelsnack, Cup Nudeln',
+      brands: 'Pot Noodle, Super Noodles, Maruchan, Indomie, Nongshim, Buldak',
+      parent: 'noodle',
+      usual: '100 g',
+    },
+  },
+};

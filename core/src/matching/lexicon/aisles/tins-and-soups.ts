@@ -1,0 +1,177 @@
+import type { Aisle } from '../entry';
+
+export const tinsAndSoups: Aisle = {
+  defaults: { category: 'pantry', usual: '400 g', icon: 'canned-food' },
+  kinds: {
+    'tinned-tomato': {
+      en: 'tinned tomatoes, canned tomatoes, tin of tomatoes, can of tomatoes, stewed tomatoes, tomatoes in tomato juice',
+      de: 'Dosentomaten, Tomatenkonserve, Tomaten in der Dose',
+      forms: ['tinned'],
+    },
+    'chopped-tomato': {
+      en: 'chopped tomatoes, diced tomatoes, crushed tomatoes, polpa',
+      de: 'gehackte Tomaten, stückige Tomaten, Pizzatomaten, Tomatenstücke, Tomaten gehackt, Tomaten in Stücken, Polpa',
+      parent: 'tinned-tomato',
+    },
+    'peeled-tomato': {
+      en: 'peeled tomatoes, peeled plum tomatoes, whole peeled tomatoes',
+      de: 'geschälte Tomaten, Schältomaten, Tomaten geschält, Pelati',
+      parent: 'tinned-tomato',
+    },
+    passata: {
+      en: 'passata, sieved tomatoes, strained tomatoes, tomato purée @US @CA @AU',
+      de: 'passierte Tomaten, Passata, Tomaten passiert',
+      usual: '500 g',
+    },
+    'tomato-paste': {
+      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate',
+      de: 'Tomatenmark',
+      usual: '200 g',
+    },
+    'sun-dried-tomato': {
+      en: 'sun-dried tomatoes, sundried tomatoes, semi dried tomatoes',
+      de: 'getrocknete Tomaten',
+      usual: '280 g',
+      icon: 'jar',
+    },
+    'coconut-milk': {
+      en: 'coconut milk',
+      de: 'Kokosmilch, Kokosnussmilch',
+      usual: '400 ml',
+      icon: 'coconut',
+    },
+    'coconut-cream': {
+      en: 'coconut cream, creamed coconut, cream of coconut',
+      de: 'Kokoscreme',
+      usual: '400 ml',
+      icon: 'coconut',
+    },
+    'apple-sauce': {
+      en: 'apple sauce, applesauce',
+      de: 'Apfelmus, Apfelmark',
+      usual: '360 g',
+      icon: 'jar',
+    },
+    compote: { en: 'compote, stewed fruit', de: 'Kompott, Zwetschkenröster', icon: 'jar' },
+    soup: {
+      en: 'soup, bisque, chowder',
+      de: 'Suppe, Cremesuppe',
+      themes: ['quick-dinner'],
+      icon: 'steaming-bowl',
+    },
+    'tomato-soup': {
+      en: 'tomato soup, tomato and basil soup, tomato bisque',
+      de: 'Tomatensuppe, Tomatencremesuppe',
+      parent: 'soup',
+    },
+    'chicken-soup': {
+      en: 'chicken soup, chicken noodle soup',
+      de: 'Hühnersuppe, Hühnernudelsuppe',
+      parent: 'soup',
+    },
+    'vegetable-soup': { en: 'vegetable soup, scotch broth', de: 'Gemüsesuppe', parent: 'soup' },
+    minestrone: { en: 'minestrone, minestrone soup', de: 'Minestrone', parent: 'soup' },
+    'mushroom-soup': {
+      en: 'mushroom soup',
+      de: 'Pilzsuppe, Champignoncremesuppe, Schwammerlsuppe',
+      parent: 'soup',
+    },
+    'lentil-soup': { en: 'lentil soup', de: 'Linsensuppe', parent: 'soup' },
+    'pea-soup': { en: 'pea soup, pea and ham soup', de: 'Erbsensuppe', parent: 'soup' },
+    'potato-soup': {
+      en: 'potato soup, potato and leek soup',
+      de: 'Kartoffelsuppe, Erdäpfelsuppe',
+      parent: 'soup',
+    },
+    'pumpkin-soup': {
+      en: 'pumpkin soup, butternut squash soup',
+      de: 'Kürbissuppe, Kürbiscremesuppe',
+      parent: 'soup',
+    },
+    'onion-soup': { en: 'onion soup', de: 'Zwiebelsuppe', parent: 'soup' },
+    'goulash-soup': { en: 'goulash soup', de: 'Gulaschsuppe', parent: 'soup' },
+    'miso-soup': { en: 'miso soup', de: 'Misosuppe', parent: 'soup' },
+    gazpacho: { en: 'gazpacho', de: 'Gazpacho', parent: 'soup' },
+    'instant-soup': {
+      en: 'instant soup, cup soup, cup a soup, soup mix, soup sachets, soup in a mug',
+      de: 'Tütensuppe, Instantsuppe, Tassensuppe',
+      parent: 'soup',
+      usual: '80 g',
+    },
+    stock: {
+      en: 'stock, broth, bouillon',
+      de: 'Brühe, Fond, Bouillon, Suppenwürze',
+      usual: '120 g',
+      icon: 'pot-of-food',
+    },
+    'stock-cube': {
+      en: 'stock cubes, stock pots, bouillon cubes, stock powder',
+      de: 'Brühwürfel, Suppenwürfel',
+      brands: 'Oxo',
+      parent: 'stock',
+    },
+    'chicken-stock-cube': {
+      en: 'chicken stock cubes, chicken stock pots, chicken bouillon cubes',
+      de: 'Hühnerbrühwürfel, Hühnersuppenwürfel',
+      parent: 'stock-cube',
+      also: ['chicken-stock'],
+    },
+    'beef-stock-cube': {
+      en: 'beef stock cubes, beef stock pots, beef bouillon cubes',
+      de: 'Rinderbrühwürfel, Rindsuppenwürfel',
+      parent: 'stock-cube',
+      also: ['beef-stock'],
+    },
+    'vegetable-stock-cube': {
+      en: 'vegetable stock cubes, vegetable stock pots, vegetable bouillon cubes',
+      de: 'Gemüsebrühwürfel, Gemüsesuppenwürfel',
+      parent: 'stock-cube',
+      also: ['vegetable-stock'],
+    },
+    'chicken-stock': {
+      en: 'chicken stock, chicken broth, chicken bouillon, chicken bone broth, chicken liquid stock',
+      de: 'Hühnerbrühe, Geflügelfond, Hühnerbouillon, Hühnerfond',
+      parent: 'stock',
+    },
+    'beef-stock': {
+      en: 'beef stock, beef broth, beef bouillon, beef bone broth, beef liquid stock',
+      de: 'Rinderbrühe, Rinderfond, Fleischbrühe, Rindsuppe, Rinderbouillon',
+      parent: 'stock',
+    },
+    'vegetable-stock': {
+      en: 'vegetable stock, vegetable broth, vegetable bouillon, veg stock, vegetable liquid stock',
+      de: 'Gemüsebrühe, Gemüsefond, Gemüsebouillon',
+      parent: 'stock',
+    },
+    'fish-stock': {
+      en: 'fish stock, seafood stock, dashi, clam juice',
+      de: 'Fischfond, Fischbrühe',
+      parent: 'stock',
+    },
+    gravy: {
+      en: 'gravy, gravy granules, gravy mix, gravy powder',
+      de: 'Bratensauce, Bratensoße, Bratensaft, Sauce zu Braten, Soße zu Braten, Rahmsauce, Rahmsoße, Jägersauce, Jägersoße',
+      brands: 'Bisto, Gravox',
+      usual: '200 g',
+      icon: 'pot-of-food',
+    },
+    'sauce-thickener': {
+      en: 'sauce thickener, thickening granules, roux',
+      de: 'Soßenbinder, Saucenbinder, Mehlschwitze',
+      usual: '250 g',
+    },
+    'recipe-mix': {
+      en: 'recipe mix, recipe base, casserole mix, sauce mix',
+      de: 'Würzbasis, Fixprodukt',
+      brands: 'Maggi Fix, Knorr Fix',
+      usual: '40 g',
+      icon: 'pot-of-food',
+    },
+    crouton: {
+      en: 'croutons',
+      de: 'Croutons, Backerbsen, Frittaten',
+      usual: '100 g',
+      icon: 'bread',
+    },
+  },
+};
