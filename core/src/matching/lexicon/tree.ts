@@ -1,0 +1,85 @@
+import type { Category, Theme } from '../../catalog/category';
+import type { Amount } from '../../catalog/measure';
+import { aisles } from './aisles';
+import type { Aisle, Form, KindEntry } from './entry';
+
+/** A kind, with all that it inherits filled in. */
+export interface Kind {
+  id: string;
+  entry: KindEntry;
+  /** Its own id and those of all wider kinds, nearest first. */
+  lineage: readonly string[];
+  category: Category;
+  usual: Amount;
+  pieceGrams: number | null;
+  forms: readonly Form[] | null;
+  themes: readonly Theme[];
+  icon: string;
+}
+
+const kinds = new Map<string, Kind>();
+
+/** Null for an id that this release's lexicon lacks. */
+export function kindById(id: string): Kind | null {
+  const known = kinds.get(id);
+  if (known) return known;
+  const aisle = aisles.find((candidate) => Object.hasOwn(candidate.kinds, id));
+  const entry = aisle?.kinds[id];
+  if (!aisle || !entry) return null;
+  const kind = inherit(id, entry, aisle.defaults);
+  kinds.set(id, kind);
+  return kind;
+}
+
+function inherit(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kind {
+  const parent = entry.parent ? kindById(entry.parent) : null;
+  const base = parent ?? defaults;
+  const wider = widerIds(entry).flatMap((widerId) => kindById(widerId)?.lineage ?? []);
+  return {
+    id,
+    entry,
+    lineage: [...new Set([id, ...wider])],
+    category: entry.category ?? base.category,
+    usual: parent && !entry.usual ? parent.usual : readUsual(entry.usual ?? defaults.usual),
+    pieceGrams: entry.pieceGrams ?? parent?.pieceGrams ?? null,
+    forms: entry.forms ?? base.forms ?? null,
+    themes: entry.themes ?? base.themes ?? [],
+    icon: entry.icon ?? base.icon,
+  };
+}
+
+function widerIds({ parent, also = [] }: KindEntry): readonly string[] {
+  return parent ? [parent, ...also] : also;
+}
+
+function readUsual(usual: string): Amount {
+  const [figure, unit] = usual.split(' ');
+  const value = Number(figure);
+  if (unit === 'g' || unit === 'ml')
+    return { value: value / 1000, measure: unit === 'g' ? 'kg' : 'l' };
+  return { value, measure: unit === 'kg' || unit === 'l' ? unit : 'piece' };
+}
+
+let childIds: Map<string, string[]> | undefined;
+
+function findChildIds(): Map<string, string[]> {
+  const found = new Map<string, string[]>();
+  for (const aisle of aisles) {
+    for (const [id, entry] of Object.entries(aisle.kinds)) {
+      for (const widerId of widerIds(entry)) {
+        const siblings = found.get(widerId);
+        if (siblings) siblings.push(id);
+        else found.set(widerId, [id]);
+      }
+    }
+  }
+  return found;
+}
+
+/** The ids of a kind and of all its varieties. */
+export function varietyIds(id: string): ReadonlySet<string> {
+  childIds ??= findChildIds();
+  const ids = new Set([id]);
+  for (const next of ids) childIds.get(next)?.forEach((child) => ids.add(child));
+  return ids;
+}
