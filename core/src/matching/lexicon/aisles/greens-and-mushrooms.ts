@@ -157,6 +157,13 @@ export const greensAndMushrooms: Aisle = {
       parent: 'spinach',
       forms: ['fresh'],
     },
+    'creamed-spinach': {
+      en: 'creamed spinach',
+      de: 'Rahmspinat, Cremespinat',
+      usual: '450 g',
+      forms: ['frozen'],
+      category: 'frozen',
+    },
     chard: {
       en: 'chard, swiss chard, rainbow chard, silverbeet',
       de: 'Mangold',

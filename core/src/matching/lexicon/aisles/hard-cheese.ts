@@ -46,6 +46,20 @@ export const hardCheese: Aisle = {
       de: 'milder Cheddar',
       parent: 'cheddar',
     },
+    'grated-cheddar': {
+      en: 'grated cheddar, shredded cheddar, grated cheddar cheese, shredded cheddar cheese',
+      de: 'geriebener Cheddar, Cheddar gerieben',
+      parent: 'cheddar',
+      also: ['grated-cheese'],
+      usual: '250 g',
+    },
+    'sliced-cheddar': {
+      en: 'sliced cheddar, cheddar slices, sliced cheddar cheese, cheddar cheese slices',
+      de: 'Cheddarscheiben',
+      parent: 'cheddar',
+      also: ['sliced-cheese'],
+      usual: '200 g',
+    },
     'red-leicester': {
       en: 'red leicester, red leicester cheese',
       de: 'Red Leicester',
@@ -82,12 +96,30 @@ export const hardCheese: Aisle = {
       brands: 'Old Amsterdam, Beemster',
       parent: 'semi-hard-cheese',
     },
+    'grated-gouda': {
+      en: 'grated gouda, shredded gouda',
+      de: 'geriebener Gouda, Gouda gerieben',
+      parent: 'gouda',
+      also: ['grated-cheese'],
+    },
+    'sliced-gouda': {
+      en: 'sliced gouda, gouda slices',
+      de: 'Goudascheiben, Gouda in Scheiben',
+      parent: 'gouda',
+      also: ['sliced-cheese'],
+    },
     edam: { en: 'edam, edam cheese', de: 'Edamer', parent: 'semi-hard-cheese' },
     emmental: {
       en: 'emmental, emmental cheese, emmentaler, emmenthal, swiss cheese, baby swiss',
       de: 'Emmentaler, Schweizer Käse',
       parent: 'cheese',
       also: ['hard-cheese'],
+    },
+    'grated-emmental': {
+      en: 'grated emmental, shredded swiss cheese',
+      de: 'geriebener Emmentaler, Emmentaler gerieben',
+      parent: 'emmental',
+      also: ['grated-cheese'],
     },
     maasdam: {
       en: 'maasdam, maasdam cheese',

@@ -32,7 +32,7 @@ export const softCheese: Aisle = {
     },
     'baking-cheese': {
       en: 'baking cheese, baking camembert',
-      de: 'Ofenkäse, Backkäse, Backcamembert',
+      de: 'Ofenkäse, Backkäse',
       parent: 'cheese',
     },
     'blue-cheese': {
@@ -55,6 +55,12 @@ export const softCheese: Aisle = {
       de: 'Mozzarella',
       parent: 'cheese',
       usual: '250 g',
+    },
+    'grated-mozzarella': {
+      en: 'grated mozzarella, shredded mozzarella, grated mozzarella cheese, shredded mozzarella cheese',
+      de: 'geriebener Mozzarella, Mozzarella gerieben',
+      parent: 'mozzarella',
+      also: ['grated-cheese'],
     },
     'buffalo-mozzarella': {
       en: 'buffalo mozzarella, mozzarella di bufala',

@@ -133,6 +133,20 @@ export const yogurtAndDesserts: Aisle = {
       usual: '250 g',
     },
     trifle: { en: 'trifle', de: 'Trifle, Schichtdessert', parent: 'dessert' },
+    'jelly-dessert': {
+      en: 'jelly @GB @AU, jelly pots, jelly cups, gelatin dessert, gelatin snacks, gelatin cups',
+      de: 'Götterspeise, Wackelpudding, Wackelpeter',
+      brands: 'Jell-O',
+      parent: 'dessert',
+    },
+    'milk-slice': {
+      en: 'milk slices',
+      de: 'Milchschnitte, Milchsnack',
+      brands: 'Kinder Pingui, Kinder Maxi King',
+      usual: '140 g',
+      themes: ['lunchbox'],
+      icon: 'shortcake',
+    },
     tiramisu: { en: 'tiramisu', de: 'Tiramisu', parent: 'dessert', icon: 'shortcake' },
     'panna-cotta': {
       en: 'panna cotta, pannacotta',
@@ -158,7 +172,7 @@ export const yogurtAndDesserts: Aisle = {
     },
     'sponge-pudding': {
       en: 'sponge pudding, sticky toffee pudding, sticky date pudding, steamed pudding, spotted dick, lava cake',
-      de: 'Mohr im Hemd, Schokosoufflé, Lavakuchen',
+      de: 'Schokohupf, Schokosoufflé, Lavakuchen',
       parent: 'dessert',
     },
     'bread-pudding': {

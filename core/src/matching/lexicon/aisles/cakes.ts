@@ -1,0 +1,147 @@
+import type { Aisle } from '../entry';
+
+export const cakes: Aisle = {
+  defaults: { category: 'bakery', usual: '450 g', icon: 'shortcake' },
+  kinds: {
+    cake: { en: 'cake', de: 'Kuchen, Blechkuchen' },
+    gateau: {
+      en: 'gateau, gateaux, layer cake, cream cake, torte',
+      de: 'Torte, Sahnetorte, Cremetorte',
+      parent: 'cake',
+      usual: '800 g',
+    },
+    'black-forest-gateau': {
+      en: 'black forest gateau, black forest cake',
+      de: 'Schwarzwälder Kirschtorte',
+      parent: 'gateau',
+    },
+    'celebration-cake': {
+      en: 'birthday cake, celebration cake, party cake, sheet cake',
+      de: 'Geburtstagstorte, Geburtstagskuchen, Motivtorte',
+      parent: 'cake',
+      usual: '900 g',
+      themes: ['party'],
+      icon: 'birthday-cake',
+    },
+    'chocolate-cake': {
+      en: 'chocolate cake, chocolate fudge cake, fudge cake, mud cake',
+      de: 'Schokoladenkuchen, Schokokuchen, Schokotorte, Schokoladentorte',
+      parent: 'cake',
+    },
+    sachertorte: { en: 'sachertorte', de: 'Sachertorte, Sacherschnitte', parent: 'chocolate-cake' },
+    'carrot-cake': {
+      en: 'carrot cake',
+      de: 'Karottenkuchen, Möhrenkuchen, Rüblikuchen',
+      parent: 'cake',
+    },
+    'lemon-cake': {
+      en: 'lemon cake, lemon drizzle cake, lemon drizzle, lemon loaf',
+      de: 'Zitronenkuchen',
+      parent: 'cake',
+    },
+    'coffee-cake': {
+      en: 'coffee cake, coffee and walnut cake',
+      de: 'Kaffeekuchen, Mokkatorte',
+      parent: 'cake',
+    },
+    'red-velvet-cake': { en: 'red velvet cake', de: 'Red Velvet Kuchen', parent: 'cake' },
+    'ginger-cake': { en: 'ginger cake, parkin', de: 'Gewürzkuchen, Honigkuchen', parent: 'cake' },
+    'sponge-cake': {
+      en: 'sponge cake, victoria sponge, victoria sandwich, angel food cake',
+      de: 'Biskuitkuchen',
+      parent: 'cake',
+    },
+    'loaf-cake': {
+      en: 'loaf cake, pound cake, madeira cake, butter cake',
+      de: 'Rührkuchen, Sandkuchen, Kastenkuchen',
+      parent: 'cake',
+    },
+    'marble-cake': { en: 'marble cake', de: 'Marmorkuchen, Marmorgugelhupf', parent: 'cake' },
+    'bundt-cake': {
+      en: 'bundt cake, ring cake',
+      de: 'Gugelhupf, Guglhupf, Napfkuchen',
+      parent: 'cake',
+    },
+    'fruit-cake': {
+      en: 'fruit cake, fruitcake, christmas cake, genoa cake, dundee cake',
+      de: 'Früchtekuchen, Königskuchen',
+      parent: 'cake',
+    },
+    'fruit-flan': {
+      en: 'fruit flan, plum cake',
+      de: 'Obstkuchen, Obsttorte, Erdbeerkuchen, Pflaumenkuchen, Zwetschgenkuchen, Kirschkuchen, Marillenkuchen',
+      parent: 'cake',
+    },
+    'apple-cake': { en: 'apple cake', de: 'Apfelkuchen, Apfeltorte', parent: 'cake' },
+    'crumb-cake': {
+      en: 'crumb cake, streusel cake',
+      de: 'Streuselkuchen, Butterkuchen, Streuseltaler',
+      parent: 'cake',
+    },
+    'cream-slice': {
+      en: 'cream slices, vanilla slices, custard slices, mille-feuille',
+      de: 'Cremeschnitten, Bienenstich, Donauwelle, Kardinalschnitten, Esterházyschnitten',
+      parent: 'cake',
+    },
+    battenberg: { en: 'battenberg, battenberg cake', de: 'Battenbergkuchen', parent: 'cake' },
+    'swiss-roll': {
+      en: 'swiss roll, roulade, jam roll, jelly roll, sponge roll, cake roll, yule log',
+      de: 'Biskuitrolle, Biskuitroulade, Sahnerolle',
+      parent: 'cake',
+    },
+    cheesecake: {
+      en: 'cheesecake, cheese cake',
+      de: 'Käsekuchen, Topfentorte, Käsesahnetorte, Cheesecake, Quarkkuchen',
+      parent: 'cake',
+      also: ['dessert'],
+    },
+    cupcake: {
+      en: 'cupcakes, cup cakes, fairy cakes',
+      de: 'Cupcakes',
+      parent: 'cake',
+      usual: '300 g',
+      themes: ['party'],
+      icon: 'cupcake',
+    },
+    'snack-cake': {
+      en: 'snack cakes, cake bars, cake slices, mini cakes, mini rolls, angel slices, french fancies, fondant fancies, cake bites, cake pops, petits fours',
+      de: 'Minikuchen, Kuchenriegel, Punschkrapfen, Petits Fours',
+      brands: 'Mr Kipling, Little Debbie, Twinkies, Tastykake, Vachon, Jos Louis',
+      parent: 'cake',
+      usual: '200 g',
+      themes: ['lunchbox'],
+    },
+    lamington: {
+      en: 'lamingtons, lamington fingers',
+      de: 'Lamingtons, Kokoswürfel',
+      parent: 'cake',
+      usual: '350 g',
+    },
+    madeleine: { en: 'madeleines', de: 'Madeleines, Magdalenas', usual: '250 g', icon: 'cupcake' },
+    brownie: { en: 'brownies, brownie bites, blondies', de: 'Brownies, Blondies', usual: '250 g' },
+    flapjack: { en: 'flapjacks, flapjack bites', de: 'Flapjacks, Haferschnitten', usual: '250 g' },
+    'banana-bread': {
+      en: 'banana bread, banana loaf, banana cake, banana nut bread',
+      de: 'Bananenbrot, Bananenkuchen',
+    },
+    stollen: {
+      en: 'stollen, stollen bites',
+      de: 'Stollen, Christstollen, Marzipanstollen, Butterstollen, Stollenkonfekt',
+      usual: '750 g',
+      icon: 'bread',
+    },
+    panettone: {
+      en: 'panettone, pandoro',
+      de: 'Panettone, Pandoro',
+      usual: '750 g',
+      icon: 'bread',
+    },
+    pavlova: { en: 'pavlova, pavlova base', de: 'Pavlova', also: ['dessert'] },
+    'flan-case': {
+      en: 'flan case, sponge flan, cake base',
+      de: 'Tortenboden, Tortenböden, Biskuitboden, Wiener Boden, Obstboden',
+      usual: '300 g',
+      themes: ['baking'],
+    },
+  },
+};

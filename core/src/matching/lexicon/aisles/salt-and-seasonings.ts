@@ -1,0 +1,173 @@
+import type { Aisle } from '../entry';
+
+export const saltAndSeasonings: Aisle = {
+  defaults: { category: 'pantry', usual: '60 g', icon: 'salt' },
+  kinds: {
+    salt: {
+      en: 'salt, cooking salt',
+      de: 'Salz, Speisesalz, Kochsalz',
+      brands: 'Saxa',
+      usual: '500 g',
+    },
+    'table-salt': { en: 'table salt', de: 'Tafelsalz, Markensalz', parent: 'salt' },
+    'iodised-salt': {
+      en: 'iodised salt, iodized salt, iodised table salt, iodized table salt',
+      de: 'Jodsalz, jodiertes Salz',
+      parent: 'table-salt',
+    },
+    'sea-salt': {
+      en: 'sea salt, sea salt flakes, salt flakes, fleur de sel',
+      de: 'Meersalz, Fleur de Sel, Salzflocken',
+      brands: 'Maldon',
+      parent: 'salt',
+    },
+    'rock-salt': { en: 'rock salt', de: 'Steinsalz, Ursalz', parent: 'salt' },
+    'himalayan-salt': {
+      en: 'himalayan salt, pink salt, himalayan pink salt',
+      de: 'Himalayasalz, Kristallsalz',
+      parent: 'rock-salt',
+    },
+    'kosher-salt': { en: 'kosher salt', de: 'koscheres Salz', parent: 'salt' },
+    'salt-substitute': {
+      en: 'salt substitute, salt alternative, reduced sodium salt',
+      de: 'Salzersatz, Diätsalz',
+      brands: 'LoSalt',
+      usual: '300 g',
+    },
+    msg: { en: 'msg, monosodium glutamate', de: 'Glutamat', usual: '200 g' },
+    seasoning: {
+      en: 'seasoning, seasoning mix, seasoning blend, spice mix, spice blend, ~masala',
+      de: 'Gewürzmischung, Gewürzzubereitung, Würzmischung, Streuwürze, ~Würzer',
+      brands: 'Aromat, Fondor, Vegeta, Tajín, Mrs Dash',
+      parent: 'spice',
+    },
+    'seasoned-salt': {
+      en: 'seasoned salt, seasoning salt, herb salt, chicken salt, onion salt',
+      de: 'Kräutersalz, Gewürzsalz, Würzsalz, Pommessalz',
+      brands: 'Herbamare',
+      parent: 'seasoning',
+      usual: '150 g',
+    },
+    'garlic-salt': { en: 'garlic salt', de: 'Knoblauchsalz', parent: 'seasoned-salt' },
+    'celery-salt': { en: 'celery salt', de: 'Selleriesalz', parent: 'seasoned-salt' },
+    'lemon-pepper': {
+      en: 'lemon pepper, lemon pepper seasoning',
+      de: 'Zitronenpfeffer',
+      parent: 'seasoning',
+    },
+    'curry-powder': {
+      en: 'curry powder, madras powder',
+      de: 'Currypulver, Currygewürz',
+      parent: 'seasoning',
+    },
+    'garam-masala': { en: 'garam masala', de: 'Garam Masala', parent: 'seasoning' },
+    'tandoori-masala': {
+      en: 'tandoori masala, tandoori seasoning, tandoori spice',
+      de: 'Tandoori Masala, Tandoorigewürz',
+      parent: 'seasoning',
+    },
+    'five-spice': {
+      en: 'five spice, chinese five spice, 5 spice, five spice powder',
+      de: 'Fünf-Gewürze-Pulver, Chinagewürz',
+      parent: 'seasoning',
+    },
+    'mixed-spice': {
+      en: 'mixed spice, pumpkin pie spice, apple pie spice, gingerbread spice',
+      de: 'Lebkuchengewürz, Spekulatiusgewürz',
+      parent: 'seasoning',
+      themes: ['baking'],
+    },
+    'mulling-spice': {
+      en: 'mulling spices, mulled wine spice',
+      de: 'Glühweingewürz',
+      parent: 'seasoning',
+    },
+    'pickling-spice': {
+      en: 'pickling spice',
+      de: 'Einlegegewürz, Einmachgewürz',
+      parent: 'seasoning',
+    },
+    'bread-spice': { en: 'bread spice', de: 'Brotgewürz', parent: 'seasoning', themes: ['baking'] },
+    'ras-el-hanout': {
+      en: 'ras el hanout, moroccan seasoning',
+      de: 'Ras el Hanout',
+      parent: 'seasoning',
+    },
+    zaatar: { en: "za'atar, zaatar, zatar", de: 'Zatar, Zaatar', parent: 'seasoning' },
+    dukkah: { en: 'dukkah', de: 'Dukkah', parent: 'seasoning' },
+    baharat: { en: 'baharat', de: 'Baharat', parent: 'seasoning' },
+    'cajun-seasoning': {
+      en: 'cajun seasoning, cajun spice, creole seasoning',
+      de: 'Cajungewürz',
+      parent: 'seasoning',
+    },
+    'jerk-seasoning': { en: 'jerk seasoning', de: 'Jerkgewürz', parent: 'seasoning' },
+    'taco-seasoning': {
+      en: 'taco seasoning, taco seasoning mix, taco spice mix',
+      de: 'Tacogewürz, Taco Würzmischung',
+      parent: 'seasoning',
+    },
+    'fajita-seasoning': {
+      en: 'fajita seasoning, fajita seasoning mix, fajita spice mix',
+      de: 'Fajitagewürz',
+      parent: 'seasoning',
+    },
+    'chicken-seasoning': {
+      en: 'chicken seasoning, poultry seasoning',
+      de: 'Hähnchengewürz, Brathähnchengewürz, Brathendlgewürz, Geflügelgewürz',
+      parent: 'seasoning',
+    },
+    'steak-seasoning': {
+      en: 'steak seasoning, steak spice',
+      de: 'Steakgewürz, Steakpfeffer',
+      parent: 'seasoning',
+      themes: ['barbecue'],
+    },
+    'barbecue-seasoning': {
+      en: 'barbecue seasoning, bbq seasoning, bbq rub, dry rub, spice rub, ~rub',
+      de: 'Grillgewürz, BBQ Rub',
+      parent: 'seasoning',
+      themes: ['barbecue'],
+    },
+    'fish-seasoning': {
+      en: 'fish seasoning, seafood seasoning',
+      de: 'Fischgewürz',
+      brands: 'Old Bay',
+      parent: 'seasoning',
+    },
+    'gyros-seasoning': {
+      en: 'gyros seasoning, greek seasoning',
+      de: 'Gyrosgewürz',
+      parent: 'seasoning',
+    },
+    'bagel-seasoning': {
+      en: 'everything bagel seasoning, bagel seasoning',
+      de: 'Bagelgewürz',
+      parent: 'seasoning',
+    },
+    'minced-garlic': {
+      en: 'minced garlic, crushed garlic, chopped garlic',
+      de: 'gehackter Knoblauch',
+      usual: '200 g',
+      icon: 'garlic',
+    },
+    'minced-ginger': {
+      en: 'minced ginger, crushed ginger, chopped ginger',
+      de: 'gehackter Ingwer',
+      usual: '200 g',
+      icon: 'ginger-root',
+    },
+    'fried-onion': {
+      en: 'crispy onions, fried onions, crispy fried onions, fried shallots',
+      de: 'Röstzwiebeln',
+      usual: '150 g',
+      icon: 'onion',
+    },
+    'herb-paste': {
+      en: 'herb paste, basil paste, coriander paste, lemongrass paste, stir-in paste',
+      de: 'Kräuterpaste',
+      usual: '80 g',
+      icon: 'herb',
+    },
+  },
+};

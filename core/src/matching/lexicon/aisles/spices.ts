@@ -1,0 +1,158 @@
+import type { Aisle } from '../entry';
+
+export const spices: Aisle = {
+  defaults: { category: 'pantry', usual: '50 g', icon: 'salt' },
+  kinds: {
+    spice: { en: 'spices', de: 'Gewürze' },
+    pepper: { en: 'pepper, ground pepper', de: 'Pfeffer, gemahlener Pfeffer', parent: 'spice' },
+    'black-pepper': {
+      en: 'black pepper, ground black pepper, cracked pepper',
+      de: 'schwarzer Pfeffer, Pfeffer schwarz',
+      parent: 'pepper',
+    },
+    'white-pepper': {
+      en: 'white pepper, ground white pepper',
+      de: 'weißer Pfeffer, Pfeffer weiß',
+      parent: 'pepper',
+    },
+    peppercorn: {
+      en: 'peppercorns, pepper corns',
+      de: 'Pfefferkörner, bunter Pfeffer, Pfeffer ganz',
+      parent: 'pepper',
+    },
+    'black-peppercorn': {
+      en: 'black peppercorns, whole black pepper',
+      de: 'schwarze Pfefferkörner, Pfeffer schwarz ganz',
+      parent: 'peppercorn',
+      also: ['black-pepper'],
+    },
+    'pink-peppercorn': { en: 'pink peppercorns', de: 'rosa Pfeffer, rosa Beeren', parent: 'spice' },
+    paprika: {
+      en: 'paprika, paprika powder, ground paprika, sweet paprika',
+      de: 'Paprikapulver, Paprika edelsüß, Paprika rosenscharf, Paprika gemahlen, Paprikagewürz, Rosenpaprika',
+      parent: 'spice',
+      icon: 'hot-pepper',
+    },
+    'smoked-paprika': {
+      en: 'smoked paprika, pimentón',
+      de: 'Räucherpaprika, Paprika geräuchert, geräuchertes Paprikapulver',
+      parent: 'paprika',
+    },
+    'chilli-powder': {
+      en: 'chilli powder, chili powder, chile powder, ground chilli, ground chili, chipotle powder',
+      de: 'Chilipulver, Chili gemahlen',
+      parent: 'spice',
+      icon: 'hot-pepper',
+    },
+    'chilli-flake': {
+      en: 'chilli flakes, chili flakes, crushed chillies, crushed red pepper, red pepper flakes, gochugaru',
+      de: 'Chiliflocken, Chili geschrotet, Pul Biber',
+      parent: 'spice',
+      icon: 'hot-pepper',
+    },
+    'cayenne-pepper': {
+      en: 'cayenne pepper, cayenne, ground red pepper',
+      de: 'Cayennepfeffer, Cayenne',
+      parent: 'spice',
+      icon: 'hot-pepper',
+    },
+    cumin: {
+      en: 'cumin, cumin seeds, cumin powder, jeera',
+      de: 'Kreuzkümmel, Cumin, Kumin',
+      parent: 'spice',
+    },
+    caraway: { en: 'caraway, caraway seeds', de: 'Kümmel', parent: 'spice' },
+    'coriander-seed': {
+      en: 'ground coriander, coriander seeds, coriander powder, coriander ground',
+      de: 'Koriander gemahlen, gemahlener Koriander, Koriandersamen, Koriander ganz',
+      parent: 'spice',
+    },
+    turmeric: {
+      en: 'turmeric, turmeric powder, tumeric, haldi',
+      de: 'Kurkuma, Curcuma, Gelbwurz',
+      parent: 'spice',
+    },
+    cinnamon: {
+      en: 'cinnamon, ground cinnamon, cinnamon powder',
+      de: 'Zimt, Zimtpulver, Ceylonzimt',
+      parent: 'spice',
+      themes: ['baking'],
+    },
+    'cinnamon-stick': {
+      en: 'cinnamon sticks, cinnamon quills, cassia bark',
+      de: 'Zimtstangen, Zimtrinde',
+      parent: 'cinnamon',
+    },
+    nutmeg: { en: 'nutmeg', de: 'Muskatnuss, Muskat, Muskatnüsse', parent: 'spice' },
+    mace: { en: 'mace', de: 'Muskatblüte, Macis', parent: 'spice' },
+    clove: { en: 'cloves', de: 'Gewürznelken, Nelken', parent: 'spice', themes: ['baking'] },
+    allspice: {
+      en: 'allspice, all spice, allspice berries',
+      de: 'Piment, Neugewürz, Nelkenpfeffer',
+      parent: 'spice',
+    },
+    cardamom: {
+      en: 'cardamom, cardamom pods, cardamom seeds, cardamon',
+      de: 'Kardamom, Cardamom',
+      parent: 'spice',
+    },
+    'ground-ginger': {
+      en: 'ground ginger, ginger powder, ginger ground',
+      de: 'Ingwerpulver, Ingwer gemahlen, gemahlener Ingwer',
+      parent: 'spice',
+      themes: ['baking'],
+    },
+    'garlic-powder': {
+      en: 'garlic powder, garlic granules, granulated garlic, garlic flakes, ground garlic',
+      de: 'Knoblauchpulver, Knoblauchgranulat, Knoblauch granuliert',
+      parent: 'spice',
+    },
+    'onion-powder': {
+      en: 'onion powder, onion granules, granulated onion, onion flakes, minced onion',
+      de: 'Zwiebelpulver, Zwiebelgranulat, Zwiebel granuliert',
+      parent: 'spice',
+    },
+    'star-anise': { en: 'star anise', de: 'Sternanis', parent: 'spice' },
+    aniseed: { en: 'aniseed, anise, anise seeds', de: 'Anis, Anissamen', parent: 'spice' },
+    'fennel-seed': {
+      en: 'fennel seeds, ground fennel',
+      de: 'Fenchelsamen, Fenchelsaat, Fenchel ganz',
+      parent: 'spice',
+    },
+    'mustard-seed': { en: 'mustard seeds', de: 'Senfkörner, Senfsaat, Senfsamen', parent: 'spice' },
+    'mustard-powder': {
+      en: 'mustard powder, dry mustard',
+      de: 'Senfmehl, Senfpulver',
+      parent: 'spice',
+    },
+    'celery-seed': { en: 'celery seeds', de: 'Selleriesamen', parent: 'spice' },
+    fenugreek: { en: 'fenugreek, fenugreek seeds, methi', de: 'Bockshornklee', parent: 'spice' },
+    'nigella-seed': {
+      en: 'nigella seeds, black onion seeds, kalonji',
+      de: 'Schwarzkümmel',
+      parent: 'spice',
+    },
+    'juniper-berry': { en: 'juniper berries', de: 'Wacholderbeeren', parent: 'spice' },
+    saffron: {
+      en: 'saffron, saffron threads, saffron strands',
+      de: 'Safran, Safranfäden',
+      parent: 'spice',
+      usual: '1 g',
+    },
+    'vanilla-pod': {
+      en: 'vanilla pods, vanilla beans',
+      de: 'Vanilleschoten, Vanillestangen',
+      parent: 'spice',
+      usual: '2 piece',
+      pieceGrams: 3,
+      themes: ['baking'],
+    },
+    sumac: { en: 'sumac', de: 'Sumach', parent: 'spice' },
+    asafoetida: { en: 'asafoetida, hing', de: 'Asant, Asafoetida', parent: 'spice' },
+    'sichuan-pepper': {
+      en: 'sichuan pepper, szechuan pepper, sichuan peppercorns, szechuan peppercorns',
+      de: 'Szechuanpfeffer',
+      parent: 'spice',
+    },
+  },
+};
