@@ -1,0 +1,157 @@
+import type { Aisle } from '../entry';
+
+export const hotDrinks: Aisle = {
+  defaults: { category: 'coffee', usual: '500 g', icon: 'hot-beverage' },
+  kinds: {
+    coffee: {
+      en: 'coffee, ~dark roast, ~medium roast, ~french roast',
+      de: 'Kaffee, Röstkaffee, Bohnenkaffee',
+      brands:
+        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob",
+      themes: ['breakfast'],
+    },
+    'ground-coffee': {
+      en: 'ground coffee, filter coffee, coffee grounds, coffee ground, roast and ground',
+      de: 'Filterkaffee, gemahlener Kaffee, Kaffee gemahlen, Kaffeepulver, Mahlkaffee',
+      brands: 'Prodomo',
+      parent: 'coffee',
+    },
+    'coffee-bean': {
+      en: 'coffee beans, whole bean coffee, espresso beans, coffee whole bean',
+      de: 'Kaffeebohnen, ganze Bohne, Espressobohnen, Caffè Crema',
+      parent: 'coffee',
+    },
+    'instant-coffee': {
+      en: 'instant coffee, coffee granules, soluble coffee, freeze dried coffee',
+      de: 'löslicher Kaffee, Instantkaffee, Löskaffee',
+      brands: "Nescafé, Kenco, Moccona, Azera, Taster's Choice",
+      parent: 'coffee',
+      usual: '200 g',
+    },
+    'coffee-pod': {
+      en: 'coffee pods, coffee capsules, k-cups, k-cup pods, espresso capsules, espresso pods, ~lungo, ~ristretto',
+      de: 'Kaffeekapseln, Espressokapseln',
+      brands: "Nespresso, Tassimo, Dolce Gusto, Cafissimo, L'OR",
+      parent: 'coffee',
+      usual: '16 piece',
+    },
+    'coffee-pad': {
+      en: 'coffee pads, coffee bags',
+      de: 'Kaffeepads',
+      brands: 'Senseo',
+      parent: 'coffee',
+      usual: '16 piece',
+    },
+    espresso: { en: 'espresso, espresso coffee', de: 'Espresso', parent: 'coffee', usual: '250 g' },
+    'decaf-coffee': {
+      en: 'decaf coffee, decaffeinated coffee, ~decaf',
+      de: 'entkoffeinierter Kaffee, koffeinfreier Kaffee',
+      brands: 'Kaffee Hag',
+      parent: 'coffee',
+      usual: '250 g',
+    },
+    'coffee-mix': {
+      en: 'coffee sachets, cappuccino sachets, latte sachets, mocha sachets, coffee mix, ~cappuccino, ~mocha',
+      de: 'Cappuccinopulver, Kaffeesticks, ~Cappuccino',
+      usual: '200 g',
+    },
+    'iced-coffee': {
+      en: 'iced coffee, ice coffee, cold brew, cold brew coffee, coffee drink, iced latte, caffe latte, frappuccino, ~latte',
+      de: 'Eiskaffee, Kaffeegetränk, ~Latte Macchiato',
+      usual: '330 ml',
+      icon: 'cup-with-straw',
+    },
+    'coffee-substitute': {
+      en: 'coffee substitute, chicory coffee, barley coffee',
+      de: 'Getreidekaffee, Malzkaffee, Kaffeeersatz, Landkaffee',
+      brands: 'Barleycup',
+      usual: '150 g',
+    },
+    tea: {
+      en: 'tea, tea bags',
+      de: 'Tee, Teebeutel',
+      brands: 'Twinings, Teekanne, Meßmer, Bigelow, Dilmah, Teapigs, Tazo, Milford',
+      usual: '40 piece',
+      icon: 'teacup-without-handle',
+      themes: ['breakfast'],
+    },
+    'black-tea': {
+      en: 'black tea, breakfast tea, english breakfast, assam, darjeeling, ceylon tea, orange pekoe',
+      de: 'Schwarztee, schwarzer Tee, Ostfriesentee',
+      brands: 'PG Tips, Tetley, Typhoo, Yorkshire Tea, Bushells',
+      parent: 'tea',
+    },
+    'earl-grey': {
+      en: 'earl grey, earl grey tea, lady grey',
+      de: 'Earl Grey',
+      parent: 'black-tea',
+    },
+    'green-tea': {
+      en: 'green tea, sencha, jasmine tea',
+      de: 'Grüntee, grüner Tee, Jasmintee',
+      parent: 'tea',
+      usual: '20 piece',
+    },
+    'white-tea': { en: 'white tea, oolong', de: 'weißer Tee', parent: 'tea', usual: '20 piece' },
+    matcha: {
+      en: 'matcha, matcha powder',
+      de: 'Matcha, Matchapulver',
+      usual: '50 g',
+      icon: 'teacup-without-handle',
+    },
+    'herbal-tea': {
+      en: 'herbal tea, herb tea, herbal infusion, tisane, ~infusion',
+      de: 'Kräutertee',
+      brands: 'Pukka Herbs, Yogi Tea, Celestial Seasonings',
+      parent: 'tea',
+      usual: '20 piece',
+    },
+    'peppermint-tea': {
+      en: 'peppermint tea, mint tea',
+      de: 'Pfefferminztee, Minztee',
+      parent: 'herbal-tea',
+    },
+    'camomile-tea': {
+      en: 'camomile tea, chamomile tea, ~camomile, ~chamomile',
+      de: 'Kamillentee',
+      parent: 'herbal-tea',
+    },
+    'fennel-tea': { en: 'fennel tea', de: 'Fencheltee', parent: 'herbal-tea' },
+    'ginger-tea': { en: 'ginger tea', de: 'Ingwertee', parent: 'herbal-tea' },
+    rooibos: {
+      en: 'rooibos, rooibos tea, redbush',
+      de: 'Rooibos, Rooibostee, Rotbuschtee',
+      parent: 'herbal-tea',
+    },
+    'fruit-tea': {
+      en: 'fruit tea, fruit infusion, rosehip tea',
+      de: 'Früchtetee, Hagebuttentee',
+      parent: 'tea',
+      usual: '20 piece',
+    },
+    chai: {
+      en: 'chai, chai tea',
+      de: 'Chai, Chaitee, Gewürztee',
+      parent: 'tea',
+      usual: '20 piece',
+    },
+    'loose-tea': {
+      en: 'loose leaf tea, loose tea, leaf tea, tea leaves',
+      de: 'loser Tee, Blatttee',
+      parent: 'tea',
+      usual: '250 g',
+    },
+    'hot-chocolate': {
+      en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix',
+      de: 'Trinkschokolade, heiße Schokolade, Trinkkakao, kakaohaltiges Getränkepulver, Kakaogetränkepulver',
+      brands: 'Swiss Miss, Nesquik, Kaba, Benco, Suchard Express',
+      usual: '400 g',
+    },
+    'malt-drink': {
+      en: 'malted drink, malt drink, malted milk drink',
+      de: 'Malzgetränkepulver',
+      brands: 'Horlicks, Ovaltine, Ovomaltine, Milo',
+      usual: '400 g',
+    },
+  },
+};

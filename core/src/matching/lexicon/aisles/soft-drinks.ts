@@ -1,0 +1,116 @@
+import type { Aisle } from '../entry';
+
+export const softDrinks: Aisle = {
+  defaults: { category: 'drinks', usual: '2 l', icon: 'cup-with-straw' },
+  kinds: {
+    'soft-drink': {
+      en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, diet soda, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
+      de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade',
+      brands:
+        'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade',
+      themes: ['party'],
+    },
+    cola: {
+      en: 'cola, coke',
+      de: 'Cola, Kola',
+      brands: 'Coca-Cola, Pepsi, Pepsi Max, Diet Coke, Coke Zero, fritz-kola, Afri',
+      parent: 'soft-drink',
+    },
+    'cola-mix': {
+      en: 'orange cola',
+      de: 'Cola-Mix, Spezi',
+      brands: 'Mezzo Mix, Schwip Schwap',
+      parent: 'soft-drink',
+    },
+    lemonade: {
+      en: 'lemonade, limeade, lemon lime soda',
+      de: 'Limonade, Limo, Zitronenlimonade, Kracherl',
+      brands: "Sprite, 7UP, R White's, Starry",
+      parent: 'soft-drink',
+    },
+    orangeade: {
+      en: 'orangeade, orange soda',
+      de: 'Orangenlimonade, Orangeade',
+      brands: 'Fanta, Tango, Orangina, Mirinda, Frucade',
+      parent: 'soft-drink',
+    },
+    'ginger-ale': {
+      en: 'ginger ale, dry ginger',
+      de: 'Ginger Ale',
+      brands: 'Canada Dry',
+      parent: 'soft-drink',
+    },
+    'ginger-beer': {
+      en: 'ginger beer',
+      de: 'Ingwerbier, Ingwerlimonade',
+      brands: 'Old Jamaica',
+      parent: 'soft-drink',
+    },
+    'root-beer': {
+      en: 'root beer, birch beer, sarsaparilla, dandelion and burdock',
+      de: 'Root Beer',
+      brands: "Barq's, A&W",
+      parent: 'soft-drink',
+    },
+    'cream-soda': { en: 'cream soda, creaming soda', de: 'Cream Soda', parent: 'soft-drink' },
+    'tonic-water': {
+      en: 'tonic water, tonic',
+      de: 'Tonic Water, Tonic',
+      brands: 'Fever-Tree, Thomas Henry',
+      parent: 'soft-drink',
+      usual: '1 l',
+    },
+    'bitter-lemon': {
+      en: 'bitter lemon',
+      de: 'Bitter Lemon, Bittergetränk',
+      brands: 'Crodino, Sanbittèr',
+      parent: 'soft-drink',
+      usual: '1 l',
+    },
+    'fruit-spritzer': {
+      en: 'sparkling juice, sparkling cider @US @CA, ~pressé',
+      de: 'Schorle, Apfelschorle, Saftschorle, Fruchtschorle',
+      brands: 'Appletiser, Shloer',
+      parent: 'soft-drink',
+      usual: '1 l',
+    },
+    'iced-tea': {
+      en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink',
+      de: 'Eistee, Teegetränk',
+      brands: 'Fuze Tea, Nestea, Snapple, AriZona, Pure Leaf, Gold Peak, Brisk, Club-Mate',
+      usual: '1.5 l',
+    },
+    kombucha: { en: 'kombucha', de: 'Kombucha', usual: '500 ml' },
+    'aloe-drink': {
+      en: 'aloe vera drink, aloe drink, aloe vera juice',
+      de: 'Aloe-Vera-Drink',
+      usual: '500 ml',
+    },
+    'bubble-tea': { en: 'bubble tea, boba tea, milk tea', de: 'Bubble Tea', usual: '330 ml' },
+    'energy-drink': {
+      en: 'energy drink, energy shot',
+      de: 'Energydrink, Energiegetränk',
+      brands:
+        'Red Bull, Monster Energy, Monster, Rockstar, Relentless, Celsius, Alani Nu, Lucozade, Effect Energy',
+      usual: '500 ml',
+      icon: 'high-voltage',
+    },
+    'sports-drink': {
+      en: 'sports drink, sport drink, isotonic drink, electrolyte drink, hydration drink, thirst quencher',
+      de: 'Sportgetränk, Isodrink, isotonisches Getränk',
+      brands: 'Gatorade, Powerade, Lucozade Sport, BodyArmor, Isostar, Electrolit',
+      usual: '750 ml',
+    },
+    'malt-beer': {
+      en: 'malt beverage',
+      de: 'Malzbier, Malztrunk',
+      brands: 'Vitamalz, Karamalz, Supermalt',
+    },
+    'cocktail-mixer': {
+      en: 'cocktail mixer, cocktail mix, margarita mix, bloody mary mix, grenadine, cocktail syrup',
+      de: 'Cocktailsirup, Barsirup, Grenadine',
+      usual: '1 l',
+      icon: 'tropical-drink',
+    },
+  },
+};
