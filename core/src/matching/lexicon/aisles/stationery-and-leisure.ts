@@ -1,0 +1,188 @@
+import type { Aisle } from '../entry';
+
+export const stationeryAndLeisure: Aisle = {
+  defaults: { category: 'other', usual: '1 piece', icon: 'shopping-bags' },
+  kinds: {
+    pen: {
+      en: 'pens, ballpoint, biro, markers, felt tips',
+      de: 'Kugelschreiber, Filzstifte, Textmarker, Füller, ~Stifte',
+      brands: 'Sharpie, Stabilo',
+      icon: 'pen',
+    },
+    pencil: {
+      en: 'pencils, crayons',
+      de: 'Bleistifte, Buntstifte, Wachsmalstifte',
+      brands: 'Crayola',
+      icon: 'pencil',
+    },
+    notebook: {
+      en: 'notebook, notepad, exercise book, sticky notes, refill pad',
+      de: 'Notizbuch, Notizblock, Schulheft, Collegeblock, Haftnotizen',
+      brands: 'Post-it',
+      icon: 'notebook',
+    },
+    'printer-paper': {
+      en: 'printer paper, copy paper, A4 paper',
+      de: 'Druckerpapier, Kopierpapier',
+      usual: '500 piece',
+      icon: 'page-facing-up',
+    },
+    envelope: {
+      en: 'envelopes',
+      de: 'Briefumschläge, Briefumschlag, Kuverts, Versandtaschen',
+      usual: '25 piece',
+      icon: 'envelope',
+    },
+    'postage-stamp': { en: 'stamps, postage stamps', de: 'Briefmarken', icon: 'envelope' },
+    'sticky-tape': {
+      en: 'sticky tape, tape, scotch tape, duct tape',
+      de: 'Klebeband, Klebefilm, Paketband, Tesafilm',
+      brands: 'Sellotape, Tesa, Tixo',
+      icon: 'paperclip',
+    },
+    glue: {
+      en: 'glue, glue stick, superglue',
+      de: 'Kleber, Klebstoff, Klebestift',
+      brands: 'Pritt, UHU, Loctite',
+      icon: 'paperclip',
+    },
+    'office-supply': {
+      en: 'stationery, office supplies, school supplies, scissors, stapler, paper clips, ring binder, folders, eraser, ruler, calculator, pencil case',
+      de: 'Schreibwaren, Bürobedarf, Schere, Ordner, Locher, Radiergummi, Lineal, Taschenrechner',
+      icon: 'paperclip',
+    },
+    'craft-supply': {
+      en: 'craft supplies, craft kit, yarn, sewing kit, ~stickers',
+      de: 'Bastelbedarf, Bastelset, Strickgarn, Nähgarn, Wasserfarben',
+      icon: 'artist-palette',
+    },
+    'greeting-card': {
+      en: 'greeting card, birthday card, christmas cards',
+      de: 'Grußkarte, Glückwunschkarte, Geburtstagskarte',
+      brands: 'Hallmark',
+      icon: 'love-letter',
+    },
+    'gift-card': {
+      en: 'gift card, gift voucher',
+      de: 'Geschenkkarte, Gutscheinkarte, Guthabenkarte',
+      icon: 'credit-card',
+    },
+    'gift-wrap': {
+      en: 'gift wrap, wrapping paper, gift bag, tissue paper, roll wrap, gift tags',
+      de: 'Geschenkpapier, Geschenktüte, Geschenkband',
+      icon: 'wrapped-gift',
+    },
+    balloon: {
+      en: 'balloons, party decorations, party poppers, ~bunting',
+      de: 'Luftballons, Girlande, Luftschlangen',
+      icon: 'balloon',
+      themes: ['party'],
+    },
+    'birthday-candle': {
+      en: 'birthday candles, cake candles',
+      de: 'Geburtstagskerzen, Wunderkerzen',
+      icon: 'birthday-cake',
+      themes: ['party'],
+    },
+    book: { en: 'book, paperback, cookbook', de: 'Buch, Bücher, Kochbuch, Malbuch', icon: 'books' },
+    magazine: { en: 'magazine, newspaper', de: 'Zeitschrift, Zeitung', icon: 'newspaper' },
+    toy: {
+      en: 'toys, doll, playset, action figure, soft toy, teddy bear, water pistol',
+      de: 'Spielzeug, Spielwaren, Puppe, Spielset, Plüschtier, Kuscheltier, Knete',
+      brands: 'Lego, Playmobil, Barbie, Hot Wheels, Play-Doh, Nerf, Fisher-Price, Squishmallows',
+      icon: 'teddy-bear',
+    },
+    'board-game': {
+      en: 'board game, card game, jigsaw, puzzle, playing cards',
+      de: 'Brettspiel, Gesellschaftsspiel, Kartenspiel, Puzzle',
+      parent: 'toy',
+      icon: 'game-die',
+    },
+    'sports-equipment': {
+      en: 'sports equipment, dumbbells, yoga mat, tennis balls, golf balls, trampoline, paddling pool',
+      de: 'Sportgerät, Hanteln, Yogamatte, Fußball, Trampolin, Planschbecken',
+      icon: 'soccer-ball',
+    },
+    bicycle: {
+      en: 'bicycle, bike, scooter',
+      de: 'Fahrrad, E-Bike, Laufrad, Scooter',
+      icon: 'bicycle',
+    },
+    'camping-gear': {
+      en: 'camping gear, tent, sleeping bag, air bed, cool box',
+      de: 'Campingzubehör, Zelt, Schlafsack, Luftmatratze, Kühlbox',
+      icon: 'tent',
+    },
+    'hand-tool': {
+      en: 'tools, tool kit, tool set, screwdriver, pliers, wrench, spanner, claw hammer, tape measure, ladder',
+      de: 'Werkzeug, Werkzeugkoffer, Schraubendreher, Zange, Steckschlüssel, Wasserwaage, Maßband, Leiter',
+      icon: 'hammer-and-wrench',
+    },
+    'power-tool': {
+      en: 'power tools, drill, sander, angle grinder, chainsaw, circular saw, pressure washer',
+      de: 'Elektrowerkzeug, Akkuschrauber, Bohrschrauber, Bohrmaschine, Bohrhammer, Winkelschleifer, Stichsäge, Kreissäge, Kettensäge, Hochdruckreiniger',
+      brands: 'Parkside, Ferrex, DeWalt, Makita, Einhell, Kärcher',
+      icon: 'hammer-and-wrench',
+    },
+    fixing: {
+      en: 'screws, wall plugs, cable ties, nuts and bolts',
+      de: 'Schrauben, Dübel, Kabelbinder',
+      icon: 'nut-and-bolt',
+    },
+    paint: {
+      en: 'paint, spray paint, paint brush, paint roller',
+      de: 'Wandfarbe, Sprühlack, Pinsel, Farbroller',
+      icon: 'paintbrush',
+    },
+    'motor-oil': {
+      en: 'motor oil, engine oil',
+      de: 'Motoröl, Motorenöl',
+      brands: 'Castrol, WD-40',
+      usual: '1 l',
+      icon: 'oil-drum',
+    },
+    screenwash: {
+      en: 'screenwash, washer fluid, antifreeze, de-icer',
+      de: 'Scheibenfrostschutz, Scheibenreiniger, Frostschutz, Enteiser',
+      usual: '5 l',
+      icon: 'automobile',
+    },
+    'car-accessory': {
+      en: 'car accessories, wiper blades, car shampoo, car wax, car battery, tyres, tires, ice scraper',
+      de: 'Autozubehör, Scheibenwischer, Autoshampoo, Autobatterie, Autoreifen, Eiskratzer',
+      icon: 'automobile',
+    },
+    'de-icing-salt': {
+      en: 'de-icing salt, road salt, ice melt',
+      de: 'Streusalz, Auftausalz',
+      usual: '10 kg',
+      icon: 'snowflake',
+    },
+    cigarette: {
+      en: 'cigarettes',
+      de: 'Zigaretten',
+      brands: 'Marlboro, Pall Mall, Lucky Strike, Benson & Hedges',
+      usual: '20 piece',
+      icon: 'cigarette',
+    },
+    tobacco: {
+      en: 'tobacco, rolling tobacco, cigars, cigarillos',
+      de: 'Tabak, Feinschnitt, Zigarren, Zigarillos',
+      usual: '30 g',
+      icon: 'cigarette',
+    },
+    vape: {
+      en: 'vape, e-cigarette, e-liquid, vape pods, nicotine pouches',
+      de: 'E-Zigarette, Nikotinbeutel',
+      brands: 'Elf Bar, Lost Mary, Vuse, IQOS',
+      icon: 'cigarette',
+    },
+    'nicotine-replacement': {
+      en: 'nicotine gum, nicotine patches, nicotine lozenges',
+      de: 'Nikotinkaugummi, Nikotinpflaster',
+      brands: 'Nicorette, NiQuitin, Nicotinell',
+      category: 'drugstore',
+      icon: 'pill',
+    },
+  },
+};
