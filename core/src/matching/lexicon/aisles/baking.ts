@@ -169,5 +169,11 @@ export const baking: Aisle = {
       usual: '12 piece',
       icon: 'soft-ice-cream',
     },
+    'poppy-seed': { en: 'poppy seeds', de: 'Mohn, Blaumohn, Graumohn, Mohnsamen' },
+    chestnut: {
+      en: 'chestnuts, sweet chestnuts, chestnut purée',
+      de: 'Maronen, Maroni, Esskastanien',
+      icon: 'chestnut',
+    },
   },
 };

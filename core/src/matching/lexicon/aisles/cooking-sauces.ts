@@ -6,6 +6,7 @@ export const cookingSauces: Aisle = {
     'pasta-sauce': {
       en: 'pasta sauce, spaghetti sauce, pasta bake sauce, lasagne sauce',
       de: 'Nudelsauce, Nudelsoße, Pastasauce, Pastasoße, Sugo',
+      brands: 'Dolmio, Prego',
       parent: 'sauce',
       usual: '500 g',
       themes: ['quick-dinner'],
@@ -18,7 +19,6 @@ export const cookingSauces: Aisle = {
     'bolognese-sauce': {
       en: 'bolognese sauce, bolognese pasta sauce, meat sauce, ~bolognese, ~ragu',
       de: 'Bolognesesauce, Bolognesesoße, Sauce Bolognese, Soße Bolognese, ~Bolognese',
-      brands: 'Dolmio',
       parent: 'pasta-sauce',
     },
     'carbonara-sauce': {

@@ -95,7 +95,7 @@ export const deli: Aisle = {
       icon: 'sandwich',
     },
     sandwich: {
-      en: 'sandwiches, sarnie, toastie, breakfast sandwich, chicken wrap, caesar wrap, cheeseburger, ~sub',
+      en: 'sandwiches, sarnie, toastie, breakfast sandwich, chicken wrap, caesar wrap, cheeseburger, sub sandwich',
       de: '~Sandwich, belegtes Brötchen, Tramezzini, Cheeseburger',
       usual: '1 piece',
       pieceGrams: 200,
@@ -133,7 +133,7 @@ export const deli: Aisle = {
       icon: 'hot-dog',
     },
     pasty: {
-      en: 'pasty, cornish pasty, pastie, steak slice, steak bake, empanada, jamaican patty, borek, spanakopita',
+      en: 'pasty @GB @IE @AU @NZ, cornish pasty, steak slice, steak bake, empanada, jamaican patty, borek, spanakopita',
       de: 'Empanada, Börek',
       category: 'bakery',
       icon: 'dumpling',

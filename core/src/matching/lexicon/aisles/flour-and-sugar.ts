@@ -50,7 +50,7 @@ export const flourAndSugar: Aisle = {
       de: 'Maismehl',
     },
     cornflour: {
-      en: 'cornflour, cornstarch, corn starch, corn flour @GB @IE @AU @NZ',
+      en: 'cornflour, cornstarch, corn starch',
       de: 'Speisestärke, Maisstärke, Stärkemehl',
       brands: 'Mondamin, Maizena',
       usual: '400 g',

@@ -75,7 +75,7 @@ export const frozenFood: Aisle = {
     },
     'mozzarella-stick': {
       en: 'mozzarella sticks, jalapeno poppers, halloumi fries, breaded camembert, breaded brie',
-      de: 'Mozzarella Sticks, Backcamembert, Chili Cheese Nuggets',
+      de: 'Mozzarella Sticks, Chili Cheese Nuggets',
       usual: '250 g',
       themes: ['party'],
       icon: 'cheese-wedge',
@@ -129,7 +129,7 @@ export const frozenFood: Aisle = {
     },
     'ice-cream-cone': {
       en: 'ice cream cones, sundae cones',
-      de: 'Eishörnchen, Waffeleis, Eistüte, Hörncheneis',
+      de: 'Eishörnchen, Eistüte, Hörncheneis',
       brands: 'Cornetto',
       parent: 'ice-cream',
       usual: '400 ml',

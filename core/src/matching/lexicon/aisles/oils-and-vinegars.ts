@@ -81,6 +81,20 @@ export const oilsAndVinegars: Aisle = {
       usual: '250 g',
       icon: 'jar',
     },
+    lard: {
+      en: 'lard, pork fat',
+      de: 'Schweineschmalz, Schmalz, Griebenschmalz, Grammelschmalz',
+      usual: '250 g',
+      icon: 'butter',
+    },
+    shortening: {
+      en: 'shortening, vegetable shortening, vegetable fat',
+      de: 'Pflanzenfett, Backfett, Frittierfett',
+      brands: 'Trex, Copha, Palmin',
+      usual: '450 g',
+      themes: ['baking'],
+      icon: 'butter',
+    },
     vinegar: { en: 'vinegar', de: 'Essig, Kräuteressig' },
     'balsamic-vinegar': {
       en: 'balsamic vinegar, ~balsamic',

@@ -20,7 +20,7 @@ export const pastaAndNoodles: Aisle = {
       parent: 'pasta',
     },
     macaroni: {
-      en: 'macaroni, elbow macaroni, elbow pasta, cavatappi, ~elbows',
+      en: 'macaroni, elbow macaroni, elbow pasta, cavatappi',
       de: 'Makkaroni, Maccheroni, Hörnchennudeln',
       parent: 'pasta',
     },

@@ -9,7 +9,7 @@ export const readyMeals: Aisle = {
   },
   kinds: {
     'ready-meal': {
-      en: 'ready meal, microwave meal, tv dinner, frozen dinner, frozen meal, prepared meal, ~entree, ~dinner, ~meal',
+      en: 'ready meal, microwave meal, tv dinner, frozen dinner, frozen meal, prepared meal, ~entree',
       de: 'Fertiggericht, Fertigmenü, Mikrowellengericht, ~Gericht, ~Menü',
       brands: "Lean Cuisine, Stouffer's, Hungry-Man, Healthy Choice, Frosta, Youfoodz",
     },
@@ -70,8 +70,8 @@ export const readyMeals: Aisle = {
       de: 'Frikassee, Hühnerfrikassee, Stroganoff, ~Geschnetzeltes, Königsberger Klopse',
       parent: 'ready-meal',
     },
-    'stir-fry': {
-      en: '~stir fry, chicken stir fry, beef stir fry, skillet meal',
+    'stir-fry-meal': {
+      en: 'stir fry meal, chicken stir fry, beef stir fry, skillet meal',
       de: 'Pfannengericht, Hähnchenpfanne, Nudelpfanne, Reispfanne, Gemüsepfanne, Kartoffelpfanne, Wokgericht',
       parent: 'ready-meal',
     },

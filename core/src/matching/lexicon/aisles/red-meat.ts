@@ -3,9 +3,12 @@ import type { Aisle } from '../entry';
 export const redMeat: Aisle = {
   defaults: { category: 'meat', usual: '500 g', icon: 'cut-of-meat', forms: ['fresh', 'frozen'] },
   kinds: {
-    meat: { en: 'meat, fresh meat', de: 'Fleisch, Frischfleisch, Grillfleisch' },
+    meat: {
+      en: 'meat, fresh meat, ~fillet, ~tenderloin',
+      de: 'Fleisch, Frischfleisch, Grillfleisch, ~Filet',
+    },
     mince: {
-      en: 'mince, minced meat, ground meat, mince meat @AU',
+      en: '~mince, minced meat, ground meat, mince meat @AU @NZ',
       de: 'Hackfleisch, Hack, Faschiertes, Gehacktes',
       parent: 'meat',
     },
@@ -16,7 +19,7 @@ export const redMeat: Aisle = {
     },
     chop: { en: '~chops, ~cutlet', de: '~Kotelett, ~Karree', parent: 'meat', pieceGrams: 180 },
     'roasting-joint': {
-      en: 'roasting joint, ~joint, ~roast',
+      en: 'roasting joint, meat joint, meat roast',
       de: '~Braten, ~Rollbraten',
       parent: 'meat',
       usual: '1 kg',

@@ -65,7 +65,7 @@ export const sausagesAndBacon: Aisle = {
     merguez: { en: 'merguez, lamb sausage', de: 'Merguez, Lammbratwurst', parent: 'sausage' },
     'sausage-meat': {
       en: 'sausage meat, sausagemeat, sausage mince, ground sausage',
-      de: 'Brät, Wurstbrät',
+      de: 'Wurstbrät, Bratwurstbrät',
     },
     'black-pudding': {
       en: 'black pudding, blood sausage, white pudding, morcilla',

@@ -73,6 +73,11 @@ export const spreadsAndSyrups: Aisle = {
       de: 'Pistaziencreme',
       usual: '200 g',
     },
+    'marshmallow-spread': {
+      en: 'marshmallow spread, marshmallow fluff, marshmallow creme',
+      de: 'Marshmallowcreme',
+      usual: '200 g',
+    },
     'yeast-extract': {
       en: 'yeast extract, yeast spread, beef extract',
       de: 'Hefeextrakt',

@@ -53,6 +53,8 @@ export const tinsAndSoups: Aisle = {
       icon: 'jar',
     },
     compote: { en: 'compote, stewed fruit', de: 'Kompott, Zwetschkenröster', icon: 'jar' },
+    'fruit-cocktail': { en: 'fruit cocktail, fruit cups', de: 'Fruchtcocktail, Obstcocktail' },
+    'creamed-corn': { en: 'creamed corn, cream style corn', de: 'Rahmmais', icon: 'ear-of-corn' },
     soup: {
       en: 'soup, bisque, chowder',
       de: 'Suppe, Cremesuppe',
@@ -172,6 +174,12 @@ export const tinsAndSoups: Aisle = {
       de: 'Croutons, Backerbsen, Frittaten',
       usual: '100 g',
       icon: 'bread',
+    },
+    'bacon-bit': {
+      en: 'bacon bits, salad topper, salad topping',
+      de: 'Salattopping, Bacon Bits',
+      usual: '80 g',
+      icon: 'green-salad',
     },
   },
 };
