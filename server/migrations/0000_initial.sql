@@ -1,3 +1,29 @@
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"access_hash" text NOT NULL,
+	"access_expires_at" timestamp with time zone NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"next_access_hash" text,
+	"next_refresh_hash" text,
+	"code_hash" text,
+	"code_expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
 CREATE TABLE "flyer_pages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"flyer_id" uuid NOT NULL,
@@ -83,10 +109,17 @@ CREATE TABLE "stores" (
 	"classifier_version" text NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyer_pages" ADD CONSTRAINT "flyer_pages_flyer_id_flyers_id_fk" FOREIGN KEY ("flyer_id") REFERENCES "public"."flyers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyers" ADD CONSTRAINT "flyers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyers" ADD CONSTRAINT "flyers_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_access" ON "sessions" USING btree ("access_hash");--> statement-breakpoint
+CREATE INDEX "sessions_refresh" ON "sessions" USING btree ("refresh_hash");--> statement-breakpoint
+CREATE INDEX "sessions_previous_refresh" ON "sessions" USING btree ("previous_refresh_hash");--> statement-breakpoint
+CREATE INDEX "sessions_next_access" ON "sessions" USING btree ("next_access_hash");--> statement-breakpoint
+CREATE INDEX "sessions_next_refresh" ON "sessions" USING btree ("next_refresh_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "flyer_pages_index" ON "flyer_pages" USING btree ("flyer_id","index");--> statement-breakpoint
 CREATE INDEX "flyers_store" ON "flyers" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "offers_source" ON "offers" USING btree ("store_id","source_id");--> statement-breakpoint
