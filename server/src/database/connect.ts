@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -8,16 +9,38 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 
+const naming = { casing: 'snake_case' } as const;
+
 // The query that meets a broken connection reports it; unheard, the event would end the process.
 const ignore = (): void => undefined;
 
-export function connect(url: string): Database {
+/** With `silenceMs`, a connection that says nothing for so long is taken for dead and replaced. */
+export function connect(url: string, { silenceMs = 0 } = {}): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     types,
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(silenceMs, () => socket.destroy());
+    },
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, naming), { transaction: transactionsOn(pool) });
+}
+
+/** Drizzle's own never returns a connection on which `begin` failed, so cuts would drain the pool. */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  const sessions = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const session = sessions.get(client) ?? drizzle(client, naming);
+      sessions.set(client, session);
+      return await session.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
 }

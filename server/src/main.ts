@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { smtpMailer } from './mail/smtp-mailer';
+import { readSettingsWithMail } from './settings';
+import { startServer, type RunningServer } from './start';
+import { StartupError } from './startup-error';
+
+const shutdownTimeoutMs = 25_000;
+
+function stopWithProcess({ close, monitor }: RunningServer): void {
+  let stopping = false;
+  function stop(exitCode: number): void {
+    if (stopping) return;
+    stopping = true;
+    monitor.log.info('stopping');
+    setTimeout(() => process.exit(1), shutdownTimeoutMs);
+    void close().then(() => process.exit(exitCode));
+  }
+  process.on('SIGINT', () => stop(0)).on('SIGTERM', () => stop(0));
+  process.on('uncaughtException', (error) => {
+    monitor.report(error, { during: 'crash' });
+    stop(1);
+  });
+}
+
+try {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  const settings = readSettingsWithMail(process.env);
+  const clock = () => new Date();
+  stopWithProcess(await startServer({ settings, clock, mailer: smtpMailer(settings) }));
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
