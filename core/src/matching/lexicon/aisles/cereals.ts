@@ -4,10 +4,10 @@ export const cereals: Aisle = {
   defaults: { category: 'pantry', usual: '500 g', icon: 'bowl-with-spoon', themes: ['breakfast'] },
   kinds: {
     cereal: {
-      en: 'cereal, breakfast cereal',
-      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals',
+      en: 'cereal, breakfast cereal, honey hoops, choco hoops, multigrain hoops, honey nut flakes, wheat flakes',
+      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen',
       brands:
-        "Cheerios, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
+        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
     },
     cornflake: { en: 'cornflakes, corn flakes', de: 'Cornflakes, Corn Flakes', parent: 'cereal' },
     'frosted-flake': {

@@ -42,7 +42,7 @@ export const coldCuts: Aisle = {
       parent: 'cold-cut',
     },
     'cooked-chicken': {
-      en: 'cooked chicken, sliced chicken, chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast',
+      en: 'cooked chicken, sliced chicken, chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices',
       de: 'Hähnchenaufschnitt, Hähnchenbrustaufschnitt, Geflügelaufschnitt, Hähnchenbrustfiletroulade',
       parent: 'cold-cut',
     },
@@ -117,6 +117,13 @@ export const coldCuts: Aisle = {
       en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks',
       de: 'Kabanos, Cabanossi, Kabanossi, Landjäger, Pfefferbeißer, Minisalami, Salami Sticks, Kaminwurzen',
       brands: 'Peperami, BiFi, Knabbernossi',
+    },
+    jerky: {
+      en: 'jerky, beef jerky, turkey jerky, biltong, beef sticks, meat sticks',
+      de: 'Trockenfleisch, Beef Jerky, Jerky, Biltong',
+      brands: 'Slim Jim',
+      usual: '70 g',
+      category: 'snacks',
     },
   },
 };

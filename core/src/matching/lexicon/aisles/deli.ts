@@ -111,7 +111,7 @@ export const deli: Aisle = {
       icon: 'bento-box',
     },
     'savoury-pie': {
-      en: 'savoury pie, savory pie, meat pie, steak pie, beef pie, chicken pie, pot pie, ale pie, kidney pie, mushroom pie, leek pie, onion pie, gravy pie, party pies, scotch pie, tourtiere',
+      en: 'savoury pie, savory pie, meat pie, steak pie, beef pie, chicken pie, pot pie, ale pie, kidney pie, mushroom pie, leek pie, onion pie, gravy pie, party pies, scotch pie, tourtiere, steak and kidney pudding, suet pudding',
       de: 'Fleischpastete',
       brands: "Pukka Pies, Fray Bentos, Four'N Twenty",
       usual: '400 g',

@@ -18,10 +18,14 @@ export const fish: Aisle = {
     'white-fish': { en: 'white fish, whitefish', de: 'Weißfisch', parent: 'fish' },
     cod: {
       en: 'cod, cod fillet, cod loin',
-      de: 'Kabeljau, Dorsch, Skrei, Kabeljaufilet',
+      de: 'Kabeljau, Dorsch, Skrei, Kabeljaufilet, Dorschfilet, Kabeljaurückenfilet',
       parent: 'white-fish',
     },
-    haddock: { en: 'haddock, haddock fillet', de: 'Schellfisch', parent: 'white-fish' },
+    haddock: {
+      en: 'haddock, haddock fillet',
+      de: 'Schellfisch, Schellfischfilet',
+      parent: 'white-fish',
+    },
     pollock: {
       en: 'pollock, pollack, coley, saithe',
       de: 'Seelachs, Alaska-Seelachs, Seelachsfilet, Polardorsch',
@@ -29,19 +33,23 @@ export const fish: Aisle = {
     },
     hake: {
       en: 'hake, whiting, hoki, blue grenadier',
-      de: 'Seehecht, Hoki, Wittling',
+      de: 'Seehecht, Hoki, Wittling, Seehechtfilet',
       parent: 'white-fish',
     },
-    basa: { en: 'basa, pangasius, swai, river cobbler', de: 'Pangasius', parent: 'white-fish' },
-    tilapia: { en: 'tilapia', de: 'Tilapia', parent: 'white-fish' },
+    basa: {
+      en: 'basa, pangasius, swai, river cobbler',
+      de: 'Pangasius, Pangasiusfilet',
+      parent: 'white-fish',
+    },
+    tilapia: { en: 'tilapia', de: 'Tilapia, Tilapiafilet', parent: 'white-fish' },
     'sea-bass': {
       en: 'sea bass, seabass, branzino',
-      de: 'Wolfsbarsch, Branzino, Loup de Mer',
+      de: 'Wolfsbarsch, Branzino, Loup de Mer, Wolfsbarschfilet',
       parent: 'white-fish',
     },
     'sea-bream': {
       en: 'sea bream, seabream, bream',
-      de: 'Dorade, Goldbrasse',
+      de: 'Dorade, Goldbrasse, Doradenfilet',
       parent: 'white-fish',
     },
     plaice: {
@@ -49,27 +57,31 @@ export const fish: Aisle = {
       de: 'Scholle, Schollenfilet, Seezunge, Flunder, Steinbutt',
       parent: 'white-fish',
     },
-    halibut: { en: 'halibut', de: 'Heilbutt', parent: 'white-fish' },
+    halibut: { en: 'halibut', de: 'Heilbutt, Heilbuttfilet', parent: 'white-fish' },
     snapper: {
       en: 'snapper, redfish, ocean perch, rockfish, grouper',
-      de: 'Rotbarsch, Goldbarsch',
+      de: 'Rotbarsch, Goldbarsch, Rotbarschfilet',
       parent: 'white-fish',
     },
     barramundi: { en: 'barramundi', de: 'Barramundi', parent: 'white-fish' },
     monkfish: { en: 'monkfish', de: 'Seeteufel', parent: 'white-fish' },
-    catfish: { en: 'catfish', de: 'Wels', parent: 'white-fish' },
+    catfish: { en: 'catfish', de: 'Wels, Welsfilet', parent: 'white-fish' },
     perch: {
       en: 'perch, zander, walleye, pickerel',
-      de: 'Zander, Barsch, Hecht, Viktoriabarsch',
+      de: 'Zander, Barsch, Hecht, Viktoriabarsch, Zanderfilet, Barschfilet, Viktoriabarschfilet',
       parent: 'white-fish',
     },
     trout: {
       en: 'trout, rainbow trout, steelhead, arctic char',
-      de: 'Forelle, Forellenfilet, Lachsforelle, Saibling',
+      de: 'Forelle, Forellenfilet, Lachsforelle, Saibling, Saiblingsfilet',
       parent: 'fish',
     },
-    carp: { en: 'carp', de: 'Karpfen', parent: 'fish' },
-    swordfish: { en: 'swordfish, mahi mahi, marlin', de: 'Schwertfisch', parent: 'fish' },
+    carp: { en: 'carp', de: 'Karpfen, Karpfenfilet', parent: 'fish' },
+    swordfish: {
+      en: 'swordfish, mahi mahi, marlin',
+      de: 'Schwertfisch, Schwertfischsteak',
+      parent: 'fish',
+    },
     eel: { en: 'eel', de: 'Aal, Räucheraal', parent: 'fish' },
     tuna: {
       en: 'tuna, tuna fish, tuna chunks, tuna flakes, albacore, skipjack',
@@ -94,7 +106,7 @@ export const fish: Aisle = {
     },
     sardine: {
       en: 'sardines, pilchards, sprats, sild, brisling',
-      de: 'Sardine, Ölsardine, Sprotte',
+      de: 'Sardine, Ölsardine, Sprotte, Sardinenfilet',
       parent: 'fish',
       usual: '120 g',
       forms: ['tinned', 'fresh', 'frozen'],

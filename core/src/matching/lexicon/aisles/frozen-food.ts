@@ -87,7 +87,7 @@ export const frozenFood: Aisle = {
       icon: 'poultry-leg',
     },
     'chicken-nugget': {
-      en: 'chicken nuggets, nuggets, chicken dippers, popcorn chicken, chicken popcorn, chicken bites, chicken poppers, chicken pops, chicken breast nuggets, chicken fries, boneless wings',
+      en: 'chicken nuggets, nuggets, chicken dippers, popcorn chicken, chicken popcorn, chicken bites, chicken poppers, chicken pops, chicken breast nuggets, chicken fries, boneless wings, turkey dinosaurs, turkey drummers, turkey nuggets',
       de: 'Chicken Nuggets, Nuggets, Hähnchennuggets, Hühnernuggets',
       parent: 'breaded-chicken',
     },

@@ -5,42 +5,46 @@ export const pastaAndNoodles: Aisle = {
   kinds: {
     pasta: { en: 'pasta, pasta shapes', de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln' },
     spaghetti: {
-      en: 'spaghetti, spaghettini, spaghettoni',
+      en: 'spaghetti, spaghettini, spaghettoni, spaghetti pasta',
       de: 'Spaghetti, Spagetti, Spaghettini',
       parent: 'pasta',
     },
     penne: {
-      en: 'penne, penne rigate, pennette, mostaccioli',
+      en: 'penne, penne rigate, pennette, mostaccioli, penne pasta',
       de: 'Penne, Penne Rigate',
       parent: 'pasta',
     },
     fusilli: {
-      en: 'fusilli, rotini, pasta spirals, pasta twists, spirali, ~spirals',
+      en: 'fusilli, rotini, pasta spirals, pasta twists, spirali, ~spirals, fusilli pasta',
       de: 'Fusilli, Spiralnudeln, Spirelli',
       parent: 'pasta',
     },
     macaroni: {
-      en: 'macaroni, elbow macaroni, elbow pasta, cavatappi',
+      en: 'macaroni, elbow macaroni, elbow pasta, cavatappi, macaroni pasta',
       de: 'Makkaroni, Maccheroni, Hörnchennudeln',
       parent: 'pasta',
     },
     rigatoni: {
-      en: 'rigatoni, tortiglioni, ziti, paccheri',
+      en: 'rigatoni, tortiglioni, ziti, paccheri, rigatoni pasta',
       de: 'Rigatoni, Tortiglioni',
       parent: 'pasta',
     },
     farfalle: {
-      en: 'farfalle, bow tie pasta, pasta bows',
+      en: 'farfalle, bow tie pasta, pasta bows, farfalle pasta',
       de: 'Farfalle, Schmetterlingsnudeln',
       parent: 'pasta',
     },
     tagliatelle: {
-      en: 'tagliatelle, fettuccine, fettucine, pappardelle',
+      en: 'tagliatelle, fettuccine, fettucine, pappardelle, tagliatelle pasta',
       de: 'Tagliatelle, Bandnudeln, Fettuccine, Pappardelle',
       parent: 'pasta',
     },
-    linguine: { en: 'linguine, linguini', de: 'Linguine, Bavette', parent: 'pasta' },
-    bucatini: { en: 'bucatini', de: 'Bucatini', parent: 'pasta' },
+    linguine: {
+      en: 'linguine, linguini, linguine pasta',
+      de: 'Linguine, Bavette',
+      parent: 'pasta',
+    },
+    bucatini: { en: 'bucatini, bucatini pasta', de: 'Bucatini', parent: 'pasta' },
     'angel-hair': {
       en: 'angel hair, angel hair pasta, capellini',
       de: 'Capellini',
@@ -51,8 +55,8 @@ export const pastaAndNoodles: Aisle = {
       de: 'Muschelnudeln, Conchiglie',
       parent: 'pasta',
     },
-    orecchiette: { en: 'orecchiette', de: 'Orecchiette', parent: 'pasta' },
-    orzo: { en: 'orzo, risoni', de: 'Orzo, Kritharaki, Risoni', parent: 'pasta' },
+    orecchiette: { en: 'orecchiette, orecchiette pasta', de: 'Orecchiette', parent: 'pasta' },
+    orzo: { en: 'orzo, risoni, orzo pasta', de: 'Orzo, Kritharaki, Risoni', parent: 'pasta' },
     'soup-pasta': {
       en: 'soup pasta, ditalini, pastina, stelline, alphabet pasta',
       de: 'Suppennudeln, Fadennudeln, Buchstabennudeln',
@@ -69,12 +73,12 @@ export const pastaAndNoodles: Aisle = {
       usual: '300 g',
     },
     tortellini: {
-      en: 'tortellini, tortelloni, cappelletti',
+      en: 'tortellini, tortelloni, cappelletti, tortellini pasta',
       de: 'Tortellini, Tortelloni, Cappelletti',
       parent: 'filled-pasta',
     },
     ravioli: {
-      en: 'ravioli, agnolotti, girasoli, mezzelune',
+      en: 'ravioli, agnolotti, girasoli, mezzelune, ravioli pasta',
       de: 'Ravioli, Girasoli',
       parent: 'filled-pasta',
     },

@@ -68,7 +68,7 @@ export const riceAndGrains: Aisle = {
     },
     polenta: { en: 'polenta, cornmeal, corn meal, maize meal', de: 'Polenta, Maisgrieß' },
     grit: { en: 'grits, hominy', de: 'Maisgrütze' },
-    semolina: { en: 'semolina', de: 'Grieß, Weizengrieß, Hartweizengrieß' },
+    semolina: { en: 'semolina, farina, cream of wheat', de: 'Grieß, Weizengrieß, Hartweizengrieß' },
     'wheat-bran': {
       en: 'wheat bran, oat bran, wheat germ, wheatgerm',
       de: 'Kleie, Haferkleie, Weizenkleie, Weizenkeime',

@@ -86,12 +86,12 @@ export const sausagesAndBacon: Aisle = {
       icon: 'bacon',
     },
     'back-bacon': {
-      en: 'back bacon, bacon medallions, canadian bacon, peameal bacon, short cut bacon, shortcut bacon, middle bacon',
+      en: 'back bacon, bacon medallions, canadian bacon, peameal bacon, short cut bacon, shortcut bacon, middle bacon, back bacon rashers',
       de: 'Karreespeck, Rückenspeck',
       parent: 'bacon',
     },
     'streaky-bacon': {
-      en: 'streaky bacon, side bacon',
+      en: 'streaky bacon, side bacon, streaky bacon rashers',
       de: 'Bauchspeck, durchwachsener Speck, Hamburger Speck',
       parent: 'bacon',
     },
@@ -148,7 +148,7 @@ export const sausagesAndBacon: Aisle = {
       icon: 'cut-of-meat',
     },
     kebab: {
-      en: 'kebabs, kabob, kofta, kofte, souvlaki, chicken skewers, pork skewers, beef skewers, lamb skewers, cevapcici',
+      en: 'kebabs, kabob, kofta, kofte, souvlaki, chicken skewers, pork skewers, beef skewers, lamb skewers, cevapcici, chicken satay, satay skewers',
       de: 'Fleischspieß, Grillspieß, Hähnchenspieß, Putenspieß, Schaschlik, Cevapcici, Souvlaki, Köfte',
       themes: ['barbecue'],
       icon: 'oden',
