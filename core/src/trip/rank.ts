@@ -1,0 +1,111 @@
+import type { Amount } from '../catalog/measure';
+import type { Money } from '../catalog/money';
+import { costOf, weighedPack, type Pricing } from './cost';
+import { amountIn, impliedSize, kindOf } from './pack';
+import type { Shelf } from './shelf';
+
+/** What buying one offer for an item would come to. */
+export interface Purchase {
+  row: number;
+  packs: number;
+  cost: Money;
+  weighed: Amount | null;
+  /** How much she gets in all, or 0 where the size is unknown. */
+  amount: number;
+  /** Whether `amount` counts pieces, as against kilograms or litres. */
+  isCounted: boolean;
+  /** The best purchase has the lowest tier, and then the lowest score. */
+  tier: number;
+  score: number;
+}
+
+export interface Wish {
+  quantity: number;
+  hasCard: boolean;
+}
+
+const bulkFactor = 4;
+/** Lets a pack labelled 2.27 l cover four pints. */
+const coverTolerance = 0.01;
+
+function pricingAt({ index: { cells } }: Shelf, row: number): Pricing {
+  return {
+    price: cells.price(row),
+    cardPrice: cells.cardPrice(row),
+    pricedPer: cells.pricedPer(row),
+    size: cells.size(row),
+    promotion: cells.promotion(row),
+    kinds: cells.kinds(row),
+  };
+}
+
+/** The amount to cover. "2 yoghurts" states none: it counts packs, since yoghurt has no pieces. */
+function statedAmount({ term, kind, usual }: Shelf): Amount | null {
+  if (term.amount?.measure !== 'piece') return term.amount;
+  return usual.measure === 'piece' || kind?.pieceGrams ? term.amount : null;
+}
+
+/** Null for an offer with no price that she can have. */
+export function purchaseAt(
+  shelf: Shelf,
+  row: number,
+  { quantity, hasCard }: Wish,
+): Purchase | null {
+  const pricing = pricingAt(shelf, row);
+  const kind = kindOf(pricing.kinds, shelf.kind) ?? shelf.kind;
+  const stated = statedAmount(shelf);
+  if (stated && pricing.pricedPer && !pricing.size) {
+    // Loose goods are weighed out to the amount that she asked for.
+    const { measure } = pricing.pricedPer;
+    const value = amountIn(measure, stated, kind);
+    pricing.size = value ? { value, measure } : null;
+  }
+
+  const { measure } = stated ?? shelf.usual;
+  const weighed = weighedPack(pricing);
+  const size = amountIn(
+    measure,
+    weighed ?? pricing.size ?? impliedSize(shelf.index.cells.name(row), kind),
+    kind,
+  );
+  const usual = amountIn(measure, kind && kind.usual, kind) ?? amountIn(measure, shelf.usual, kind);
+  const assumed = size ?? usual ?? stated?.value ?? 1;
+
+  const wanted = (shelf.term.amount?.value ?? 1) * quantity;
+  const packs = Math.max(1, Math.ceil(stated ? wanted / assumed - coverTolerance : wanted));
+  const cost = costOf(pricing, packs, hasCard);
+  if (cost === null) return null;
+
+  // A pack of unknown size cannot be known to cover an amount.
+  const isLastResort = stated ? size === null : assumed > (usual ?? assumed) * bulkFactor + 1e-9;
+  return {
+    row,
+    packs,
+    cost,
+    weighed,
+    amount: (size ?? 0) * packs,
+    isCounted: measure === 'piece',
+    tier: (isLastResort ? 1 : 0) + (shelf.named?.has(row) === false ? 2 : 0),
+    score: stated ? cost : Math.round((cost * 1e4) / (packs * assumed)),
+  };
+}
+
+export function bestFirst(a: Purchase, b: Purchase): number {
+  return (
+    a.tier - b.tier || a.score - b.score || a.cost - b.cost || b.amount - a.amount || a.row - b.row
+  );
+}
+
+/** The shelf's priced offers, best first. */
+export function rank(shelf: Shelf, wish: Wish): Purchase[] {
+  return shelf.rows.flatMap((row) => purchaseAt(shelf, row, wish) ?? []).sort(bestFirst);
+}
+
+export function bestPurchase(shelf: Shelf, wish: Wish): Purchase | null {
+  let best: Purchase | null = null;
+  for (const row of shelf.rows) {
+    const purchase = purchaseAt(shelf, row, wish);
+    if (purchase && (!best || bestFirst(purchase, best) < 0)) best = purchase;
+  }
+  return best;
+}
