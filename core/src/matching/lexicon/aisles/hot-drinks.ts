@@ -61,6 +61,11 @@ export const hotDrinks: Aisle = {
       usual: '330 ml',
       icon: 'cup-with-straw',
     },
+    'coffee-whitener': {
+      en: 'coffee whitener, powdered creamer',
+      de: 'Kaffeeweißer',
+      usual: '300 g',
+    },
     'coffee-substitute': {
       en: 'coffee substitute, chicory coffee, barley coffee',
       de: 'Getreidekaffee, Malzkaffee, Kaffeeersatz, Landkaffee',
@@ -143,7 +148,7 @@ export const hotDrinks: Aisle = {
     },
     'hot-chocolate': {
       en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix',
-      de: 'Trinkschokolade, heiße Schokolade, Trinkkakao, kakaohaltiges Getränkepulver, Kakaogetränkepulver',
+      de: 'Trinkschokolade, Kakao, heiße Schokolade, Trinkkakao, kakaohaltiges Getränkepulver, Kakaogetränkepulver',
       brands: 'Swiss Miss, Nesquik, Kaba, Benco, Suchard Express',
       usual: '400 g',
     },

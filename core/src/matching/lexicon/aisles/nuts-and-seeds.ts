@@ -17,7 +17,7 @@ export const nutsAndSeeds: Aisle = {
     },
     almond: {
       en: 'almonds, almond kernels',
-      de: 'Mandeln, Mandel, Mandelkerne',
+      de: 'Mandeln, Mandel, Mandelkerne, Mandelstifte',
       brands: 'Blue Diamond',
       parent: 'nut',
       icon: 'chestnut',

@@ -101,6 +101,12 @@ export const softDrinks: Aisle = {
       brands: 'Gatorade, Powerade, Lucozade Sport, BodyArmor, Isostar, Electrolit',
       usual: '750 ml',
     },
+    'protein-shake': {
+      en: 'protein shake, protein drink',
+      de: 'Proteinshake, Proteindrink, Eiweißshake',
+      brands: 'Premier Protein, Muscle Milk',
+      usual: '330 ml',
+    },
     'malt-beer': {
       en: 'malt beverage',
       de: 'Malzbier, Malztrunk',

@@ -119,6 +119,21 @@ export const waterAndJuice: Aisle = {
       parent: 'vegetable-juice',
       icon: 'carrot',
     },
+    'lemon-juice': {
+      en: 'lemon juice',
+      de: 'Zitronensaft',
+      brands: 'ReaLemon',
+      usual: '250 ml',
+      category: 'pantry',
+      icon: 'lemon',
+    },
+    'lime-juice': {
+      en: 'lime juice',
+      de: 'Limettensaft',
+      usual: '250 ml',
+      category: 'pantry',
+      icon: 'lime',
+    },
     'juice-drink': {
       en: 'juice drink, fruit drink, juice cocktail, juice beverage, juice boxes, fruit punch, fruit nectar, ~nectar',
       de: 'Fruchtsaftgetränk, Fruchtgetränk, Nektar, Trinkpäckchen',
