@@ -1,0 +1,6 @@
+import { openIndexedDb } from './indexed-db';
+import type { Storage } from './ports';
+
+export function createStorage(): Storage {
+  return openIndexedDb('grocery-storage');
+}

@@ -1,0 +1,26 @@
+import type { Clock } from '@grocery/core/catalog/day';
+import { createContext, use } from 'react';
+import type { Api } from './api/api';
+import type { Secrets, Signal, Storage, Timers } from './device/ports';
+
+/** Everything outside the app's own code. An entry point or a test builds it and hands it in. */
+export interface Services {
+  api: Api;
+  storage: Storage;
+  secrets: Secrets;
+  clock: Clock;
+  timers: Timers;
+  newId: () => string;
+  /** Whether the device believes that it has a network. It can be wrong, so it is only a hint. */
+  network: Signal;
+  /** Whether the app is on screen. */
+  foreground: Signal;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it.');
+  return services;
+}
