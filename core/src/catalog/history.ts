@@ -58,8 +58,9 @@ export function priorLowOf(periods: readonly PricePeriod[], validFrom: Day): Mon
 }
 
 function judge(periods: readonly PricePeriod[], current: PricePeriod, today: Day): HistoryVerdict {
-  const ageDays = Math.max(0, daysBetween(current.from, today));
-  const earlier = dailyLows(periods, today, historyWindowDays + 1).fill(Infinity, 0, ageDays + 1);
+  const daysRun = Math.max(0, daysBetween(current.from, today) + 1);
+  const ageDays = Math.max(0, daysRun - 1);
+  const earlier = dailyLows(periods, today, historyWindowDays + 1).fill(Infinity, 0, daysRun);
   const price = Math.min(...earlier);
   const daysAgo = earlier.indexOf(price);
   if (price < current.price) return { type: 'cheaper', daysAgo, price };

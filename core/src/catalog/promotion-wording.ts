@@ -18,9 +18,11 @@ const noCardWording = /\b(?:no|without|ohne) (?:\S+ )?\S*(?:card|karte|app)\b|gi
 
 const reward = String.raw`(free|gratis|umsonst|geschenkt|kostenlos|half (?:price|off)|halben preis|(\d+) ?%)`;
 const buyGet = new RegExp(
-  String.raw`\b(?:buy|kaufe?) (?:any )?(\d+)\b[^\d$£€]*?(?:get|erhalte|bekomme|,|und) (\d+) [^\d$£€]*?${reward}`,
+  String.raw`\b(?:buy|kaufe?) (?:any )?(\d+)\b[^\d$£€]*?(?:get|erhalte|bekomme|,|und) (\d+) (?!%)[^\d$£€]*?${reward}`,
 );
-const nthReduced = new RegExp(String.raw`\b(\d)(?:nd|rd|th|\.) [^\d$£€]*?${reward}`);
+const nthReduced = new RegExp(
+  String.raw`\b(\d)(?:nd|rd|th|\.) (?:(?:1|item|pack|packung|artikel|produkt|stück|flasche|at|is|for|zum) )*-?${reward}`,
+);
 const plusFree = /(?:^|[^\d.,])(\d+) ?\+ ?(\d+)(?: (?:free|gratis|geschenkt)|$)/;
 const takePay =
   /\b(?:nimm|kaufe?|take|buy) (\d+)\W+(?:und |and )?(?:(?:be)?zahle?|pay(?: for)?) (\d+)(?![.,]?\d| ?€)/;

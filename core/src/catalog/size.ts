@@ -65,19 +65,28 @@ function measureSoldBy(text: string, locale: string): Amount | null {
   return per?.value ? per : null;
 }
 
+const unitPriceInCell = /\([^()]*[=/][^()]*\)|\b1(?:00)? ?[a-z]+ ?=.*/i;
+
+/** Whether the name is the surer of two sizes that differ. Cells hold slips such as "0,75ml" and fillers such as "1 piece". */
+function isNameSurer(inName: Amount, inCell: Amount, byUnitPrice: Amount | null): boolean {
+  const fits = ({ value }: Amount) => byUnitPrice && Math.abs(value / byUnitPrice.value - 1) < 0.05;
+  if (fits(inCell)) return false;
+  if (fits(inName) || inCell.value <= (inCell.measure === 'piece' ? 1 : 0.001)) return true;
+  const places = Math.log10(inCell.value / inName.value);
+  return inCell.measure === inName.measure && Math.abs(places - Math.round(places)) < 0.001;
+}
+
 /** An offer's size from its size cell, or else its name, or else its unit price; and whether it is sold by weight. */
 export function readPack(facts: PackFacts, locale: string): Pick<Offer, 'size' | 'pricedPer'> {
   const sizeText = facts.sizeText?.trim() ?? '';
   const per =
     facts.pricedPer ?? measureSoldBy(sizeText, locale) ?? measureSoldBy(facts.name, locale);
   const pricedPer = per?.measure === 'piece' ? null : per;
-  const inCell = sizeText
-    ? readSize(sizeText.replace(/\([^()]*[=/][^()]*\)|\S+ ?\S* ?=.*/, ''), locale)
-    : null;
-  // Feeds write "1 piece" for any pack, so a name that says more comes first.
-  const isVague = inCell?.measure === 'piece' && inCell.value === 1;
-  if (inCell && !isVague) return { size: inCell, pricedPer };
-  const size =
-    readSize(facts.name, locale) ?? (pricedPer ? null : sizeByUnitPrice(facts)) ?? inCell;
-  return { size: size ?? (pricedPer ? null : per), pricedPer };
+  const inCell = sizeText ? readSize(sizeText.replace(unitPriceInCell, ''), locale) : null;
+  const inName = readSize(facts.name, locale);
+  const byUnitPrice = pricedPer ? null : sizeByUnitPrice(facts);
+  const stated =
+    inName && inCell && isNameSurer(inName, inCell, byUnitPrice) ? inName : (inCell ?? inName);
+  // Flyers put "each" after the price of any pack, so it counts only where nothing else is known.
+  return { size: stated ?? byUnitPrice ?? (pricedPer ? null : per), pricedPer };
 }

@@ -1,13 +1,18 @@
 import type { Amount, Measure } from '../catalog/measure';
+import { readCount } from '../catalog/size-text';
 import { readStoredKind } from '../matching/lexicon/stored';
 import type { Kind } from '../matching/lexicon/tree';
 import { stem, wordsOf } from '../matching/text';
+import { Memo } from '../memo';
+
+const storedKinds = new Memo<string, Kind | null>(10_000);
+const readKind = (stored: string) => readStoredKind(stored)?.kind ?? null;
 
 /** An offer's kind: the first that is a variety of `wanted`, or else the first that this release knows. */
 export function kindOf(kindIds: readonly string[], wanted: Kind | null = null): Kind | null {
   let first: Kind | null = null;
   for (const id of kindIds) {
-    const kind = readStoredKind(id)?.kind ?? null;
+    const kind = storedKinds.get(id, readKind);
     if (kind && (!wanted || kind.lineage.includes(wanted.id))) return kind;
     first ??= kind;
   }
@@ -32,13 +37,27 @@ const onePiece: Amount = { value: 1, measure: 'piece' };
 const several =
   /(?:s|en|eln|äpfel)$|\b(?:pack|bag|bunch|punnet|twin|baby|mini|frozen|(?:dic|slic|chopp|grat|mash|shredd|cook|peel)ed)\b/i;
 
+const wordsOfKind = new Memo<Kind, Set<string>>(1000);
+const stemsOf = ({ entry }: Kind) => new Set(wordsOf(`${entry.en} ${entry.de}`).map(stem));
+
 /** "Iceberg Lettuce" is one lettuce: produce whose name ends in its kind's own word, in the singular. */
-export function impliedSize(name: string, kind: Kind | null): Amount | null {
-  if (!kind?.pieceGrams || (kind.category !== 'fruit' && kind.category !== 'vegetables'))
-    return null;
-  if (several.test(name)) return null;
-  const last = stem(wordsOf(name).pop() ?? '');
-  return wordsOf(`${kind.entry.en} ${kind.entry.de}`).some((word) => stem(word) === last)
-    ? onePiece
-    : null;
+function isOnePiece(name: string, kind: Kind): boolean {
+  if ((kind.category !== 'fruit' && kind.category !== 'vegetables') || several.test(name))
+    return false;
+  return wordsOfKind
+    .get(kind, stemsOf)
+    .has(stem(wordsOf(name.slice(name.lastIndexOf(' ') + 1)).pop() ?? ''));
+}
+
+/** How much of a measure a pack holds, by its size or failing that by its name. Null where that is unknown. */
+export function packAmountIn(
+  measure: Measure,
+  size: Amount | null,
+  name: string,
+  kind: Kind | null,
+): number | null {
+  if (!size) return kind && isOnePiece(name, kind) ? amountIn(measure, onePiece, kind) : null;
+  return (
+    amountIn(measure, size, kind) ?? (measure === 'piece' ? (readCount(name)?.value ?? null) : null)
+  );
 }

@@ -1,7 +1,7 @@
 import type { Amount } from '../catalog/measure';
 import type { Money } from '../catalog/money';
 import { costOf, weighedPack, type Pricing } from './cost';
-import { amountIn, impliedSize, kindOf } from './pack';
+import { amountIn, kindOf, packAmountIn } from './pack';
 import type { Shelf } from './shelf';
 
 /** What buying one offer for an item would come to. */
@@ -63,11 +63,7 @@ export function purchaseAt(
 
   const { measure } = stated ?? shelf.usual;
   const weighed = weighedPack(pricing);
-  const size = amountIn(
-    measure,
-    weighed ?? pricing.size ?? impliedSize(shelf.index.cells.name(row), kind),
-    kind,
-  );
+  const size = packAmountIn(measure, weighed ?? pricing.size, shelf.index.cells.name(row), kind);
   const usual = amountIn(measure, kind && kind.usual, kind) ?? amountIn(measure, shelf.usual, kind);
   const assumed = size ?? usual ?? stated?.value ?? 1;
 
