@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mergeReportSchema } from '../shopper/merge';
 
 export const codeDigits = 6;
 export const codeLifeMinutes = 10;
@@ -27,6 +28,11 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+
+export const verifyReplySchema = sessionSchema.extend({
+  merge: mergeReportSchema.nullable().describe('Set where the address already had an account.'),
+});
+export type VerifyReply = z.infer<typeof verifyReplySchema>;
 
 export const signOutRequestSchema = z.object({
   pushToken: z

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { cursorSchema } from '../browse/offers-page';
+import { isStoreCopy, renewalsSchema, type StoreCopy } from '../browse/store-copy';
 import { categories } from '../catalog/category';
 import { daySchema } from '../catalog/day';
 import { flyerSchema } from '../catalog/flyer';
@@ -10,23 +12,29 @@ import { candidateSchema, tripItemSchema } from '../trip/comparison';
 const localeSchema = z
   .string()
   .max(35)
-  .regex(/^[a-z]{2,3}(-[a-z\d]{2,8})*$/i);
+  .regex(/^[A-Za-z]{2,3}([-_][A-Za-z\d]+)*$/);
 const storeIdsSchema = z.array(z.guid().toLowerCase()).max(200);
 const storeIdsQuerySchema = z
   .string()
-  .describe('Separated by commas. Stores that are unknown or no longer active are left out.')
   .transform((text) => text.split(',').filter(Boolean))
-  .pipe(storeIdsSchema);
+  .pipe(storeIdsSchema)
+  .optional()
+  .describe('Separated by commas; by default, all. Unknown and inactive stores are left out.');
 const dateSchema = daySchema.optional().describe("By default, today in each store's time zone.");
 const limitSchema = z.coerce.number().int().min(1).max(1000);
 
 export const listedStoreSchema = storeSchema.extend({
   revision: z.int().describe("Changes whenever the store's copy does."),
-  renewals: z.record(z.guid(), daySchema).describe("The last day of each source's shelf prices."),
+  renewals: renewalsSchema.describe("The last day of each source's shelf prices."),
 });
 export type ListedStore = z.infer<typeof listedStoreSchema>;
 
 export const storesReplySchema = z.object({ stores: z.array(listedStoreSchema) });
+
+export const copyReplySchema = listedStoreSchema
+  .pick({ revision: true, renewals: true })
+  .extend({ copy: z.custom<StoreCopy>(isStoreCopy) });
+export type CopyReply = z.infer<typeof copyReplySchema>;
 
 export const storesQuerySchema = z.object({ storeIds: storeIdsQuerySchema, date: dateSchema });
 
@@ -36,7 +44,7 @@ export const offersQuerySchema = storesQuerySchema.extend({
   term: tripItemSchema.shape.term.optional().describe('Only what this basket term matches.'),
   locale: localeSchema.optional(),
   limit: limitSchema.default(50),
-  cursor: z.string().max(200).optional(),
+  cursor: cursorSchema.optional(),
 });
 
 export const offersReplySchema = z.object({ offers: z.array(offerSchema) });
