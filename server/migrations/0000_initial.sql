@@ -109,11 +109,77 @@ CREATE TABLE "stores" (
 	"classifier_version" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "basket_items" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"twin_ids" uuid[] NOT NULL,
+	"term" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"position" integer NOT NULL,
+	"swaps" jsonb NOT NULL,
+	CONSTRAINT "basket_items_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"log" jsonb NOT NULL,
+	"revision" integer NOT NULL,
+	CONSTRAINT "devices_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "list_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"twin_ids" uuid[] NOT NULL,
+	"offer_id" uuid,
+	"store_id" uuid,
+	"snapshot_name" text NOT NULL,
+	"snapshot_price" integer,
+	"details" jsonb,
+	"store" jsonb,
+	"valid_to" date,
+	"quantity" integer NOT NULL,
+	"bought" boolean NOT NULL,
+	"added_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "list_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"store_ids" uuid[] NOT NULL,
+	"card_store_ids" uuid[] NOT NULL,
+	"locale" text,
+	"push_token" text
+);
+--> statement-breakpoint
+CREATE TABLE "watched_items" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"twin_ids" uuid[] NOT NULL,
+	"term" text NOT NULL,
+	"store_ids" uuid[] NOT NULL,
+	"notify" boolean NOT NULL,
+	"target" jsonb,
+	"added_at" timestamp with time zone NOT NULL,
+	"seen_at" timestamp with time zone,
+	"last_match_at" timestamp with time zone,
+	"news" jsonb NOT NULL,
+	"watching_since" timestamp with time zone NOT NULL,
+	CONSTRAINT "watched_items_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyer_pages" ADD CONSTRAINT "flyer_pages_flyer_id_flyers_id_fk" FOREIGN KEY ("flyer_id") REFERENCES "public"."flyers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyers" ADD CONSTRAINT "flyers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyers" ADD CONSTRAINT "flyers_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_items" ADD CONSTRAINT "basket_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_entries" ADD CONSTRAINT "list_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watched_items" ADD CONSTRAINT "watched_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_access" ON "sessions" USING btree ("access_hash");--> statement-breakpoint
 CREATE INDEX "sessions_refresh" ON "sessions" USING btree ("refresh_hash");--> statement-breakpoint
