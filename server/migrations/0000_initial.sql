@@ -71,7 +71,13 @@ CREATE TABLE "offers" (
 	"image_url" text,
 	"valid_from" date NOT NULL,
 	"valid_to" date,
-	"search" "tsvector" NOT NULL
+	"search" "tsvector" NOT NULL,
+	"feed_category" text,
+	"feed_themes" text[] NOT NULL,
+	"revision" integer NOT NULL,
+	"changed_revision" integer NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	"previous_price" integer
 );
 --> statement-breakpoint
 CREATE TABLE "past_prices" (
@@ -79,12 +85,52 @@ CREATE TABLE "past_prices" (
 	"source_id" uuid NOT NULL,
 	"price" integer NOT NULL,
 	"valid_from" date NOT NULL,
-	"valid_to" date NOT NULL
+	"valid_to" date NOT NULL,
+	"revision" integer
 );
 --> statement-breakpoint
 CREATE TABLE "pictures" (
 	"name" text PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"width_px" integer NOT NULL,
+	"height_px" integer NOT NULL,
 	"webp" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replaced_offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"flyer_id" uuid,
+	"product_id" uuid,
+	"name" text NOT NULL,
+	"brand" text,
+	"category" text NOT NULL,
+	"themes" text[] NOT NULL,
+	"keywords" text[] NOT NULL,
+	"kinds" text[] NOT NULL,
+	"price" integer,
+	"regular_price" integer,
+	"card_price" integer,
+	"priced_per_value" double precision,
+	"priced_per_measure" text,
+	"size_value" double precision,
+	"size_measure" text,
+	"unit" text NOT NULL,
+	"unit_price" integer,
+	"promotion" jsonb,
+	"prior_low" integer,
+	"barcode" text,
+	"image_url" text,
+	"valid_from" date NOT NULL,
+	"valid_to" date,
+	"search" "tsvector" NOT NULL,
+	"feed_category" text,
+	"feed_themes" text[] NOT NULL,
+	"revision" integer NOT NULL,
+	"changed_revision" integer NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	"previous_price" integer
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
@@ -92,7 +138,11 @@ CREATE TABLE "sources" (
 	"store_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"imported_at" timestamp with time zone NOT NULL,
-	"current_until" date NOT NULL
+	"current_until" date NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	"encoding" text,
+	"mapping" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"undo" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "stores" (
@@ -192,5 +242,8 @@ CREATE INDEX "offers_source" ON "offers" USING btree ("store_id","source_id");--
 CREATE INDEX "offers_product" ON "offers" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_search" ON "offers" USING gin ("search");--> statement-breakpoint
 CREATE INDEX "past_prices_product" ON "past_prices" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "past_prices_source" ON "past_prices" USING btree ("source_id","valid_to");--> statement-breakpoint
+CREATE INDEX "pictures_store" ON "pictures" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "replaced_offers_source" ON "replaced_offers" USING btree ("store_id","source_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sources_name" ON "sources" USING btree ("store_id","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_name" ON "stores" USING btree (lower("name"));
