@@ -12,11 +12,18 @@ export interface When {
   day?: Day | null;
 }
 
+/** Neighbouring rows with the same kinds. */
+interface Run {
+  start: number;
+  end: number;
+}
+
 /** A store's copy, opened for reading by row. Opening costs nothing, and offers are made on demand. */
 export class StoreIndex {
   readonly size: number;
   /** Reads one field of a row, for scans that need no whole offer. */
   readonly cells: { [Field in keyof Cells]: (row: number) => Cells[Field] };
+  private runsByKind: Map<string, Run[]> | null = null;
 
   constructor(
     readonly store: IndexedStore,
@@ -48,13 +55,13 @@ export class StoreIndex {
     return validity.from <= day && day <= this.lastDayOf(validity);
   }
 
-  /** The rows whose kinds pass a test, which is asked once for each set of kinds. */
-  rowsOfKinds(passes: (kinds: readonly string[]) => boolean): number[] {
+  /** In order, the rows that have any of these stored kinds. */
+  rowsOfKinds(kinds: Iterable<string>): number[] {
+    const runsByKind = (this.runsByKind ??= this.findRuns());
+    const runs = new Set([...kinds].flatMap((kind) => runsByKind.get(kind) ?? []));
     const rows: number[] = [];
-    let start = 0;
-    for (const end of this.copy.kindRunEnds) {
-      if (passes(this.cells.kinds(start))) for (let row = start; row < end; row++) rows.push(row);
-      start = end;
+    for (const { start, end } of [...runs].sort((a, b) => a.start - b.start)) {
+      for (let row = start; row < end; row++) rows.push(row);
     }
     return rows;
   }
@@ -112,6 +119,19 @@ export class StoreIndex {
       validFrom: validity.from,
       validTo: this.lastDayOf(validity),
     };
+  }
+
+  private findRuns(): Map<string, Run[]> {
+    const runsByKind = new Map<string, Run[]>();
+    let start = 0;
+    for (const end of this.copy.kindRunEnds) {
+      const run = { start, end };
+      for (const kind of this.cells.kinds(start)) {
+        runsByKind.set(kind, [...(runsByKind.get(kind) ?? []), run]);
+      }
+      start = end;
+    }
+    return runsByKind;
   }
 
   /** A shelf price whose source is gone runs on no day. */

@@ -2,7 +2,7 @@ import { matches, offerWords } from '../matching/match';
 import { readTerm, type Term } from '../matching/term';
 import { Memo } from '../memo';
 import type { StoreIndex } from './store-index';
-import { rowsInAll, textAt, wordIndexBy } from './word-index';
+import { rowsInAll, wordFinder } from './word-index';
 
 const terms = new Memo<string, Term>(5000);
 
@@ -13,13 +13,25 @@ export function termAt({ store }: StoreIndex, text: string, shopperLocale: strin
   );
 }
 
-const wordIndexOf = wordIndexBy(offerWords);
+/** The fields of a row that the matcher reads. */
+export function textAt({ cells }: StoreIndex, row: number) {
+  return {
+    row,
+    name: cells.name(row),
+    brand: cells.brand(row),
+    keywords: cells.keywords(row),
+    category: cells.category(row),
+    kinds: cells.kinds(row),
+  };
+}
+
+const findWord = wordFinder(offerWords);
 
 /** The rows that match a term, whether or not they run. */
 export function rowsMatching(index: StoreIndex, term: Term): number[] {
   const rows = term.kind
-    ? index.rowsOfKinds((kinds) => kinds.some((kind) => term.accepts.has(kind)))
-    : rowsInAll(term.words.map((word) => wordIndexOf(index).get(word) ?? []));
+    ? index.rowsOfKinds(term.accepts)
+    : rowsInAll(term.words.map((word) => findWord(index, word, (tokens) => tokens.includes(word))));
   if (term.kind && term.qualifiers.length === 0) return rows;
   return rows.filter((row) => matches(term, textAt(index, row)));
 }

@@ -5,7 +5,7 @@ import type { Offer } from './offer';
 
 export const historyWindowDays = 30;
 /** With fewer days of earlier prices than this, no price is called a low. */
-const minHistoryDays = 7;
+export const minHistoryDays = 7;
 const chartDays = 90;
 
 /** A product's price from one day to another, both included. Periods may overlap or leave gaps. */

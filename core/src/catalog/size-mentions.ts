@@ -37,6 +37,8 @@ const rangeStart = new RegExp(
   `(${number}) ?(?:${unitPattern})?(?:[-–]| (?:to|bis|or|oder) |( [-–] | ?/ ?))$`,
 );
 
+const portions = /tea ?bags|pods|capsules|sachets|tablets|slices/;
+
 const piece: Amount = { value: 1, measure: 'piece' };
 
 function readMention(found: RegExpExecArray, text: string, locale: string): Mention | null {
@@ -53,11 +55,13 @@ function readMention(found: RegExpExecArray, text: string, locale: string): Ment
   const [, lowFigure, looseLink] = rangeStart.exec(before) ?? [];
   const high = read(figure);
   const low = lowFigure ? read(lowFigure) : high;
-  const isRange = low < high && low * (looseLink ? 2 : 8) >= high;
+  const isRange = low < high && low * (looseLink ? 3 : 8) >= high;
   if ((!isRange && noSizeBefore.test(before)) || noSizeAfter.test(text.slice(to))) return null;
 
   const each = times(unit, isRange ? low : high);
-  const count = Number(outer) * Number(inner) * Number(trailing);
+  // "Tea Bags 232g x80" gives the weight of all eighty.
+  const count =
+    Number(outer) * Number(inner) * (trailing === 1 || portions.test(text) ? 1 : Number(trailing));
   return each.value > 0 && count > 0 ? { each, count, isPack: Boolean(packWord), from, to } : null;
 }
 

@@ -59,6 +59,8 @@ function withCount(measured: Mention, counted: Mention, text: string): Amount {
   const link = text.slice(counted.to, measured.from);
   if (saysEach.test(text.slice(measured.to)) && (counted.isPack || one.value < 0.6)) return all;
   if (/^ ?(?:x|à|a|of) ?$/.test(link)) return all;
+  // In any language, "60 l, 20 pieces" is bags.
+  if (pieces.value > 1 && one.measure === 'l' && one.value >= 10) return pieces;
   if (pieces.value === 1 || !counted.isPack) return one;
   const wording = text.slice(measured.from, measured.to);
   if (one.measure === 'l') {

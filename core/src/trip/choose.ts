@@ -4,7 +4,7 @@ import type { Offer } from '../catalog/offer';
 import { Memo } from '../memo';
 import { candidateOf } from './candidates';
 import type { Match, TripItem } from './comparison';
-import { bestPurchase, purchaseAt, type Purchase, type Wish } from './rank';
+import { bestAmong, contendersOf, purchaseAt, type Purchase, type Wish } from './rank';
 import { shelfOf, type Shelf } from './shelf';
 
 /** What a store gives for one item. */
@@ -20,6 +20,7 @@ export interface Visit {
 
 interface Remembered {
   shelf: Shelf;
+  contenders: readonly number[];
   /** By quantity and card. */
   choices: (Choice | undefined)[];
 }
@@ -30,9 +31,14 @@ const memoOf = perRenewal(
   () => new Memo<string, Remembered>(500_000, ({ shelf }) => 250 + shelf.rows.length),
 );
 
-function chooseFrom(shelf: Shelf, term: string, wish: Wish, swappedRow: number | null): Choice {
+function chooseFrom(
+  { shelf, contenders }: Remembered,
+  term: string,
+  wish: Wish,
+  swappedRow: number | null,
+): Choice {
   const { index, rows } = shelf;
-  const best = bestPurchase(shelf, wish);
+  const best = bestAmong(shelf, contenders, wish);
   if (!best) {
     const row = rows.find((candidate) => shelf.named?.has(candidate) !== false);
     return { purchase: null, unpriced: row === undefined ? null : index.offerAt(row) };
@@ -57,18 +63,13 @@ export function choose(
   { index, day, locale, hasCard }: Visit,
   { term, quantity, swaps }: TripItem,
 ): Choice {
-  const { shelf, choices } = memoOf(index).get(`${day} ${locale} ${term}`, () => ({
-    shelf: shelfOf(index, term, locale, day),
-    choices: [],
-  }));
+  const known = memoOf(index).get(`${day} ${locale} ${term}`, () => {
+    const shelf = shelfOf(index, term, locale, day);
+    return { shelf, contenders: contendersOf(shelf), choices: [] };
+  });
+  const wish = { quantity, hasCard };
   const swap = swaps?.[index.store.id];
-  if (swap || quantity > maxRememberedQuantity) {
-    return chooseFrom(shelf, term, { quantity, hasCard }, swap ? index.rowOf(swap) : null);
-  }
-  return (choices[quantity * 2 - (hasCard ? 1 : 2)] ??= chooseFrom(
-    shelf,
-    term,
-    { quantity, hasCard },
-    null,
-  ));
+  if (swap) return chooseFrom(known, term, wish, index.rowOf(swap));
+  if (quantity > maxRememberedQuantity) return chooseFrom(known, term, wish, null);
+  return (known.choices[quantity * 2 - (hasCard ? 1 : 2)] ??= chooseFrom(known, term, wish, null));
 }

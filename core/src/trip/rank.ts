@@ -86,7 +86,7 @@ export function purchaseAt(
   };
 }
 
-export function bestFirst(a: Purchase, b: Purchase): number {
+function bestFirst(a: Purchase, b: Purchase): number {
   return (
     a.tier - b.tier || a.score - b.score || a.cost - b.cost || b.amount - a.amount || a.row - b.row
   );
@@ -97,11 +97,24 @@ export function rank(shelf: Shelf, wish: Wish): Purchase[] {
   return shelf.rows.flatMap((row) => purchaseAt(shelf, row, wish) ?? []).sort(bestFirst);
 }
 
-export function bestPurchase(shelf: Shelf, wish: Wish): Purchase | null {
-  let best: Purchase | null = null;
-  for (const row of shelf.rows) {
+export function bestAmong(shelf: Shelf, rows: readonly number[], wish: Wish): Purchase | null {
+  return rows.reduce<Purchase | null>((best, row) => {
     const purchase = purchaseAt(shelf, row, wish);
-    if (purchase && (!best || bestFirst(purchase, best) < 0)) best = purchase;
-  }
-  return best;
+    return purchase && (!best || bestFirst(purchase, best) < 0) ? purchase : best;
+  }, null);
+}
+
+/** The rows that can be best for some quantity or card. Of those at a flat price, one always wins. */
+export function contendersOf(shelf: Shelf): readonly number[] {
+  if (shelf.term.amount) return shelf.rows;
+  const { cells } = shelf.index;
+  const flat: number[] = [];
+  const varying: number[] = [];
+  shelf.rows.forEach((row) => {
+    const varies =
+      cells.promotion(row)?.rule || cells.pricedPer(row) || cells.cardPrice(row) !== null;
+    (varies ? varying : flat).push(row);
+  });
+  const best = bestAmong(shelf, flat, { quantity: 1, hasCard: false });
+  return best ? [best.row, ...varying] : varying;
 }

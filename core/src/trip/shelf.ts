@@ -1,6 +1,5 @@
 import type { StoreIndex } from '../browse/store-index';
-import { rowsMatching, termAt } from '../browse/term-rows';
-import { textAt } from '../browse/word-index';
+import { rowsMatching, termAt, textAt } from '../browse/term-rows';
 import type { Day } from '../catalog/day';
 import type { Amount } from '../catalog/measure';
 import { kindById, type Kind } from '../matching/lexicon/tree';
