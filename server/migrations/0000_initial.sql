@@ -13,6 +13,7 @@ CREATE TABLE "sessions" (
 	"previous_refresh_hash" text,
 	"next_access_hash" text,
 	"next_refresh_hash" text,
+	"merge" jsonb,
 	"code_hash" text,
 	"code_expires_at" timestamp with time zone
 );
