@@ -1,0 +1,135 @@
+import { normalise } from '@grocery/core/matching/text';
+import type { Field } from './fields';
+
+/** A header without case, accents, spaces, a currency or a note on tax: "Größe (EUR)" is `grosse`. */
+export function headerKey(header: string): string {
+  return normalise(
+    header
+      .slice(0, 200)
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .replaceAll('_', ' '),
+  )
+    .replace(/^g:|\b(?:in )?(?:euro?|gbp|usd|cad|aud|nzd|chf|cents?|pence)\b/g, '')
+    .replace(/\b(?:incl?|inkl)\.? (?:vat|tax|mwst|ust)\b/, '')
+    .replace(/([aou])e(?=ss|lt|ll|hr|ndl|ft|rt|rer|gb)/g, '$1')
+    .replace('%', 'percent')
+    .replace('#', 'no')
+    .replace(/[^a-z\d]/g, '');
+}
+
+const of = '(?:products?|produkt|item|article|artikel|art|offer|deal|prod|sku)';
+const price = '(?:prices?|pricing|preis)';
+const figure = '(?:amount|value|numeric|num|text|raw|str|string|formatted|brutto|gross)?';
+/** "Sale price", and `price.sale` as nested records have it. */
+const priced = (words: string) =>
+  `${of}?(?:${price}?(?:${words})s?${price}|${price}(?:${words}))${figure}`;
+const period =
+  '(?:valid|validity|offer|promo|promotion|sale|deal|flyer|price|gultig|aktions?|angebots?)';
+
+/** Whole headers for each field, the most telling first: English, German, then Croatian. */
+const headers: Record<Field, string[]> = {
+  store: [
+    '(?:store|retailer|merchant|supermarket|chain|shop|banner)(?:name)?',
+    'handler|supermarkt|markt|geschaft|laden|kette',
+  ],
+  id: [
+    `${of}?id`,
+    `\\w*sku|${of}(?:code|number|no|nr|num|nummer)|stockcode|sifra(?:proizvoda|artikla)?`,
+  ],
+  name: [
+    `${of}(?:name|title|titel|bezeichnung)`,
+    'names?|title|titel|bezeichnung|(?:display|full)name|naziv(?:proizvoda|artikla)?',
+    `${of}(?:description|desc|text|beschreibung)`,
+    'product|produkt|item|article|artikel|ware',
+    'description|beschreibung',
+  ],
+  brand: [`${of}?(?:brands?|marken?)(?:name)?|marka(?:proizvoda)?`, 'manufacturer|hersteller'],
+  size: [
+    `(?:${of}|pack|package|packaging|selling|unit)?size|unitpricingmeasure`,
+    '(?:packungs|gebinde|verpackungs)?grosse|grammage|grammatur|(?:netto|packungs)?inhalt|(?:netto)?fullmenge',
+    'net(?:weight|contents?|quantity)|netokolicina',
+    `(?:${of}|pack|package)?(?:weight|volume|quantity)|gewicht|menge|gebinde|pack|package|packung`,
+  ],
+  price: [
+    // What the flyer prints says whether its figure is for one, for two or for a pound.
+    'pricedisplay',
+    `${of}?${price}`,
+    priced(
+      'current|now|final|selling|actual|new|shelf|verkauf|aktueller|neuer|neu|end|einzel|brutto|vk',
+    ),
+    `${of}?${price}${price}?${figure}|(?:formatted|display|raw)price`,
+    'retailprice|now|vk|vkbrutto|mpc|maloprodajnacijena|cijena',
+  ],
+  sale_price: [
+    priced(
+      'sale|offer|promo|promotion|promotional|special|deal|discount|discounted|reduced|aktion|angebot|sonder',
+    ),
+    '(?:mpc|maloprodajnacijena)\\w*pos\\w*obli\\w*|akcijskacijena',
+  ],
+  regular_price: [
+    priced(
+      'regular|reg|original|was|old|normal|previous|full|standard|before|compareat|strike|strikethrough|regularer|alter|alt|statt|streich',
+    ),
+    `${priced('list|listen')}|was|statt|rrp|msrp|mrp|uvp`,
+  ],
+  unit_price: [
+    priced('unit|perunit|comparison|cup|grund'),
+    `${price}(?:per|pro|je)?(?:kg|kilo|lb|l|litre|liter|100g|100ml|einheit)|(?:kilo|liter)preis`,
+    'cijena(?:zajedinicumjere|pojm|pojedinicimjere)',
+  ],
+  card_price: [
+    priced(
+      'card|loyalty|loyaltycard|member|club|clubcard|nectar|app|karten|kundenkarten|mitkarte|mitglieder',
+    ),
+  ],
+  promotion: [
+    '(?:promotion|promo|offer|deal|aktion|angebot)s?(?:text|description|label|details)?',
+    'specialoffer|multibuy|salestory',
+  ],
+  category: [
+    `${of}?(?:category|categories|kategorie)(?:name)?|kategorija(?:proizvoda)?`,
+    'producttype|(?:sub|main)category(?:name)?|categoryl?[12]|warengruppe|(?:produkt|artikel)gruppe',
+    'department|aisle|abteilung|googleproductcategory',
+  ],
+  themes: ['themes?|thema|themen'],
+  keywords: ['keywords?|tags|(?:stich|schlag)wort(?:e|er)?|suchbegriffe'],
+  barcode: [
+    `${of}?(?:barcodes?|(?:ean|gtin|upc)(?:8|12|13|14|code|nummer|nr)?|eangtin|gtinean|strichcode|barkod)`,
+  ],
+  image: [
+    `(?:${of}|main)?(?:images?|img|picture|photo|bild|foto)(?:url|link|src)?`,
+    'thumbnail(?:url)?',
+  ],
+  valid_from: [
+    `${period}(?:from|start|starts|von|vom|ab|beginn)(?:date)?`,
+    'start(?:date|datum|s|sat)?|date(?:from|start)|from(?:date)?|von|beginn',
+  ],
+  valid_to: [
+    `(?:price)?${period}(?:to|until|till|through|thru|end|ends|bis|ende)(?:date)?`,
+    'end(?:date|datum|s|sat|e)?|date(?:to|end)|to(?:date)?|until|expires|bis',
+  ],
+  dates: [`${period}(?:dates|period|zeitraum)|dates|validity|gultigkeit|zeitraum`],
+  sale_dates: ['salepriceeffectivedate|saledates'],
+  currency: [`${price}?currency(?:code)?|wahrung|valuta`],
+  unit: [
+    '(?:size|weight|pack|package|quantity)unit|(?:mengen|inhalts|mass)einheit',
+    'units?|uom|unitofmeasure|einheit|jedinicamjere',
+  ],
+  price_per: ['priced?per|postpricetext|pricesuffix'],
+  multibuy_count: ['prepricetext|priceprefix', 'multibuy(?:count|qty|quantity)'],
+  multibuy_price: ['multibuy(?:price|total)'],
+  description: ['description|beschreibung|subtitle|untertitel'],
+  availability: ['availability|verfugbarkeit'],
+};
+
+const patterns = new Map(
+  Object.entries(headers).map(([field, sources]) => [
+    field,
+    sources.map((source) => new RegExp(`^(?:${source})$`)),
+  ]),
+);
+
+/** How well a header names a field: 0 is best, and -1 is not at all. */
+export function headerRank(field: Field, key: string): number {
+  return patterns.get(field)?.findIndex((pattern) => pattern.test(key)) ?? -1;
+}

@@ -1,0 +1,59 @@
+import { historyWindowDays, minHistoryDays } from '@grocery/core/catalog/history';
+import { sql } from 'drizzle-orm';
+import type { Session } from '../transaction';
+
+/**
+ * Keeps each published price that `changes` is about to end, up to the day before its successor.
+ * One that is replaced on its first day keeps that day. One that never began is no history.
+ */
+export async function recordEndedPrices(tx: Session): Promise<void> {
+  await tx.execute(sql`
+    insert into past_prices (product_id, source_id, price, valid_from, valid_to, revision)
+    select o.product_id, o.source_id, o.price, o.valid_from, ended.valid_to, t.revision
+    from changes c
+    join offers o using (id)
+    join targets t on t.source_id = c.source_id
+    join sources s on s.id = c.source_id
+    left join incoming i on i.id = c.id
+    cross join lateral (select greatest(o.valid_from, least(
+      coalesce(o.valid_to, s.current_until),
+      case when c.valid_from > o.valid_from then c.valid_from else t.today end - 1
+    )) as valid_to) ended
+    where c.change <> 'added' and o.product_id is not null and o.price is not null
+      and o.valid_from <= t.today
+      and (i.price, c.product_id) is distinct from (o.price, o.product_id)
+      and not exists (
+        select from past_prices p
+        where (p.product_id, p.source_id, p.price, p.valid_from, p.valid_to)
+          = (o.product_id, o.source_id, o.price, o.valid_from, ended.valid_to))`);
+}
+
+/** Core's `priorLowOf`, for every offer of the products in `changes`. */
+export async function refreshPriorLows(tx: Session): Promise<void> {
+  await tx.execute(sql`
+    with touched as materialized (
+      select o.id, o.product_id, o.price, o.prior_low, o.valid_from,
+        coalesce(o.valid_to, s.current_until) as valid_to
+      from offers o join sources s on s.id = o.source_id
+      where o.product_id in (select product_id from changes)
+    ), periods as (
+      select product_id, price, valid_from, valid_to from touched where price is not null
+      union all
+      select product_id, price, valid_from, valid_to from past_prices
+      where product_id in (select product_id from changes)
+    ), earlier as (
+      select t.id, min(p.price) as low, range_agg(daterange(
+        greatest(p.valid_from, t.valid_from - ${historyWindowDays}::int),
+        least(p.valid_to + 1, t.valid_from))) as days
+      from touched t join periods p using (product_id)
+      where p.valid_from < t.valid_from and p.valid_from <= p.valid_to
+        and p.valid_to >= t.valid_from - ${historyWindowDays}::int
+      group by t.id
+    ), lows as (
+      select id, low from earlier
+      where (select sum(upper(span) - lower(span)) from unnest(days) span) >= ${minHistoryDays}
+    ), stale as materialized (
+      select id, low from touched left join lows using (id) where prior_low is distinct from low
+    )
+    update offers o set prior_low = stale.low from stale where o.id = stale.id`);
+}

@@ -1,0 +1,56 @@
+import { classifierVersion } from '@grocery/core/matching/classify';
+import { eq, ne, sql } from 'drizzle-orm';
+import { stores } from '../catalog/tables';
+import type { Database } from '../database/connect';
+import { lexiconColumns } from './rows/kinds';
+import { lockStore, type StoreRow } from './stores/lock';
+import { announceChange, inTransaction, type Session } from './transaction';
+
+type Described = Parameters<typeof lexiconColumns>[0] & Record<string, unknown> & { id: string };
+
+/** Redoes a locked store's kinds if another lexicon made them. Gives the store as it then is. */
+export async function reclassifyStore(tx: Session, store: StoreRow): Promise<StoreRow> {
+  if (store.classifierVersion === classifierVersion()) return store;
+  await tx.execute(sql`
+    declare described cursor for
+    select id, name, brand, keywords, feed_category as category, feed_themes as themes
+    from offers where store_id = ${store.id}`);
+  let changed = 0;
+  for (;;) {
+    // Small batches, since a server does this between requests.
+    const { rows } = await tx.execute<Described>(sql`fetch 500 from described`);
+    if (rows.length === 0) break;
+    const redone = rows.map((row) => ({ id: row.id, ...lexiconColumns(row, store) }));
+    const { rowCount } = await tx.execute(sql`
+      update offers o
+      set kinds = n.kinds, category = n.category, themes = n.themes, search = n.search
+      from json_to_recordset(${JSON.stringify(redone)})
+        as n(id uuid, kinds text[], category text, themes text[], search tsvector)
+      where o.id = n.id
+        and (o.kinds, o.category, o.themes, o.search) <> (n.kinds, n.category, n.themes, n.search)`);
+    changed += rowCount ?? 0;
+  }
+  await tx.execute(sql`close described`);
+
+  const after = {
+    classifierVersion: classifierVersion(),
+    revision: store.revision + Math.sign(changed),
+  };
+  await tx.update(stores).set(after).where(eq(stores.id, store.id));
+  if (changed > 0) await announceChange(tx, store.id);
+  return { ...store, ...after };
+}
+
+/** Brings every store up to this release's lexicon. Instances that start together share the work. */
+export async function reclassifyStores(db: Database): Promise<void> {
+  const stale = await db
+    .select({ name: stores.name })
+    .from(stores)
+    .where(ne(stores.classifierVersion, classifierVersion()));
+  for (const { name } of stale) {
+    await inTransaction(db, async (tx) => {
+      const store = await lockStore(tx, name);
+      if (store) await reclassifyStore(tx, store);
+    });
+  }
+}

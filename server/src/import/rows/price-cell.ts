@@ -1,0 +1,63 @@
+import type { Amount } from '@grocery/core/catalog/measure';
+import type { Money } from '@grocery/core/catalog/money';
+import type { Promotion } from '@grocery/core/catalog/promotion';
+import { readPromotion } from '@grocery/core/catalog/promotion-wording';
+import { splitPerMeasure } from '@grocery/core/catalog/size';
+import { signIn } from '../cells/currency';
+import { checkSign, readPrice } from '../cells/price';
+import type { Field } from '../columns/fields';
+import type { Row } from '../columns/table';
+import { limits } from '../limits';
+import { Skip } from './skip';
+import type { RowStyle } from './style';
+
+/** Flyers put prices and wording into the same column, so any price cell may hold either. */
+export interface PriceCell {
+  price: Money | null;
+  per: Amount | null;
+  promotion: Promotion | null;
+}
+
+export const emptyCell: PriceCell = { price: null, per: null, promotion: null };
+
+const dealWording = /\d ?%|\d.* off\b|\bsave\b.*\d|\bhalf price|\bcoupon|rabatt|\bspare?n?\b.*\d/i;
+/** As in "£1.20 (£2.40/kg)". */
+const unitPriceAfter = /(?<=\d.*) ?\([^()]*(?:\/|=|per |pro |je )[^()]*\)$/;
+
+function readFigureCell(row: Row, field: Field, style: RowStyle): PriceCell | Skip {
+  const column = style.column(field);
+  const cell = row.cell(field);
+  let price = readPrice(cell, column);
+  let { per } = column;
+  if (price instanceof Skip && price.code === 'bad-price' && typeof cell === 'string') {
+    const own = cell.replace(unitPriceAfter, '');
+    const parts = own.includes('(') ? null : splitPerMeasure(own, style.store.locale);
+    price = readPrice(parts?.priceText ?? own, column);
+    per = parts?.per ?? per;
+  }
+  if (price instanceof Skip) return price;
+  // Retailers write 0 for "none".
+  return price === 0 ? emptyCell : { price, per, promotion: null };
+}
+
+/** A yes, a no or a bare number in a promotion column tells a shopper nothing. */
+const flag = /^(?:true|false|yes|no|ja|nein|wahr|falsch|[ynjx]|\d+(?:\.0)?)$/i;
+
+export function readPriceCell(row: Row, field: Field, style: RowStyle): PriceCell | Skip {
+  const text = row.text(field);
+  const isWording = field === 'promotion';
+  if (!text || (isWording && flag.test(text))) return emptyCell;
+  if (text.length > limits.nameLength) {
+    return isWording ? emptyCell : new Skip('bad-price', 'is not a price').at(row, field);
+  }
+
+  const { currency } = style.store;
+  const sign = signIn(text) ?? style.column(field).sign;
+  const read = (sign ? checkSign(sign, currency) : null) ?? readFigureCell(row, field, style);
+  if (!(read instanceof Skip)) return read;
+  const promotion = read.code === 'bad-price' ? readPromotion(text, currency) : null;
+  if (promotion && (isWording || promotion.rule || dealWording.test(text))) {
+    return { ...emptyCell, promotion };
+  }
+  return read.at(row, field);
+}

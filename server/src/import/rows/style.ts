@@ -1,0 +1,74 @@
+import type { Day } from '@grocery/core/catalog/day';
+import type { Amount } from '@grocery/core/catalog/measure';
+import { splitPerMeasure } from '@grocery/core/catalog/size';
+import { Memo } from '@grocery/core/memo';
+import { signIn } from '../cells/currency';
+import { readDay, type DayOrder } from '../cells/day';
+import type { DecimalMark, PriceStyle } from '../cells/price';
+import { fields, type Field } from '../columns/fields';
+import { headerOf, type Table } from '../columns/table';
+import type { OpenStore } from '../stores/open';
+import type { Skip } from './skip';
+import type { Survey } from './survey';
+
+interface PriceColumn extends PriceStyle {
+  /** What the header says for all its cells, as in "Price per kg (EUR)". */
+  sign: string | undefined;
+  per: Amount | null;
+}
+
+/** How one table writes one store's prices and days. */
+export interface RowStyle {
+  store: OpenStore;
+  column: (field: Field) => PriceColumn;
+  day: (text: string, end: 'first' | 'last') => Day | Skip;
+}
+
+/** The first evidence that there is decides. Evidence for both ways decides nothing. */
+function settle<T>(...evidence: T[][]): T | null {
+  const [only = null, other] = new Set(evidence.find((found) => found.length > 0));
+  return other ? null : only;
+}
+
+function marksOf(locale: string): DecimalMark[] {
+  return [(1.5).toLocaleString(locale).includes(',') ? ',' : '.'];
+}
+
+function ordersOf(locale: string): DayOrder[] {
+  const [first] = new Intl.DateTimeFormat(locale).formatToParts(0);
+  if (first?.type === 'day') return ['day-first'];
+  return first?.type === 'month' ? ['month-first'] : [];
+}
+
+function measureIn(header: string, locale: string): Amount | null {
+  const [, measure] =
+    /(?:per|pro|je|\/|^)[ _]?(kg|kilo|lb|lit(?:re|er)|l\b|100 ?(?:g|ml))/i.exec(header) ?? [];
+  return measure ? (splitPerMeasure(`1/${measure}`, locale)?.per ?? null) : null;
+}
+
+export function styleOf(table: Table, survey: Survey, store: OpenStore): RowStyle {
+  // A locale that was only guessed must not turn 1.299 into a thousand euros.
+  const locales = store.isLocaleGuessed ? [] : [store.locale];
+  const order = settle([...survey.orders], locales.flatMap(ordersOf));
+  const allMarks = [...survey.marks.values()].flatMap((marks) => [...marks]);
+
+  function describe(field: Field): PriceColumn {
+    const header = headerOf(table, field);
+    const ownMarks = [...(survey.marks.get(field) ?? [])];
+    return {
+      currency: store.currency,
+      decimalMark: settle(ownMarks, allMarks, locales.flatMap(marksOf)),
+      isMinor: /(?<![a-z])(?:cents?|pence)\b/i.test(header.replace(/([a-z])([A-Z])|_/g, '$1 $2')),
+      sign: signIn(header),
+      per: measureIn(header, store.locale),
+    };
+  }
+
+  const columns = new Memo<Field, PriceColumn>(fields.length);
+  const days = new Memo<string, Day | Skip>(10_000);
+  return {
+    store,
+    column: (field) => columns.get(field, describe),
+    day: (text, end) => days.get(end + text, () => readDay(text, end, { ...store, order })),
+  };
+}

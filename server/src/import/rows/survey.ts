@@ -1,0 +1,89 @@
+import { signIn } from '../cells/currency';
+import { orderShownBy, splitRange, type DayOrder } from '../cells/day';
+import { markShownBy, splitPrice, type DecimalMark } from '../cells/price';
+import { dayFields, priceFields, type Field } from '../columns/fields';
+import { headerOf, type Row, type Table } from '../columns/table';
+import { limits, overLimit } from '../limits';
+import { isPicturePath } from '../pictures/address';
+
+/** What a table shows about one of its stores. */
+export interface StoreClues {
+  /** How many rows bear each currency sign. */
+  signs: Map<string, number>;
+  someNames: string[];
+  picturePaths: Set<string>;
+  hasDated: boolean;
+  hasUndated: boolean;
+}
+
+/** What must be known of a whole table before any one row can be read. */
+export interface Survey {
+  rows: number;
+  marks: Map<Field, Set<DecimalMark>>;
+  orders: Set<DayOrder>;
+  /** By the text of the store column, which is empty where there is none. */
+  stores: Map<string, StoreClues>;
+}
+
+function surveyPrices(row: Row, { marks }: Survey, { signs }: StoreClues): void {
+  let sign: string | undefined = row.text('currency');
+  for (const [field, shown] of marks) {
+    const cell = row.cell(field);
+    if (!cell || typeof cell === 'number') continue;
+    const parts = splitPrice(cell);
+    const mark = parts && markShownBy(parts.figure);
+    if (mark) shown.add(mark);
+    sign ||= parts
+      ? (parts.signs.find((found) => found.length === 3) ?? parts.signs[0])
+      : signIn(cell);
+  }
+  sign ||= signIn(
+    `${headerOf(row.table, 'price')} ${row.text('promotion')} ${row.text('unit_price')} ${row.text('size')}`,
+  );
+  if (sign) signs.set(sign, (signs.get(sign) ?? 0) + 1);
+}
+
+function cluesFor(row: Row, { stores }: Survey): StoreClues {
+  const name = row.text('store');
+  const clues = stores.get(name) ?? {
+    signs: new Map<string, number>(),
+    someNames: [],
+    picturePaths: new Set<string>(),
+    hasDated: false,
+    hasUndated: false,
+  };
+  if (stores.set(name, clues).size > limits.stores) {
+    throw overLimit(row.table.name, limits.stores, 'stores');
+  }
+  return clues;
+}
+
+export async function surveyTable(table: Table): Promise<Survey> {
+  const survey: Survey = {
+    rows: 0,
+    marks: new Map(priceFields.map((field) => [field, new Set()])),
+    orders: new Set(),
+    stores: new Map(),
+  };
+  const dates = new Set<string>();
+  for await (const rows of table.rows()) {
+    survey.rows += rows.length;
+    if (survey.rows > limits.rows) throw overLimit(table.name, limits.rows, 'rows');
+    for (const row of rows) {
+      const clues = cluesFor(row, survey);
+      surveyPrices(row, survey, clues);
+      for (const field of dayFields) if (dates.size < 10_000) dates.add(row.text(field));
+      if (clues.someNames.length < 200) clues.someNames.push(row.text('name').slice(0, 100));
+      if (row.cell('valid_to') || row.cell('dates')) clues.hasDated = true;
+      else clues.hasUndated = true;
+      const image = row.text('image');
+      if (isPicturePath(image) && clues.picturePaths.add(image).size > limits.pictures) {
+        throw overLimit(table.name, limits.pictures, 'picture files');
+      }
+    }
+  }
+  for (const order of [...dates].flatMap(splitRange).map(orderShownBy)) {
+    if (order) survey.orders.add(order);
+  }
+  return survey;
+}
