@@ -2,6 +2,7 @@ import type { Clock } from '@grocery/core/catalog/day';
 import { createContext, use } from 'react';
 import type { Api } from './api/api';
 import type { Secrets, Signal, Storage, Timers } from './device/ports';
+import type { Push } from './device/push-port';
 
 /** Everything outside the app's own code. An entry point or a test builds it and hands it in. */
 export interface Services {
@@ -15,6 +16,7 @@ export interface Services {
   network: Signal;
   /** Whether the app is on screen. */
   foreground: Signal;
+  push: Push;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,6 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import { createHttpApi } from '../api/http';
+import { createPush } from './push';
 import { createSecrets } from './secrets';
 import { foreground, network } from './signals';
 import { createStorage } from './storage';
@@ -18,5 +19,6 @@ export function deviceServices(serverUrl: string) {
     newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
     network,
     foreground,
+    push: createPush(),
   };
 }

@@ -1,0 +1,98 @@
+import { pushChannelId, pushDataSchema } from '@grocery/core/wire/push';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { z } from 'zod';
+import type { Push, PushPermission } from './push-port';
+import { unsupportedPush } from './push-unsupported';
+
+const easSchema = z.object({ projectId: z.string() });
+
+/** A token needs an Expo project, and Expo Go on Android throws when asked for one. */
+export function createPush(): Push {
+  const projectId = easSchema.safeParse(Constants.expoConfig?.extra?.eas).data?.projectId;
+  if (!projectId || (Platform.OS === 'android' && isRunningInExpoGo())) return unsupportedPush;
+
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    nameChannel: async (name) => {
+      if (Platform.OS !== 'android') return;
+      const importance = Notifications.AndroidImportance.DEFAULT;
+      await Notifications.setNotificationChannelAsync(pushChannelId, { name, importance });
+    },
+    permission: async () => readPermission(await Notifications.getPermissionsAsync()),
+    ask: async () => {
+      const answer = readPermission(await Notifications.requestPermissionsAsync());
+      return answer === 'granted' ? answer : 'denied';
+    },
+    openSettings: () => Linking.openSettings(),
+    ...tokens(projectId),
+    onOpen,
+  };
+}
+
+/** Android 13 says "denied" before it has ever asked. */
+function readPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'unasked' : 'denied';
+}
+
+function tokens(projectId: string): Pick<Push, 'token' | 'onTokenChange'> {
+  let devicePushToken: Notifications.DevicePushToken | undefined;
+  let known: { of: unknown; token: string } | undefined;
+  return {
+    async token() {
+      try {
+        devicePushToken ??= await Notifications.getDevicePushTokenAsync();
+        const of: unknown = devicePushToken.data;
+        if (!known || known.of !== of) {
+          const { data } = await Notifications.getExpoPushTokenAsync({
+            projectId,
+            devicePushToken,
+          });
+          known = { of, token: data };
+        }
+        return known.token;
+      } catch {
+        return null;
+      }
+    },
+    onTokenChange(listener) {
+      const subscription = Notifications.addPushTokenListener((next) => {
+        // Asking for the token fires this too, so the listener must not ask the device again.
+        devicePushToken = next;
+        listener();
+      });
+      return () => {
+        devicePushToken = undefined;
+        subscription.remove();
+      };
+    },
+  };
+}
+
+const onOpen: Push['onOpen'] = (listener) => {
+  const open = (response: Notifications.NotificationResponse | null) => {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const { data } = pushDataSchema.safeParse(response.notification.request.content.data);
+    if (data) listener(data);
+  };
+  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  open(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+};
