@@ -3,6 +3,8 @@ import fastify, { type FastifyBaseLogger } from 'fastify';
 import { createRateLimits } from './accounts/rate-limits';
 import { requireSignIn } from './accounts/require-sign-in';
 import { accountRoutes, sessionRoutes } from './accounts/routes';
+import { pictureRoute } from './catalog/picture-route';
+import { catalogRoutes } from './catalog/routes';
 import { errorHandler } from './http/errors';
 import { browserHeaders } from './http/headers';
 import { healthRoute } from './http/health';
@@ -12,6 +14,7 @@ import { RequestLog } from './http/request-log';
 import type { Routes, Services } from './http/routes';
 import { validateWithZod } from './http/validation';
 import { webApp } from './http/web-app';
+import { shopperRoutes } from './shopper/routes';
 
 /** The whole HTTP interface, not yet listening. */
 export async function buildApp(services: Services): Promise<Routes> {
@@ -36,11 +39,14 @@ export async function buildApp(services: Services): Promise<Routes> {
   const limits = createRateLimits(db, settings);
   healthRoute(app, db);
   sessionRoutes(app, services, limits);
+  pictureRoute(app, db);
   await webApp(app, settings.webAppFolder);
 
   await app.register((signedIn: Routes, _options, done) => {
     requireSignIn(signedIn, services);
     accountRoutes(signedIn, services, limits);
+    shopperRoutes(signedIn, services);
+    catalogRoutes(signedIn, services);
     done();
   });
 

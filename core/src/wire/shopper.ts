@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { deltaSchema } from '../shopper/delta';
-import { editSchema, refusalCodeSchema } from '../shopper/edit';
+import { changeSchemas, editSchema, refusalCodeSchema } from '../shopper/edit';
 import { idSchema, instantSchema } from '../shopper/fields';
-import { recordsSchema } from '../shopper/records';
+import { profileSchema, recordsSchema } from '../shopper/records';
 import { accountSchema } from './accounts';
 
 export const maxEditsPerSync = 100;
 
-const numberSchema = z.int().min(1).describe('Counts the edits made on one device.');
+const numberSchema = z.int().min(1).describe('Rises with each edit made on one device.');
 
 export const syncRequestSchema = z.object({
   deviceId: idSchema,
@@ -40,3 +40,18 @@ export const dataExportSchema = recordsSchema.extend({
   account: accountSchema.extend({ createdAt: instantSchema }),
 });
 export type DataExport = z.infer<typeof dataExportSchema>;
+
+export const profileReplySchema = profileSchema.extend({ id: idSchema, createdAt: instantSchema });
+
+// In a PUT, a field that is left out keeps its value, or takes its default in a new record.
+
+export const basketPutSchema = changeSchemas.basket.required({ term: true });
+
+export const watchedPutSchema = changeSchemas.watched.required({ term: true });
+
+export const listPutSchema = changeSchemas.list
+  .omit({ details: true, store: true })
+  .describe(
+    'An `offerId` alone takes the snapshot from the offer. A `snapshotName` alone makes a plain item.',
+  );
+export type ListPut = z.infer<typeof listPutSchema>;

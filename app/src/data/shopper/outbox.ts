@@ -20,9 +20,14 @@ export function refusalOf({ edit, name }: NamedEdit, code: Refusal['code']): Ref
   return { code, in: edit.type === 'profile' ? 'profile' : edit.in, name };
 }
 
-export function enqueue(document: ShopperDocument, edits: readonly NamedEdit[]): ShopperDocument {
+export function enqueue(
+  document: ShopperDocument,
+  edits: readonly NamedEdit[],
+  leap = 0,
+): ShopperDocument {
   if (edits.length === 0) return document;
-  let { lastNumber, pushToken } = document;
+  let { pushToken } = document;
+  let lastNumber = document.lastNumber + leap;
   const outbox = [...document.outbox];
   for (const { edit, name } of edits) {
     outbox.push({ number: ++lastNumber, edit, name });

@@ -15,7 +15,17 @@ export class RecordStore {
   private unsaved: NamedEdit[] = [];
   private readonly view = new View();
 
-  constructor(private readonly file: DocumentFile) {
+  /**
+   * Each launch leaps ahead in its edit numbers by chance. Otherwise a phone restored from a
+   * backup would use numbers again, and the server would skip those edits as done.
+   */
+  private leap: number;
+
+  constructor(
+    private readonly file: DocumentFile,
+    newId: () => string,
+  ) {
+    this.leap = parseInt(newId().slice(0, 8), 16);
     file.document.subscribe(() => this.show());
   }
 
@@ -51,9 +61,12 @@ export class RecordStore {
     return this.file.change(
       (document) => {
         count = this.unsaved.length;
-        return enqueue(document, this.unsaved);
+        return enqueue(document, this.unsaved, this.leap);
       },
-      () => this.unsaved.splice(0, count),
+      () => {
+        this.unsaved.splice(0, count);
+        this.leap = 0;
+      },
     );
   }
 

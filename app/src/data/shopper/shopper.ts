@@ -18,7 +18,7 @@ import { watchedActions } from './watched-actions';
 export function createShopper(services: Services) {
   const { api } = services;
   const file = new DocumentFile(services);
-  const store = new RecordStore(file);
+  const store = new RecordStore(file, services.newId);
   const credentials = new Credentials(services);
   const exchange = new Exchange(api, file, credentials);
   const syncer = new Syncer(services, file, store, exchange);
