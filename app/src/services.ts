@@ -16,6 +16,8 @@ export interface Services {
   network: Signal;
   /** Whether the app is on screen. */
   foreground: Signal;
+  /** Empties the device's caches of pictures. */
+  forgetPictures: () => Promise<void>;
   push: Push;
 }
 

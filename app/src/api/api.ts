@@ -1,4 +1,3 @@
-import type { Renewals, StoreCopy } from '@grocery/core/browse/store-copy';
 import type { Flyer } from '@grocery/core/catalog/flyer';
 import type { Offer } from '@grocery/core/catalog/offer';
 import type { Comparison } from '@grocery/core/trip/comparison';
@@ -6,6 +5,7 @@ import type { CodeRequest, Session, VerifyReply, VerifyRequest } from '@grocery/
 import type * as catalog from '@grocery/core/wire/catalog';
 import type { DataExport, SyncReply, SyncRequest } from '@grocery/core/wire/shopper';
 import type { z } from 'zod';
+import type { CopyText } from './copy-text';
 import type { CallOptions } from './request';
 import type { Result } from './result';
 
@@ -34,7 +34,7 @@ export interface Api {
   sync: Call<SyncRequest, SyncReply>;
 
   stores: BareCall<z.infer<typeof catalog.storesReplySchema>>;
-  storeCopy: Call<string, { revision: number; renewals: Renewals; copy: StoreCopy }>;
+  storeCopy: Call<string, CopyText>;
   offers: Call<Query<typeof catalog.offersQuerySchema>, z.infer<typeof catalog.offersPageSchema>>;
   themes: Call<StoresQuery, z.infer<typeof catalog.themesReplySchema>>;
   offer: Call<string, Offer>;

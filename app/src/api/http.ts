@@ -1,4 +1,3 @@
-import { isStoreCopy, renewalsSchema, type StoreCopy } from '@grocery/core/browse/store-copy';
 import { flyerSchema } from '@grocery/core/catalog/flyer';
 import { offerSchema } from '@grocery/core/catalog/offer';
 import { comparisonSchema } from '@grocery/core/trip/comparison';
@@ -7,16 +6,12 @@ import * as catalog from '@grocery/core/wire/catalog';
 import { dataExportSchema, syncReplySchema } from '@grocery/core/wire/shopper';
 import { z } from 'zod';
 import type { Api, Call } from './api';
+import { copyTextSchema } from './copy-text';
 import { request, type Link, type Query } from './request';
 
 const noContent = z.null();
-const storeCopyReplySchema = z.object({
-  revision: z.int(),
-  renewals: renewalsSchema,
-  copy: z.custom<StoreCopy>(isStoreCopy),
-});
 /** A large store's copy is a megabyte or so, and the signal may be weak. */
-const storeCopyTimeoutMs = 120_000;
+const asDownload = { timeoutMs: 120_000, unparsed: true };
 
 export function createHttpApi(link: Link): Api {
   const post =
@@ -28,10 +23,14 @@ export function createHttpApi(link: Link): Api {
     (token, query, options) =>
       request(link, { path, token, query, reply, ...options });
   const getOne =
-    <Value>(pattern: string, reply: z.ZodType<Value>, timeoutMs?: number): Call<string, Value> =>
+    <Value>(
+      pattern: string,
+      reply: z.ZodType<Value>,
+      manner?: typeof asDownload,
+    ): Call<string, Value> =>
     (token, id, options) => {
       const path = pattern.replace(':id', encodeURIComponent(id));
-      return request(link, { path, token, reply, timeoutMs, ...options });
+      return request(link, { path, token, reply, ...manner, ...options });
     };
   const session = { method: 'POST', reply: sessionSchema } as const;
 
@@ -50,7 +49,7 @@ export function createHttpApi(link: Link): Api {
     sync: post('/sync', syncReplySchema),
 
     stores: (token, options) => get('/stores', catalog.storesReplySchema)(token, {}, options),
-    storeCopy: getOne('/stores/:id/copy', storeCopyReplySchema, storeCopyTimeoutMs),
+    storeCopy: getOne('/stores/:id/copy', copyTextSchema, asDownload),
     offers: get('/offers', catalog.offersPageSchema),
     themes: get('/themes', catalog.themesReplySchema),
     offer: getOne('/offers/:id', offerSchema),

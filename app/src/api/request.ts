@@ -25,6 +25,8 @@ interface Call<Value> extends CallOptions {
   body?: object;
   /** A 204 is read as null. */
   reply: z.ZodType<Value>;
+  /** For a large reply that the caller stores: `reply` gets its text, and no HTTP cache keeps it. */
+  unparsed?: boolean;
 }
 
 const defaultTimeoutMs = 15_000;
@@ -49,8 +51,9 @@ export async function request<Value>(
       },
       body: body && JSON.stringify(body),
       signal: controller.signal,
+      ...(call.unparsed && { cache: 'no-store' }),
     });
-    return interpret(response, await response.text(), call.reply);
+    return interpret(response, await response.text(), call);
   } catch {
     return fail(signal?.aborted ? 'cancelled' : 'offline');
   } finally {
@@ -62,11 +65,12 @@ export async function request<Value>(
 function interpret<Value>(
   response: Response,
   text: string,
-  reply: z.ZodType<Value>,
+  { reply, unparsed }: Call<Value>,
 ): Result<Value> {
   const { status } = response;
   if (status >= 500) return fail('server');
   try {
+    if (unparsed && status < 400) return succeed(reply.parse(text));
     const json: unknown = status === 204 ? null : JSON.parse(text);
     if (status < 400) return succeed(reply.parse(json));
     const { code } = problemSchema.parse(json);

@@ -2,6 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import { createHttpApi } from '../api/http';
 import { createPush } from './push';
+import { forgetPictures } from './picture-cache';
 import { createSecrets } from './secrets';
 import { foreground, network } from './signals';
 import { createStorage } from './storage';
@@ -19,6 +20,7 @@ export function deviceServices(serverUrl: string) {
     newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
     network,
     foreground,
+    forgetPictures,
     push: createPush(),
   };
 }

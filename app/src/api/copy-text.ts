@@ -1,0 +1,19 @@
+import { storeCopyVersion } from '@grocery/core/browse/store-copy';
+import { copyReplySchema } from '@grocery/core/wire/catalog';
+import { z } from 'zod';
+
+const copyStart = `,"copy":{"version":${storeCopyVersion},`;
+const headSchema = copyReplySchema.omit({ copy: true });
+
+/**
+ * A store's copy as the server wrote it. Parsing megabytes would stall the screen, so only the
+ * fields before the copy are read. That is enough to refuse a proxy's page or another version.
+ */
+export const copyTextSchema = z
+  .string()
+  .includes(copyStart)
+  .transform((text) => {
+    const head: unknown = JSON.parse(`${text.slice(0, text.indexOf(copyStart))}}`);
+    return { ...headSchema.parse(head), text };
+  });
+export type CopyText = z.infer<typeof copyTextSchema>;
