@@ -5,7 +5,7 @@ import { StartupError } from './startup-error';
 const wholeNumber = (min: number, max: number) =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 const address = (protocol: RegExp, example: string) =>
-  z.string(`must be set to an address like ${example}`).regex(protocol);
+  z.string(`must be set to an address like ${example}`).regex(protocol, { abort: true });
 const list = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 const proxy = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
@@ -30,7 +30,10 @@ const serverVariables = z.object({
 });
 
 const mailVariables = z.object({
-  SMTP_URL: address(/^smtps?:\/\/./, 'smtps://USER:PASSWORD@HOST:465'),
+  SMTP_URL: address(/^smtps?:\/\/./, 'smtps://USER:PASSWORD@HOST:465').refine(
+    (url) => URL.canParse(url),
+    'must be a URL, with any special characters in its password escaped',
+  ),
   MAIL_FROM: address(/.@./, 'deals@example.com'),
 });
 

@@ -52,7 +52,9 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const app = await buildApp({ db, settings, clock, mailer, monitor });
 
   async function close() {
-    await app.close();
+    // Fastify ends only the connections that are idle now, and would wait a minute for the others.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close().finally(() => clearInterval(sweep));
     await db.$client.end();
     await monitor.close();
   }

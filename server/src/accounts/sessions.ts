@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Account, Session } from '@grocery/core/wire/accounts';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { sessions, users } from './tables';
 import { randomTokens, successorsOf, tokenHash, type Tokens } from './tokens';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
 
 const accessLifeMs = 60 * 60_000;
 
@@ -47,6 +52,7 @@ export async function adoptNextTokens(db: Database, session: SQL): Promise<void>
       previousRefreshHash: null,
       nextAccessHash: null,
       nextRefreshHash: null,
+      merge: null,
       codeHash: null,
       codeExpiresAt: null,
     })
@@ -74,10 +80,4 @@ export async function refreshSession(
     )
     .returning({ userId: users.id, email: users.email });
   return account && { ...account, ...tokens };
-}
-
-/** An anonymous account goes with its session, since nobody could ever reach it again. */
-export async function signOut(db: Database, userId: string, sessionId: string): Promise<void> {
-  await db.delete(users).where(and(eq(users.id, userId), isNull(users.email)));
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
 }

@@ -1,4 +1,5 @@
-import { bigint, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { MergeReport } from '@grocery/core/shopper/merge';
+import { bigint, index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** Every table of a shopper's rows refers to this one, and its rows go when hers does. */
 export const users = pgTable('users', {
@@ -24,6 +25,8 @@ export const sessions = pgTable(
     /** Given out by an e-mail sign-in. For the same reason, they take over only when first used. */
     nextAccessHash: text(),
     nextRefreshHash: text(),
+    /** Kept until then too, so that a repeated call still names what the merge left out. */
+    merge: jsonb().$type<MergeReport>(),
     /** Of the sign-in code together with the address that it was sent to. */
     codeHash: text(),
     codeExpiresAt: timestamp({ withTimezone: true }),
