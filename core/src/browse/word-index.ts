@@ -17,7 +17,11 @@ const writtenWordsOf = perIndex(({ size, cells }) => {
     if (keywords.length > 0) text += ` ${keywords.join(' ')}`;
     const words = text.replaceAll(' %', '%').split(' ');
     if (category !== 'other') words.push(category);
-    words.forEach((word) => rowsByWord.get(word)?.push(row) ?? rowsByWord.set(word, [row]));
+    for (const word of words) {
+      const rows = rowsByWord.get(word);
+      if (rows) rows.push(row);
+      else rowsByWord.set(word, [row]);
+    }
   }
   const words = [...rowsByWord.keys()];
   // One call for all the words is several times faster where there is no JIT. No stored text holds a NUL.

@@ -78,6 +78,7 @@ export function plainSizeText(written: string): string {
     .replace(/\b(\d) 1\/2\b/, '$1.5')
     .replace(/\b(?:pack|box|set|case) of (\d+)\b(?! ?x)/, '$1 pack')
     .replace(/(^|[a-z,%] )x(\d{1,3})(?= \d|,| \()/, '$1$2 pack')
+    .replace(/\btwin ?pack(?: x ?2)?\b/, '2 pack')
     .trim();
 }
 

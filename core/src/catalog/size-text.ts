@@ -111,3 +111,12 @@ export function readCount(name: string): Amount | null {
   const text = plainSizeText(name.slice(0, maxTextLength));
   return reconcile(findMentions(text, 'en').filter(isCounted));
 }
+
+/** How many cans, pots or bottles a name says that a pack holds: 4 for "Lager 4 x 440 ml". */
+export function readContainers(name: string): number {
+  const mentions = findMentions(plainSizeText(name.slice(0, maxTextLength)), 'en');
+  return Math.max(
+    1,
+    ...mentions.map((mention) => (mention.isPack ? total(mention).value : mention.count)),
+  );
+}

@@ -6,7 +6,16 @@ import { stem, wordsOf } from '../matching/text';
 import { Memo } from '../memo';
 
 const storedKinds = new Memo<string, Kind | null>(10_000);
-const readKind = (stored: string) => readStoredKind(stored)?.kind ?? null;
+const preserved = ['tinned', 'dried', 'pickled'];
+
+/** Tinned tomatoes are counted by the tin, so the weight of a tomato says nothing about them. */
+function readKind(stored: string): Kind | null {
+  const read = readStoredKind(stored);
+  return (
+    read &&
+    (preserved.includes(read.variant ?? '') ? { ...read.kind, pieceGrams: null } : read.kind)
+  );
+}
 
 /** An offer's kind: the first that is a variety of `wanted`, or else the first that this release knows. */
 export function kindOf(kindIds: readonly string[], wanted: Kind | null = null): Kind | null {

@@ -1,5 +1,6 @@
 import type { Amount } from '../catalog/measure';
 import type { Money } from '../catalog/money';
+import { readContainers } from '../catalog/size-text';
 import { costOf, weighedPack, type Pricing } from './cost';
 import { amountIn, kindOf, packAmountIn } from './pack';
 import type { Shelf } from './shelf';
@@ -39,12 +40,6 @@ function pricingAt({ index: { cells } }: Shelf, row: number): Pricing {
   };
 }
 
-/** The amount to cover. "2 yoghurts" states none: it counts packs, since yoghurt has no pieces. */
-function statedAmount({ term, kind, usual }: Shelf): Amount | null {
-  if (term.amount?.measure !== 'piece') return term.amount;
-  return usual.measure === 'piece' || kind?.pieceGrams ? term.amount : null;
-}
-
 /** Null for an offer with no price that she can have. */
 export function purchaseAt(
   shelf: Shelf,
@@ -53,7 +48,8 @@ export function purchaseAt(
 ): Purchase | null {
   const pricing = pricingAt(shelf, row);
   const kind = kindOf(pricing.kinds, shelf.kind) ?? shelf.kind;
-  const stated = statedAmount(shelf);
+  const { need } = shelf;
+  const stated = need.type === 'amount' ? need.amount : null;
   if (stated && pricing.pricedPer && !pricing.size) {
     // Loose goods are weighed out to the amount that she asked for.
     const { measure } = pricing.pricedPer;
@@ -63,12 +59,15 @@ export function purchaseAt(
 
   const { measure } = stated ?? shelf.usual;
   const weighed = weighedPack(pricing);
-  const size = packAmountIn(measure, weighed ?? pricing.size, shelf.index.cells.name(row), kind);
+  const name = shelf.index.cells.name(row);
+  const size = packAmountIn(measure, weighed ?? pricing.size, name, kind);
   const usual = amountIn(measure, kind && kind.usual, kind) ?? amountIn(measure, shelf.usual, kind);
   const assumed = size ?? usual ?? stated?.value ?? 1;
 
-  const wanted = (shelf.term.amount?.value ?? 1) * quantity;
-  const packs = Math.max(1, Math.ceil(stated ? wanted / assumed - coverTolerance : wanted));
+  const holds = need.type === 'containers' ? readContainers(name) : 1;
+  const wantedPacks =
+    quantity * (need.type === 'amount' ? need.amount.value / assumed : need.count / holds);
+  const packs = Math.max(1, Math.ceil(wantedPacks - coverTolerance));
   const cost = costOf(pricing, packs, hasCard);
   if (cost === null) return null;
 
@@ -82,7 +81,7 @@ export function purchaseAt(
     amount: (size ?? 0) * packs,
     isCounted: measure === 'piece',
     tier: (isLastResort ? 1 : 0) + (shelf.named?.has(row) === false ? 2 : 0),
-    score: stated ? cost : Math.round((cost * 1e4) / (packs * assumed)),
+    score: stated ? cost : Math.round((cost * 1e4) / (wantedPacks * assumed)),
   };
 }
 
@@ -106,7 +105,7 @@ export function bestAmong(shelf: Shelf, rows: readonly number[], wish: Wish): Pu
 
 /** The rows that can be best for some quantity or card. Of those at a flat price, one always wins. */
 export function contendersOf(shelf: Shelf): readonly number[] {
-  if (shelf.term.amount) return shelf.rows;
+  if (shelf.need.type !== 'packs') return shelf.rows;
   const { cells } = shelf.index;
   const flat: number[] = [];
   const varying: number[] = [];

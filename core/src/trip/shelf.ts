@@ -5,16 +5,19 @@ import type { Amount } from '../catalog/measure';
 import { kindById, type Kind } from '../matching/lexicon/tree';
 import { preferNamed } from '../matching/match';
 import type { Term } from '../matching/term';
+import { needOf, type Need } from './need';
+import { kindOf } from './pack';
 
 /** What a store has for a term on a day. */
 export interface Shelf {
   index: StoreIndex;
   term: Term;
+  need: Need;
   kind: Kind | null;
   /** Sets the measure in which the offers are ranked. */
   usual: Amount;
   rows: readonly number[];
-  /** Where only some rows have the term as the product's name, those rows. */
+  /** For a term that the lexicon lacks, the rows in which it names the product. */
   named: ReadonlySet<number> | null;
 }
 
@@ -31,21 +34,28 @@ function middleSize({ cells }: StoreIndex, rows: readonly number[]): Amount {
   );
 }
 
+function namedRows(index: StoreIndex, term: Term, rows: readonly number[]): Set<number> {
+  const offers = rows.map((row) => textAt(index, row));
+  return new Set(preferNamed(term, offers).map(({ row }) => row));
+}
+
 export function shelfOf(index: StoreIndex, text: string, locale: string, day: Day): Shelf {
   const term = termAt(index, text, locale);
   const rows = rowsMatching(index, term).filter((row) => index.runsOn(row, day));
   const kind = term.kind && kindById(term.kind.id);
-  if (kind) return { index, term, kind, usual: kind.usual, rows, named: null };
-  const named = preferNamed(
-    term,
-    rows.map((row) => textAt(index, row)),
-  );
+  const usual = kind?.usual ?? middleSize(index, rows);
+  const hasPieces = () =>
+    usual.measure === 'piece' ||
+    (Boolean(kind?.pieceGrams) &&
+      rows.some((row) => kindOf(index.cells.kinds(row), kind)?.pieceGrams));
+  const need = needOf(text, term.amount, hasPieces);
   return {
     index,
     term,
+    need,
     kind,
-    usual: middleSize(index, rows),
+    usual,
     rows,
-    named: new Set(named.map(({ row }) => row)),
+    named: kind ? null : namedRows(index, term, rows),
   };
 }

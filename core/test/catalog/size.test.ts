@@ -41,6 +41,7 @@ describe('the size in a name', () => {
     ['Oat Bars 3 Pack 40g', pieces(3)],
     ['Ice Cream Cones x4 125ml', pieces(4)],
     ['VRECICE 60 L 20 KOM', pieces(20)],
+    ['Lettuce Hearts, Twin Pack x2', pieces(2)],
     ['Lemon each', pieces(1)],
     ['Loose Bananas', pieces(1)],
     ['12 Large Free Range Eggs', pieces(12)],

@@ -75,6 +75,17 @@ describe('a stated amount', () => {
     expect(buy([anOffer('Milk 1 l', 109)], '3 milk')).toMatchObject({ packs: 3, cost: 327 });
   });
 
+  test('counts the cans in a multipack, and does not pay for a surplus', () => {
+    const offers = [anOffer('Lager 4 x 440ml', 400), anOffer('Lager 12 x 440ml', 1000)];
+    expect(buy(offers, '6 beers')).toMatchObject({ packs: 2, cost: 800 });
+    expect(buy(offers, '10 beers')).toMatchObject({ packs: 1, cost: 1000 });
+  });
+
+  test('counts whole packs where she says so, and tins of what is tinned', () => {
+    expect(buy([anOffer('Eggs 6 Pack', 150)], '2 boxes of eggs')?.cost).toBe(300);
+    expect(buy([anOffer('Chopped Tomatoes 400 g', 45)], '2 tinned tomatoes')?.cost).toBe(90);
+  });
+
   test("allows for a label's rounding", () => {
     expect(buy([anOffer('Milk 2.27 l', 165)], '4 pints milk')?.packs).toBe(1);
   });
@@ -86,14 +97,15 @@ describe('a stated amount', () => {
 
 describe('goods sold by weight', () => {
   test('7.90 per kg is cheaper than 0.99 per 100 g', () => {
-    expect(buy([anOffer('Ham per 100 g', 99), anOffer('Ham per kg', 790)], 'ham')).toMatchObject({
+    const per100g = { pricedPer: { value: 0.1, measure: 'kg' as const } };
+    expect(buy([anOffer('Ham', 99, per100g), anOffer('Ham', 790, perKg)], 'ham')).toMatchObject({
       offer: { price: 790 },
       unitCost: 790,
     });
   });
 
   test('about 400 g at 19.90 per kg cost about 7.96', () => {
-    expect(buy([anOffer('Salmon about 400 g', 1990, perKg)], 'salmon')).toMatchObject({
+    expect(buy([anOffer('Salmon (about 400 g)', 1990, perKg)], 'salmon')).toMatchObject({
       cost: 796,
       weighed: { value: 0.4, measure: 'kg' },
     });
