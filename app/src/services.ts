@@ -1,7 +1,9 @@
 import type { Clock } from '@grocery/core/catalog/day';
+import type { Place } from '@grocery/core/catalog/store';
 import { createContext, use } from 'react';
 import type { Api } from './api/api';
-import type { Secrets, Signal, Storage, Timers } from './device/ports';
+import type { Monitor } from './device/monitor';
+import type { Secrets, Share, Signal, Storage, Timers } from './device/ports';
 import type { Push } from './device/push-port';
 
 /** Everything outside the app's own code. An entry point or a test builds it and hands it in. */
@@ -18,7 +20,11 @@ export interface Services {
   foreground: Signal;
   /** Empties the device's caches of pictures. */
   forgetPictures: () => Promise<void>;
+  monitor: Monitor;
   push: Push;
+  /** Where the phone is. The answer is used on the phone, and never stored or sent. */
+  locate: () => Promise<Place | 'denied' | 'unavailable'>;
+  share: Share;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -21,3 +21,9 @@ export interface Signal {
 export interface Timers {
   after: (delayMs: number, run: () => void) => Stop;
 }
+
+export interface Share {
+  /** `copied` where there is no share sheet, and the text went to the clipboard instead. */
+  text: (text: string) => Promise<'offered' | 'copied'>;
+  json: (fileName: string, json: string) => Promise<void>;
+}

@@ -1,9 +1,12 @@
 import { getRandomValues } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import { createHttpApi } from '../api/http';
+import { locate } from './location';
 import { createPush } from './push';
+import { createMonitor } from './monitor';
 import { forgetPictures } from './picture-cache';
 import { createSecrets } from './secrets';
+import { share } from './share';
 import { foreground, network } from './signals';
 import { createStorage } from './storage';
 import { timers } from './timers';
@@ -21,6 +24,9 @@ export function deviceServices(serverUrl: string) {
     network,
     foreground,
     forgetPictures,
+    monitor: createMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     push: createPush(),
+    locate,
+    share,
   };
 }

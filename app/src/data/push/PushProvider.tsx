@@ -1,0 +1,55 @@
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PushPermission } from '../../device/push-port';
+import { useServices } from '../../services';
+import { useTokenInProfile } from './token-in-profile';
+
+interface Permission {
+  /** Null until the device has said. */
+  status: PushPermission | null;
+  ask: () => void;
+  openSettings: () => void;
+}
+
+const PermissionContext = createContext<Permission | null>(null);
+
+/** Knows whether the app may notify her, and keeps this phone's token in her profile. */
+export function PushProvider({ children }: { children: ReactNode }) {
+  const { push, foreground } = useServices();
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<PushPermission | null>(null);
+
+  // Android 13 shows its question only once there is a channel.
+  const channelName = t('watched.channel');
+  useEffect(() => void push.nameChannel(channelName), [push, channelName]);
+
+  useEffect(() => {
+    // Android may ask twice, so after her first "no" it still reads as unasked.
+    const read = async () => {
+      const next = await push.permission();
+      setStatus((old) => (old === 'denied' && next === 'unasked' ? old : next));
+    };
+    void read();
+    return foreground.subscribe((onScreen) => {
+      if (onScreen) void read();
+    });
+  }, [push, foreground]);
+
+  useTokenInProfile(status === 'granted');
+
+  const permission = useMemo(
+    () => ({
+      status,
+      ask: () => void push.ask().then(setStatus),
+      openSettings: () => void push.openSettings(),
+    }),
+    [push, status],
+  );
+  return <PermissionContext value={permission}>{children}</PermissionContext>;
+}
+
+export function usePushPermission(): Permission {
+  const permission = use(PermissionContext);
+  if (!permission) throw new Error('usePushPermission needs a PushProvider above it.');
+  return permission;
+}

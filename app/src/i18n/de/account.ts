@@ -1,0 +1,48 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  title: 'Konto',
+  why: 'Melde dich an, um Korb, Liste und beobachtete Artikel auf all deinen Geräten zu haben. Du bekommst einen Code per E-Mail und brauchst kein Passwort.',
+  signIn: 'Anmelden',
+  signInWithEmail: 'Mit E-Mail anmelden',
+  email: 'E-Mail-Adresse',
+  badEmail: 'Gib eine Adresse wie name@example.com ein',
+  sendCode: 'Code senden',
+  sent: 'Wir haben einen Code an {{email}} gesendet. Er gilt {{minutes}} Minuten.',
+  code: 'Code',
+  badCode: 'Gib die {{digits}} Ziffern aus der E-Mail ein',
+  sendAgain: 'Neuen Code senden',
+  sentAgain: 'Ein neuer Code ist unterwegs',
+  otherAddress: 'Andere Adresse nutzen',
+  signedInAs: 'Angemeldet als {{email}}',
+  signOut: 'Abmelden',
+  unsent_one: '{{count}} Änderung wurde noch nicht gesendet',
+  unsent_other: '{{count}} Änderungen wurden noch nicht gesendet',
+  unsentHint:
+    'Wenn du dich jetzt abmeldest, geht verloren, was nicht gesendet wurde. Um es zu behalten, warte, bis du online bist.',
+  signOutAnyway: 'Trotzdem abmelden',
+  leftOut: {
+    intro: 'Was auf diesem Gerät war, ist jetzt in deinem Konto. Nur dafür war kein Platz:',
+    basket: 'Korb (höchstens {{limit}})',
+    list: 'Liste (höchstens {{limit}})',
+    watched: 'Im Blick (höchstens {{limit}})',
+  },
+  ended: {
+    title: 'Du wurdest abgemeldet',
+    kept: 'Korb, Liste und beobachtete Artikel sind noch auf diesem Gerät',
+    question: 'Möchtest du sie in dein nächstes Konto mitnehmen?',
+    signIn: 'Wieder anmelden',
+    carryOver: 'Mitnehmen',
+    afresh: 'Neu anfangen',
+    afreshWarning: 'Das entfernt Korb, Liste und beobachtete Artikel von diesem Gerät.',
+    discard: 'Entfernen',
+  },
+  failed: {
+    offline: 'Dafür brauchst du eine Verbindung. Versuche es, wenn du wieder online bist.',
+    server: 'Der Server hat ein Problem. Bitte versuche es gleich noch einmal.',
+    'wrong-code': 'Der Code ist falsch oder abgelaufen',
+    'rate-limited': 'Zu viele Versuche. Bitte warte eine Weile.',
+    'mail-failed': 'Die E-Mail ließ sich nicht senden. Prüfe die Adresse und versuche es erneut.',
+    'already-signed-in': 'Melde dich erst ab, um eine andere Adresse zu nutzen',
+  },
+};

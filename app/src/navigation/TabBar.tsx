@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { radius, space, useColours } from '../ui/theme';
+import type { TabRoutes } from './routes';
+
+const glyphs: Record<keyof TabRoutes, Glyph> = {
+  Basket: ShoppingBasket,
+  Deals: Tag,
+  Flyers: BookOpen,
+  List: ListChecks,
+  Watched: Bell,
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  atSide,
+}: BottomTabBarProps & { atSide: boolean }) {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const clearance = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingTop: atSide ? insets.top + space.s : 0,
+  };
+  return (
+    <View
+      role="tablist"
+      style={[atSide ? styles.side : styles.bottom, clearance, { backgroundColor: colours.bar }]}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const current = index === state.index;
+        const open = () => {
+          // Lists listen to this, and scroll to the top when their own tab is tapped.
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!current) navigation.navigate(name);
+        };
+        return (
+          <Tap
+            key={route.key}
+            role="tab"
+            aria-selected={current}
+            onPress={open}
+            style={atSide ? styles.sideTab : styles.bottomTab}
+          >
+            <View
+              style={[styles.pill, { backgroundColor: current ? colours.saving : colours.bar }]}
+            >
+              <Icon glyph={glyphs[name]} colour={current ? 'onSaving' : 'onBar'} />
+            </View>
+            <Text
+              variant={atSide ? 'strong' : 'tag'}
+              colour={current ? 'onHeader' : 'onBar'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(`common.tabs.${name}`)}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { flexDirection: 'row' },
+  bottomTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
+  side: { width: 208, gap: space.s },
+  sideTab: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingHorizontal: space.l },
+  pill: {
+    width: 52,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

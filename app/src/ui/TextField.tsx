@@ -1,0 +1,76 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { ErrorText } from './ErrorText';
+import { Text } from './Text';
+import { fonts, space, useColours } from './theme';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a field whose screen already says what it is for; screen readers still get the label. */
+  hideLabel?: boolean;
+  error?: string;
+  /** A button inside the field's right end. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hideLabel, error, trailing, onFocus, onBlur, ...props }: Props) {
+  const colours = useColours();
+  const [focused, setFocused] = useState(false);
+  const edge = focused ? colours.action : colours.outline;
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: colours.ground, borderColor: error ? colours.danger : edge },
+        ]}
+      >
+        <TextInput
+          {...props}
+          aria-label={label}
+          placeholderTextColor={colours.detail}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: colours.text }]}
+        />
+        {trailing}
+      </View>
+      <ErrorText error={error} style={styles.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderRadius: 26,
+    padding: 2,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    paddingHorizontal: space.l,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    // The pill's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  error: { paddingHorizontal: space.l },
+});
