@@ -221,6 +221,32 @@ CREATE TABLE "watched_items" (
 	CONSTRAINT "watched_items_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"watched_item_id" uuid NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"news_since" timestamp with time zone NOT NULL,
+	"found_count" integer NOT NULL,
+	"due_at" timestamp with time zone,
+	"urgent_until" timestamp with time zone,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp with time zone,
+	"blocks_until" timestamp with time zone,
+	"token" text,
+	"ticket" text,
+	"receipt_due_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "watch_scans" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"day" date NOT NULL,
+	"progress" jsonb
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyer_pages" ADD CONSTRAINT "flyer_pages_flyer_id_flyers_id_fk" FOREIGN KEY ("flyer_id") REFERENCES "public"."flyers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flyers" ADD CONSTRAINT "flyers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +257,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "list_entries" ADD CONSTRAINT "list_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watched_items" ADD CONSTRAINT "watched_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_watched_item" FOREIGN KEY ("user_id","watched_item_id") REFERENCES "public"."watched_items"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_scans" ADD CONSTRAINT "watch_scans_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_access" ON "sessions" USING btree ("access_hash");--> statement-breakpoint
 CREATE INDEX "sessions_refresh" ON "sessions" USING btree ("refresh_hash");--> statement-breakpoint
@@ -247,4 +275,9 @@ CREATE INDEX "past_prices_source" ON "past_prices" USING btree ("source_id","val
 CREATE INDEX "pictures_store" ON "pictures" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "replaced_offers_source" ON "replaced_offers" USING btree ("store_id","source_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sources_name" ON "sources" USING btree ("store_id","name");--> statement-breakpoint
-CREATE UNIQUE INDEX "stores_name" ON "stores" USING btree (lower("name"));
+CREATE UNIQUE INDEX "stores_name" ON "stores" USING btree (lower("name"));--> statement-breakpoint
+CREATE INDEX "notifications_of_item" ON "notifications" USING btree ("user_id","watched_item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_untried" ON "notifications" USING btree ("user_id","watched_item_id") WHERE sent_at is null;--> statement-breakpoint
+CREATE INDEX "notifications_due" ON "notifications" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "notifications_sent" ON "notifications" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "notifications_receipt" ON "notifications" USING btree ("receipt_due_at") WHERE receipt_due_at is not null;
