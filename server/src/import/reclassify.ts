@@ -1,16 +1,16 @@
+import { setTimeout } from 'node:timers/promises';
 import { classifierVersion } from '@grocery/core/matching/classify';
 import { eq, ne, sql } from 'drizzle-orm';
 import { stores } from '../catalog/tables';
 import type { Database } from '../database/connect';
 import { lexiconColumns } from './rows/kinds';
-import { lockStore, type StoreRow } from './stores/lock';
+import { lockStore, tryLockStore, type StoreRow } from './stores/lock';
 import { announceChange, inTransaction, type Session } from './transaction';
 
 type Described = Parameters<typeof lexiconColumns>[0] & Record<string, unknown> & { id: string };
 
-/** Redoes a locked store's kinds if another lexicon made them. Gives the store as it then is. */
-export async function reclassifyStore(tx: Session, store: StoreRow): Promise<StoreRow> {
-  if (store.classifierVersion === classifierVersion()) return store;
+/** Works out a locked store's kinds and search words anew. Tells whether any offer changed. */
+export async function redoKinds(tx: Session, store: StoreRow): Promise<boolean> {
   await tx.execute(sql`
     declare described cursor for
     select id, name, brand, keywords, feed_category as category, feed_themes as themes
@@ -31,26 +31,40 @@ export async function reclassifyStore(tx: Session, store: StoreRow): Promise<Sto
     changed += rowCount ?? 0;
   }
   await tx.execute(sql`close described`);
+  return changed > 0;
+}
 
+/** Redoes a locked store's kinds if another lexicon made them. Gives the store as it then is. */
+export async function reclassifyStore(tx: Session, store: StoreRow): Promise<StoreRow> {
+  if (store.classifierVersion === classifierVersion()) return store;
+  const hasChanged = await redoKinds(tx, store);
   const after = {
     classifierVersion: classifierVersion(),
-    revision: store.revision + Math.sign(changed),
+    revision: store.revision + Number(hasChanged),
   };
   await tx.update(stores).set(after).where(eq(stores.id, store.id));
-  if (changed > 0) await announceChange(tx, store.id);
+  if (hasChanged) await announceChange(tx, store.id);
   return { ...store, ...after };
 }
 
+const retryMs = 1000;
+
 /** Brings every store up to this release's lexicon. Instances that start together share the work. */
-export async function reclassifyStores(db: Database): Promise<void> {
-  const stale = await db
+export async function reclassifyStores(db: Database, signal?: AbortSignal): Promise<void> {
+  const queue = await db
     .select({ name: stores.name })
     .from(stores)
     .where(ne(stores.classifierVersion, classifierVersion()));
-  for (const { name } of stale) {
-    await inTransaction(db, async (tx) => {
+  for (let next = queue.shift(); next && !signal?.aborted; next = queue.shift()) {
+    const { name } = next;
+    const isBusy = await inTransaction(db, async (tx) => {
+      if (!(await tryLockStore(tx, name))) return true;
       const store = await lockStore(tx, name);
       if (store) await reclassifyStore(tx, store);
+      return false;
     });
+    if (!isBusy) continue;
+    queue.push(next);
+    await setTimeout(retryMs);
   }
 }

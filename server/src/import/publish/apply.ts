@@ -2,6 +2,7 @@ import { addDays } from '@grocery/core/catalog/day';
 import { shelfPriceLifeDays } from '@grocery/core/catalog/offer';
 import { eq, sql } from 'drizzle-orm';
 import { sources, stores, type UndoPoint } from '../../catalog/tables';
+import { queueWatchJob } from '../../watch/queue';
 import type { Run } from '../run';
 import { inSources, type Plan } from './compare';
 import { saveFlyers } from './flyers';
@@ -35,7 +36,8 @@ async function writeOffers({ tx, now }: Run, plans: Plan[]): Promise<void> {
   const written = columnList([...statedColumns, ...carriedColumns, 'revision']);
   const values = sql`${columnList(statedColumns, 'i')}, ${columnList(carriedColumns, 'c')}, t.revision`;
   const staged = sql`changes c join incoming i using (id) join targets t on t.source_id = c.source_id`;
-  const isNews = sql`(o.price, o.valid_from, o.valid_to) is distinct from (i.price, c.valid_from, i.valid_to)`;
+  const isNews = sql`(o.price, o.card_price, o.promotion, o.valid_from, o.valid_to)
+    is distinct from (i.price, i.card_price, i.promotion, c.valid_from, i.valid_to)`;
   await tx.execute(sql`
     update offers o set (${written}) = (${values}),
       changed_revision = case when ${isNews} then t.revision else o.changed_revision end,
@@ -92,4 +94,5 @@ export async function apply(run: Run, plans: Plan[]): Promise<void> {
   for (const plan of plans) await writeSource(run, plan);
   run.onProgress('Publishing', 3, 4);
   if (changing.length > 0) await refreshPriorLows(run.tx);
+  await queueWatchJob(run.tx);
 }

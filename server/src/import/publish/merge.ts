@@ -18,7 +18,11 @@ const partVariants = sql`
   ) clash
   where i.id = clash.id`;
 
-/** Of one offer's rows the highest price stays, so that no total promises too little. Row order never decides. */
+/**
+ * Row order never decides which of an offer's rows stays. One id at several prices is one product
+ * in several branches, and only the highest is safe to promise. One name and size at several
+ * prices is usually two products, such as chilled and long-life juice, and the lowest can be had.
+ */
 const dropRepeats = sql`
   with ranked as (
     select ctid as place, row_number() over same as rank, first_value(price) over same as kept_price,
@@ -27,7 +31,8 @@ const dropRepeats = sql`
     where id in (select id from incoming group by id having count(*) > 1)
     window same as (
       partition by id
-      order by valid_from desc, price desc nulls last, regular_price, card_price, promotion, barcode,
+      order by valid_from desc, case when variant = '' then price else -price end,
+        regular_price, card_price, promotion, barcode,
         cardinality(kinds) desc, category = 'other', feed_category, name, brand, size_value,
         image_url, keywords, feed_themes, flyer_id, table_number, line)
   )

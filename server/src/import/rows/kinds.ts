@@ -1,11 +1,11 @@
 import type { Offer } from '@grocery/core/catalog/offer';
-import { classify, type Product } from '@grocery/core/matching/classify';
+import { classify } from '@grocery/core/matching/classify';
 import { searchTokens } from '@grocery/core/matching/search';
 import { searchVector } from '../../catalog/search-words';
 
 /** The columns of an offer that come from the lexicon, and are redone when it changes. */
 export function lexiconColumns(
-  product: Product & Pick<Offer, 'keywords' | 'themes'>,
+  product: Parameters<typeof classify>[0] & Pick<Offer, 'keywords' | 'themes'>,
   store: { locale: string; searchKey: number },
 ): Pick<Offer, 'kinds' | 'category' | 'themes'> & { search: string } {
   const { name, brand, keywords } = product;
