@@ -276,6 +276,7 @@ CREATE INDEX "pictures_store" ON "pictures" USING btree ("store_id");--> stateme
 CREATE INDEX "replaced_offers_source" ON "replaced_offers" USING btree ("store_id","source_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sources_name" ON "sources" USING btree ("store_id","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_name" ON "stores" USING btree (lower("name"));--> statement-breakpoint
+CREATE INDEX "profiles_push_token" ON "profiles" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "notifications_of_item" ON "notifications" USING btree ("user_id","watched_item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_untried" ON "notifications" USING btree ("user_id","watched_item_id") WHERE sent_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_due" ON "notifications" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
