@@ -1,6 +1,9 @@
-export { common } from './de/common';
-export { status } from './de/status';
-export { watched } from './de/watched';
-export { stores } from './de/stores';
 export { account } from './de/account';
+export { common } from './de/common';
+export { offers } from './de/offers';
 export { settings } from './de/settings';
+export { status } from './de/status';
+export { stores } from './de/stores';
+export { terms } from './de/terms';
+export { watched } from './de/watched';
+export { list } from './de/list';

@@ -1,6 +1,9 @@
-export { common } from './en/common';
-export { status } from './en/status';
-export { watched } from './en/watched';
-export { stores } from './en/stores';
 export { account } from './en/account';
+export { common } from './en/common';
+export { offers } from './en/offers';
 export { settings } from './en/settings';
+export { status } from './en/status';
+export { stores } from './en/stores';
+export { terms } from './en/terms';
+export { watched } from './en/watched';
+export { list } from './en/list';

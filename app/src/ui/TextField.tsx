@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 import { fonts, space, useColours } from './theme';
@@ -43,7 +43,7 @@ export function TextField({ label, hideLabel, error, trailing, onFocus, onBlur, 
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colours.text }]}
+          style={[styles.input, props.multiline && styles.growing, { color: colours.text }]}
         />
         {trailing}
       </View>
@@ -71,6 +71,14 @@ const styles = StyleSheet.create({
     // The pill's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  growing: {
+    maxHeight: 132,
+    paddingTop: 11,
+    paddingBottom: 11,
+    lineHeight: 22,
+    // A phone's field grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   error: { paddingHorizontal: space.l },
 });

@@ -1,0 +1,27 @@
+import type { offers as english } from '../en/offers';
+
+export const offers: typeof english = {
+  save: 'Auf die Liste',
+  saved: 'Auf der Liste',
+  savedToast: 'Auf deine Liste gesetzt',
+  openList: 'Liste öffnen',
+  about: 'ca. {{value}}',
+  packs_one: '{{count}} Packung',
+  packs_other: '{{count}} Packungen',
+  byWeight: 'Nach Gewicht',
+  withCard: '{{offer}} mit Karte',
+  cardPrice: 'Kartenpreis',
+  noPrice: 'Ohne Preisangabe',
+  until: 'Bis {{day}}',
+  from: 'Ab {{day}}',
+  endsToday: 'Nur noch heute',
+  ended: 'Endete am {{day}}',
+  shelfPrice: 'Regalpreis',
+  was: 'statt',
+  percentOff: '−{{percent}}\u00a0%',
+  realCut: 'Echt gesenkt',
+  new: 'Neu',
+  showMore: 'Mehr anzeigen',
+  myStores: 'Meine Geschäfte',
+  allStores: 'In allen Geschäften suchen',
+};
