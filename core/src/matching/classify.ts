@@ -1,14 +1,20 @@
 import { categories, type Category } from '../catalog/category';
+import { languages } from './languages/language';
 import { aisles } from './lexicon/aisles';
-import { vocabularyOf } from './lexicon/names';
-import { kindById } from './lexicon/tree';
-import { lastMention } from './reading/mentions';
-import { wordsOf } from './text';
+import { departments, type Department } from './lexicon/departments';
+import { nameOf } from './lexicon/names';
+import { storedKind } from './lexicon/stored';
+import { isFood, kindById } from './lexicon/tree';
+import { alternativesOf } from './reading/alternatives';
+import { departmentOf, holds } from './reading/department';
+import { dictionaryOf, type Dictionary } from './reading/dictionary';
+import { readPieces, readWords, type Piece } from './reading/pieces';
+import { readProduct, type Reading } from './reading/product';
 
 /** Raise this with any change to the code that reads names. */
-const rulesVersion = 1;
+const rulesVersion = 2;
 
-export interface Product {
+interface Product {
   name: string;
   brand: string | null;
   keywords: readonly string[];
@@ -16,24 +22,111 @@ export interface Product {
   category: string | null;
 }
 
+/** Some feeds set the brand apart only by its capitals: "HONEY FARM Salted Butter". */
+const capitalBrand = /^[^a-zß-ÿ]{5,} (?=[A-Z][a-z]{2})/;
+
+/** A name's pieces, with its brand in front, and the brand's own words marked as naming nothing. */
+function piecesOf({ name, brand }: Product, dictionary: Dictionary): Piece[] {
+  const words = readWords(name, dictionary);
+  const brandWords = readWords(brand ?? capitalBrand.exec(name)?.[0] ?? '', dictionary);
+  const isInName = brandWords.every(({ text }) => words.some((word) => word.text === text));
+  const pieces = readPieces(isInName ? words : [...brandWords, ...words], dictionary);
+  const rest = pieces.findIndex(
+    (piece, at) =>
+      at >= brandWords.length ||
+      !piece.words.every(({ text }) => brandWords.some((word) => word.text === text)),
+  );
+  const namesMore = pieces.some(({ at, name }) => at >= rest && name !== null);
+  for (const piece of pieces.slice(0, Math.max(rest, 0))) {
+    if (!piece.cue && (namesMore || piece.kind?.role !== 'product')) piece.clause = 'brand';
+  }
+  return pieces;
+}
+
+/** Where the name says nothing, a keyword or the last level of the category may be a kind's name. */
+function readLabels(
+  { keywords, category }: Product,
+  { vocabulary }: Dictionary,
+  department: Department | null,
+): Reading[] {
+  const labels = [
+    ...keywords,
+    ...(category
+      ?.split(/[>|»/]/)
+      .slice(1)
+      .slice(-1) ?? []),
+  ];
+  return labels.flatMap((label) => {
+    const name = nameOf(label, vocabulary);
+    const kind = name?.strength === 'strong' ? kindById(name.id) : null;
+    return kind && (!department || holds(department, kind.category))
+      ? [{ kind, variant: null }]
+      : [];
+  });
+}
+
+function categoryOf(
+  reading: Reading | undefined,
+  department: Department | null,
+  pieces: readonly Piece[],
+): Category {
+  const shelved = department?.main[0];
+  if (!reading) return shelved ?? 'other';
+  const { kind, variant } = reading;
+  if (
+    isFood(kind.category) &&
+    (department?.keeps === 'frozen' || pieces.some(({ cue }) => cue === 'frozen'))
+  )
+    return 'frozen';
+  const form = variant ?? kind.forms?.[0];
+  if (form === 'frozen') return 'frozen';
+  const isProduce = kind.category === 'fruit' || kind.category === 'vegetables';
+  if (isProduce && (form === 'tinned' || form === 'dried' || form === 'pickled')) return 'pantry';
+  return variant === 'mixed' && shelved && !department.main.includes(kind.category)
+    ? shelved
+    : kind.category;
+}
+
+/** What a product is. `kinds` is stored with the offer, and is what terms are matched against. */
 export function classify(
   product: Product,
   locale: string,
 ): { kinds: string[]; category: Category; themes: string[] } {
-  const vocabulary = vocabularyOf(locale);
-  const mention = vocabulary && lastMention(wordsOf(product.name), vocabulary);
-  const kind = mention && kindById(mention.name.id);
-  return {
-    kinds: kind ? [kind.id] : [],
-    category: categories.find((own) => own === product.category) ?? kind?.category ?? 'other',
-    themes: [...(kind?.themes ?? [])],
-  };
+  const dictionary = dictionaryOf(locale);
+  const pieces = dictionary ? piecesOf(product, dictionary) : [];
+  const shelf = product.category ? departmentOf(product.category) : null;
+  const departmentFor = (own: readonly Piece[]) =>
+    shelf ?? own.find(({ maker, at }) => maker && at < 2)?.maker ?? null;
+
+  const readings: Reading[] = [];
+  if (dictionary) {
+    for (const phrase of alternativesOf({ pieces, department: shelf, dictionary })) {
+      readings.push(...readProduct({ ...phrase, department: departmentFor(phrase.pieces) }));
+    }
+    if (readings.length === 0) readings.push(...readLabels(product, dictionary, shelf));
+  }
+
+  const kinds = new Set<string>();
+  const themes = new Set<string>();
+  for (const { kind, variant } of readings) {
+    kinds.add(storedKind(kind.id, variant));
+    if (variant === 'imitation') themes.add('plant-based');
+    if (variant !== 'mixed') for (const theme of kind.themes) themes.add(theme);
+  }
+  if (pieces.some(({ cue }) => cue === 'organic')) themes.add('organic');
+  const category =
+    categories.find((own) => own === product.category) ??
+    categoryOf(readings[0], departmentFor(pieces), pieces);
+  return { kinds: [...kinds], category, themes: [...themes] };
 }
+
+let version: string | undefined;
 
 /** Differs between releases that may classify a product differently. */
 export function classifierVersion(): string {
+  if (version) return version;
+  const data = JSON.stringify([aisles, departments, languages.map(({ cues }) => cues)]);
   let hash = 0;
-  for (const letter of JSON.stringify(aisles))
-    hash = (Math.imul(hash, 31) + letter.charCodeAt(0)) >>> 0;
-  return `${rulesVersion}-${hash.toString(36)}`;
+  for (let at = 0; at < data.length; at++) hash = (Math.imul(hash, 31) + data.charCodeAt(at)) >>> 0;
+  return (version = `${rulesVersion}-${hash.toString(36)}`);
 }

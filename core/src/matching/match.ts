@@ -1,5 +1,6 @@
 import type { Offer } from '../catalog/offer';
 import type { Term } from './term';
+import { spelledText } from './terms/qualifiers';
 import { isNumber, stem, wordsOf } from './text';
 
 export type OfferText = Pick<Offer, 'name' | 'brand' | 'keywords' | 'category'>;
@@ -18,11 +19,16 @@ export function offerWords(offer: OfferText): string[] {
 
 /** Whether the offer is the thing that the term asks for. */
 export function matches(term: Term, offer: OfferText & Pick<Offer, 'kinds'>): boolean {
-  if (term.kind && !offer.kinds.some((kind) => term.accepts.has(kind))) return false;
-  const needed = term.kind ? term.qualifiers : term.words;
-  if (needed.length === 0) return term.kind !== null;
-  const words = offerWords(offer);
-  return needed.every((word) => words.includes(word));
+  if (!term.kind) {
+    const words = offerWords(offer);
+    return term.words.length > 0 && term.words.every((word) => words.includes(word));
+  }
+  if (!offer.kinds.some((kind) => term.accepts.has(kind))) return false;
+  if (term.qualifiers.length === 0) return true;
+  const text = spelledText(offerWords(offer));
+  return term.qualifiers.every((spellings) =>
+    spellings.some((spelling) => text.includes(spelling)),
+  );
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Offer } from '../catalog/offer';
 import { Memo } from '../memo';
-import { vocabularyOf } from './lexicon/names';
 import { matches, writtenWords, type OfferText } from './match';
 import { splitCompound } from './reading/compound';
+import { dictionaryOf } from './reading/dictionary';
 import { suggestTerms } from './suggest';
 import { readTerm, type Term } from './term';
 import { foldUmlauts, stem, trimEnding, wordsOf } from './text';
@@ -37,11 +37,9 @@ function spellings(word: string): string[] {
 }
 
 function compoundParts(word: string): string[] {
-  const german = vocabularyOf('de');
-  const parts = german && splitCompound(word, german);
-  if (!parts) return [];
-  const head = foldUmlauts(word).slice(parts.modifier.length);
-  return [head, ...compoundParts(head), ...compoundParts(parts.modifier), parts.modifier];
+  const german = word.length > 5 ? dictionaryOf('de') : null;
+  const parts = (german && splitCompound(foldUmlauts(word), german)) ?? [];
+  return parts.flatMap(({ text }) => [text, ...compoundParts(text)]);
 }
 
 /** What an offer is found by: letters and digits only, and a superset of its `offerWords` that are. */

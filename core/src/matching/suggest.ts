@@ -1,4 +1,4 @@
-import { allNames, keyOf, vocabularyOf, type Vocabulary } from './lexicon/names';
+import { allNames, nameOf, vocabularyOf, type Vocabulary } from './lexicon/names';
 import { kindById } from './lexicon/tree';
 import { foldUmlauts, wordsOf } from './text';
 
@@ -14,12 +14,13 @@ const spell = (text: string) => foldUmlauts(` ${wordsOf(text).join(' ')}`);
 const suggestions = new Map<Vocabulary, Suggestion[]>();
 
 /** Every name that is used in the country: everyday things, then usual names, then the rest. */
-function rankNames({ language, region, names }: Vocabulary): Suggestion[] {
+function rankNames(vocabulary: Vocabulary): Suggestion[] {
+  const { language, region } = vocabulary;
   const local = allNames(language).filter(
     ({ regions }) => regions.length === 0 || regions.includes(region),
   );
   const everyday = language.everyday.split(', ').flatMap((text) => {
-    const name = names.get(keyOf(wordsOf(text), language));
+    const name = nameOf(text, vocabulary);
     return name ? [{ ...name, text }] : [];
   });
   const isUsual = (at: number) => local[at - 1]?.id !== local[at]?.id;

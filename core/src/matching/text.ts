@@ -21,8 +21,9 @@ function unaccented(text: string): string {
     .replace(/[\u0300-\u036f]|[ßæœøđłı]/g, (letter) => plainLetters[letter] ?? '');
 }
 
-// A number parts from its unit ("500g"), but a word keeps its digits ("b12").
-const tokenPattern = /\d+(?:[.,]\d+)?(?: ?%)?|\p{L}[\p{L}\p{M}\d]*| [-–—]|[-–—] |[-,;:|/()&+]/gu;
+// A number parts from its unit ("6x500g"), but a word keeps its digits ("b12").
+const tokenPattern =
+  /\d+(?:[.,]\d+)?(?: ?%)?|x(?=\d)|\p{L}[\p{L}\p{M}\d]*| [-–—]|[-–—] |[-,;:|/()&+]/gu;
 const numberPattern = /^\d/;
 
 /** The words, numbers and dividing marks of a text. A dash that stands apart comes as `|`. */

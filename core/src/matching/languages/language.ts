@@ -1,4 +1,4 @@
-import type { Form } from '../lexicon/entry';
+import type { Cue } from './cue';
 import { german } from './de/grammar';
 import { english } from './en/grammar';
 
@@ -14,16 +14,22 @@ export interface Language {
   link: (word: string) => string;
   /** Whether nouns are run together, with the one that names the thing last. */
   compounds: boolean;
-  /** Words that ask for a form, the usual one first. */
-  formWords: Record<Form, string>;
-  /** Words that ask for a plant-based likeness of meat, fish or dairy. */
-  imitationWords: string;
+  /** A word without the ending that its place in a phrase gives it. */
+  base: (word: string) => string;
+  /** How an adjective that no list holds is recognised. */
+  adjective: RegExp;
+  /** The words for each cue, the usual one first. `=thins` counts only as it is spelled. */
+  cues: Record<Cue, string>;
   /** Words of a term that ask for nothing. */
   fillers: string;
   /** What most lists hold, suggested first and in this order. */
   everyday: string;
   /** Qualifiers that mean the same. */
   synonyms: readonly string[];
+}
+
+export function listOf(items: string): string[] {
+  return items.split(/,\s+/);
 }
 
 export const languages: readonly Language[] = [english, german];

@@ -3,6 +3,13 @@ import type { Category, Theme } from '../../catalog/category';
 /** How a food is kept. `tinned` covers jars and cartons too. */
 export type Form = 'fresh' | 'frozen' | 'tinned' | 'dried' | 'pickled' | 'cooked';
 
+/**
+ * How readily a kind is named in other products' names. Of two kinds in one name, the one later in
+ * this list is the product: lemon chicken is chicken, and chicken soup is soup.
+ */
+export const roles = ['flavour', 'ingredient', 'product'] as const;
+export type Role = (typeof roles)[number];
+
 type Usual = `${number} ${'g' | 'kg' | 'ml' | 'l' | 'piece'}`;
 
 /** One kind of product. Its key in the aisle is its id, which is unique across all aisles. */
@@ -10,7 +17,11 @@ export interface KindEntry {
   /**
    * English names, separated by commas, spelled as on a shopping list, with the usual one first.
    * One of singular and plural is enough. `chips @GB @AU` has this sense only in those countries.
-   * A name that starts with `~` is weak: it counts only where nothing else names the product.
+   * Marks before a name:
+   * - `~loaf` is weak: it counts only where nothing else names the product.
+   * - `?vanilla` has this sense only in a term, never in a product's name.
+   * - `=peppers` counts only as it is spelled, since its other number means something else.
+   * - `>scissors` is narrower than its kind: as a term, it finds only products that say so.
    */
   en: string;
   /** German names, written like `en`, with Austrian words. Irregular plurals are listed. */
@@ -21,6 +32,14 @@ export interface KindEntry {
   parent?: string;
   /** Further wider kinds, from which nothing is inherited. */
   also?: readonly string[];
+  /** Its children are different things (fruit), not varieties of one (apples). */
+  umbrella?: true;
+  /** `product` unless it is set. Inherited. */
+  role?: Role;
+  /** The bare name means the thing with nothing added: milk, but not yogurt. Inherited. */
+  plain?: boolean;
+  /** Kinds that a plain product may name and still be plain: egg in pasta. Inherited. */
+  madeOf?: readonly string[];
   /** What a household buys at a time. Its unit sets the measure of unit prices. Inherited. */
   usual?: Usual;
   /** The typical weight of one piece, for goods sold loose or by the piece. Inherited. */
@@ -38,6 +57,6 @@ export interface KindEntry {
 /** A file of kinds. A kind takes what it leaves out from its parent, or else from `defaults`. */
 export interface Aisle {
   defaults: Required<Pick<KindEntry, 'category' | 'usual' | 'icon'>> &
-    Pick<KindEntry, 'forms' | 'themes'>;
+    Pick<KindEntry, 'forms' | 'themes' | 'role' | 'plain'>;
   kinds: Record<string, KindEntry>;
 }

@@ -6,7 +6,9 @@ import { aisles } from './aisles';
 export interface Name {
   text: string;
   id: string;
-  strength: 'strong' | 'weak' | 'brand';
+  strength: 'strong' | 'weak' | 'brand' | 'term';
+  exact: boolean;
+  narrow: boolean;
   /** Empty where the name has this sense everywhere. */
   regions: readonly string[];
 }
@@ -21,9 +23,16 @@ export interface Vocabulary {
 export function readNames(list: string, id: string, strength: Name['strength'] = 'strong'): Name[] {
   return list.split(', ').map((item) => {
     const [marked = '', ...regions] = item.split(' @');
-    return marked[0] === '~'
-      ? { text: marked.slice(1), id, strength: 'weak', regions }
-      : { text: marked, id, strength, regions };
+    const text = marked.replace(/^[~?=>]+/, '');
+    const marks = marked.slice(0, -text.length);
+    return {
+      text,
+      id,
+      strength: marks.includes('~') ? 'weak' : marks.includes('?') ? 'term' : strength,
+      exact: marks.includes('='),
+      narrow: marks.includes('>'),
+      regions,
+    };
   });
 }
 
@@ -38,15 +47,36 @@ export function allNames(language: Language): Name[] {
   return names;
 }
 
+/** A key leaves these out, so that "mac and cheese" is "mac & cheese". */
+export function isJoiner(token: string): boolean {
+  return token === 'and' || token === '&' || token === 'n' || token === 'of' || token === 'und';
+}
+
 /** Words run together, so that "hair spray", "hair-spray" and "hairsprays" share a key. */
-export function keyOf(words: readonly string[], { singular, link }: Language): string {
-  return words.map((word, at) => (at < words.length - 1 ? link(word) : singular(word))).join('');
+export function keyOf(text: string, { singular, link }: Language, exact = false): string {
+  const words = wordsOf(text);
+  const last = words.pop() ?? '';
+  const start = words.map((word) => (isJoiner(word) ? '' : link(word))).join('');
+  return exact ? `=${start}${last}` : start + singular(last);
+}
+
+/** A brand of one word has no plural: "Walkers" is not a walker. */
+export function nameKey(name: Name, language: Language): string {
+  if (name.strength === 'term') return `?${keyOf(name.text, language)}`;
+  const isOneWord = name.strength === 'brand' && /^[A-Z][a-z']+$/.test(name.text);
+  return keyOf(name.text, language, name.exact || (isOneWord && name.text.endsWith('s')));
+}
+
+/** The name that a whole term is. */
+export function nameOf(text: string, { names, language }: Vocabulary): Name | null {
+  const key = keyOf(text, language);
+  return names.get(keyOf(text, language, true)) ?? names.get(`?${key}`) ?? names.get(key) ?? null;
 }
 
 /** A local sense beats a general one, and another country's word serves where it has no rival. */
-function claim(name: Name, region: string): number {
+export function claimOf(name: Name, region: string): number {
   if (name.regions.length > 0) return name.regions.includes(region) ? 5 : 1;
-  return { strong: 4, weak: 3, brand: 2 }[name.strength];
+  return { strong: 4, term: 4, weak: 3, brand: 2 }[name.strength];
 }
 
 const vocabularies = new Map<string, Vocabulary>();
@@ -60,9 +90,9 @@ export function vocabularyOf(locale: string): Vocabulary | null {
   if (!vocabulary) {
     const names = new Map<string, Name>();
     for (const name of allNames(language)) {
-      const key = keyOf(wordsOf(name.text), language);
+      const key = nameKey(name, language);
       const rival = names.get(key);
-      if (!rival || claim(name, region) > claim(rival, region)) names.set(key, name);
+      if (!rival || claimOf(name, region) > claimOf(rival, region)) names.set(key, name);
     }
     vocabulary = { language, region, names };
     vocabularies.set(language.code + region, vocabulary);

@@ -1,7 +1,7 @@
 import type { Category, Theme } from '../../catalog/category';
 import type { Amount } from '../../catalog/measure';
 import { aisles } from './aisles';
-import type { Aisle, Form, KindEntry } from './entry';
+import type { Aisle, Form, KindEntry, Role } from './entry';
 
 /** A kind, with all that it inherits filled in. */
 export interface Kind {
@@ -13,6 +13,9 @@ export interface Kind {
   usual: Amount;
   pieceGrams: number | null;
   forms: readonly Form[] | null;
+  role: Role;
+  plain: boolean;
+  madeOf: readonly string[];
   themes: readonly Theme[];
   icon: string;
 }
@@ -31,6 +34,24 @@ export function kindById(id: string): Kind | null {
   return kind;
 }
 
+/** Whether a kind is another, or one of its varieties. */
+export function isA(kind: Kind, wider: Kind): boolean {
+  return kind.lineage.includes(wider.id);
+}
+
+/** Varieties of one thing, such as sourdough and baguette, or thighs and drumsticks. */
+export function isKin(kind: Kind, other: Kind): boolean {
+  if (isA(kind, other) || isA(other, kind)) return true;
+  return kind.lineage.some((id) => other.lineage.includes(id) && !kindById(id)?.entry.umbrella);
+}
+
+const nonFood: readonly Category[] = ['household', 'drugstore', 'pets', 'baby', 'other'];
+
+/** Food for pets and babies does not count. */
+export function isFood(category: Category): boolean {
+  return !nonFood.includes(category);
+}
+
 function inherit(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kind {
   const parent = entry.parent ? kindById(entry.parent) : null;
   const base = parent ?? defaults;
@@ -43,6 +64,9 @@ function inherit(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kin
     usual: parent && !entry.usual ? parent.usual : readUsual(entry.usual ?? defaults.usual),
     pieceGrams: entry.pieceGrams ?? parent?.pieceGrams ?? null,
     forms: entry.forms ?? base.forms ?? null,
+    role: entry.role ?? base.role ?? 'product',
+    plain: entry.plain ?? base.plain ?? false,
+    madeOf: entry.madeOf ?? parent?.madeOf ?? [],
     themes: entry.themes ?? base.themes ?? [],
     icon: entry.icon ?? base.icon,
   };

@@ -1,19 +1,42 @@
-import type { Vocabulary } from '../lexicon/names';
+import type { Dictionary, Word } from './dictionary';
 
-const shortHeads = new Set(['ei', 'eis', 'ol', 'tee', 'rum', 'gin', 'mus', 'deo', 'dip', 'gel']);
+const longestWord = 40;
 
-/** Parts "Vollmilchschokolade" into "vollmilch" and the key of the longest name that ends it. */
-export function splitCompound(
-  word: string,
-  { language, names }: Vocabulary,
-): { modifier: string; key: string } | null {
-  if (!language.compounds) return null;
-  const spelled = language.link(word);
-  for (let at = 3; at < spelled.length - 1; at++) {
-    const key = language.singular(spelled.slice(at));
-    const name = names.get(key);
-    if (name && name.strength !== 'brand' && (key.length > 3 || shortHeads.has(key))) {
-      return { modifier: spelled.slice(0, at), key };
+// Little words end too many others by chance.
+const partCues = new Set([
+  'descriptor',
+  'dish',
+  'accessory',
+  'seasoned',
+  'pack',
+  'loose',
+  'imitation',
+  'organic',
+  'flavoured',
+  'free',
+  'fresh',
+  'frozen',
+  'tinned',
+  'dried',
+  'cooked',
+]);
+
+function canBePart({ sense: { name, cue }, text }: Word): boolean {
+  return name ? name.strength !== 'brand' : partCues.has(cue ?? '') && text.length > 2;
+}
+
+/** Parts "Bioerdbeerjoghurt" into bio, erdbeer and joghurt, taking the longest known ending first. */
+export function splitCompound(text: string, dictionary: Pick<Dictionary, 'wordOf'>): Word[] | null {
+  if (text.length > longestWord) return null;
+  for (let at = 2; at < text.length - 1; at++) {
+    const head = dictionary.wordOf(text.slice(at));
+    if (!canBePart(head)) continue;
+    const whole = dictionary.wordOf(text.slice(0, at));
+    const start = (canBePart(whole) ? null : splitCompound(whole.text, dictionary)) ?? [whole];
+    // A short ending counts only after a known word: "Sparpreis" is no rice.
+    const isSure = at > 2 && head.text.length > (head.sense.name && head.text !== 'reis' ? 3 : 4);
+    if (isSure || start.slice(-1).every(canBePart)) {
+      return [...start.map((word) => ({ ...word, bound: true })), head];
     }
   }
   return null;

@@ -1,5 +1,6 @@
 import { foldUmlauts } from '../../text';
 import type { Language } from '../language';
+import { cues } from './cues';
 
 function singular(word: string): string {
   const folded = foldUmlauts(word);
@@ -18,18 +19,11 @@ export const german: Language = {
   singular,
   link: foldUmlauts,
   compounds: true,
-  formWords: {
-    fresh: 'frisch, frischer, roh',
-    frozen:
-      'TK, tiefgekühlt, tiefgekühlter, Tiefkühl, gefroren, gefrorene, gefrorener, tiefgefroren',
-    tinned: 'Dose, Dosen, Konserve, Glas',
-    dried: 'getrocknet, getrockneter, gerebelt, gemahlen, gemahlene, gemahlener',
-    pickled: 'eingelegt, eingelegter',
-    cooked: 'gekocht, gekochter, gegart, vorgekocht',
-  },
-  imitationWords: 'vegan, veganer, vegetarisch, vegetarischer, veggie, pflanzlich, pflanzlicher',
-  fillers:
-    'ein, eine, einen, etwas, der, die, das, von, vom, und, für, mit, in, im, aus, Packung, Päckchen, Pack, Flasche, Becher, Tüte, Bund, Netz, Kopf, Stück, Tafel, Kasten, Kiste',
+  base: (word) =>
+    foldUmlauts(word).replace(/^(.{3,}?)(?:(?:en)?e[rsnm]?|(?<=[lr])n|(?<!s)s)$/, '$1'),
+  adjective: /(?:ig|lich|isch|bar|los|iert|end|^(?:un)?ge.+t)(?:e[rsnm]?)?$/,
+  cues,
+  fillers: 'ein, eine, einen, etwas, der, die, das, von, Stück',
   everyday:
     'Milch, Brot, Eier, Butter, Käse, Tomaten, Äpfel, Bananen, Kaffee, Kartoffeln, Zwiebeln, Nudeln, Reis, Joghurt, Zucker, Mehl, Tee, Schinken, Hackfleisch, Hähnchen, Gurke, Paprika, Salat, Sahne, Quark, Orangensaft, Toilettenpapier, Karotten, Knoblauch, Zitronen, Trauben, Erdbeeren, Lachs, Wurst, Brötchen, Müsli, Schokolade, Bier, Wasser, Wein, Olivenöl, Salz, Honig, Marmelade, Frischkäse, Champignons, Brokkoli, Spinat, Pizza, Thunfisch, Ketchup, Senf, Chips, Shampoo, Duschgel, Zahnpasta, Spülmittel, Waschmittel, Essig',
   synonyms: [

@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { cues } from './cues';
 
 function singular(word: string): string {
   const last = word[word.length - 1];
@@ -18,17 +19,10 @@ export const english: Language = {
   singular,
   link: singular,
   compounds: false,
-  formWords: {
-    fresh: 'fresh, raw',
-    frozen: 'frozen',
-    tinned: 'canned, tinned, jarred, tin, can, jar',
-    dried: 'dried, dry, ground',
-    pickled: 'pickled',
-    cooked: 'cooked, roasted, rotisserie',
-  },
-  imitationWords: 'vegan, vegetarian, veggie, plant, meatless',
-  fillers:
-    'a, an, the, some, of, and, for, with, any, pack, packet, bag, box, bottle, carton, tub, bunch, punnet, head, piece',
+  base: singular,
+  adjective: /..(?:ed|less|ly|ian|ish|ese|ful|able|ous|ic|est)$/,
+  cues,
+  fillers: 'a, an, the, some, any, of, head, piece',
   everyday:
     'milk, bread, eggs, butter, cheese, chicken, bananas, apples, coffee, tomatoes, potatoes, onions, pasta, rice, yogurt, sugar, flour, tea, ham, bacon, orange juice, toilet paper, carrots, lettuce, cucumber, garlic, lemons, grapes, strawberries, salmon, sausages, beef, cereal, chocolate, beer, wine, water, olive oil, salt, honey, jam, ice cream, mushrooms, broccoli, spinach, avocado, oranges, pizza, tuna, ketchup, mayonnaise, peanut butter, cream, shampoo, toothpaste, deodorant, nuts, vinegar',
   synonyms: [
@@ -41,6 +35,7 @@ export const english: Language = {
     'vegan, plant based',
     'vegetarian, veggie, meat free, meatless, vegan, plant based',
     'grated, shredded',
+    'coke, coca cola',
     'sliced, slices',
     'alcohol free, non alcoholic, 0.0%',
   ],

@@ -12,11 +12,11 @@ export const appliancesAndElectronics: Aisle = {
     kettle: { en: 'electric kettle, jug kettle, tea kettle, ~kettle', de: 'Wasserkocher' },
     toaster: { en: 'toaster, toaster oven', de: 'Toaster' },
     'sandwich-maker': {
-      en: 'sandwich maker, toastie maker, sandwich press, panini press, waffle maker, waffle iron',
-      de: 'Sandwichmaker, Kontaktgrill, Waffeleisen, Raclettegrill',
+      en: 'sandwich maker, toastie maker, sandwich press, panini press, >waffle maker, >waffle iron',
+      de: 'Sandwichmaker, >Kontaktgrill, >Waffeleisen, >Raclettegrill',
     },
     'air-fryer': { en: 'air fryer, deep fryer', de: 'Heißluftfritteuse, Fritteuse' },
-    'microwave-oven': { en: 'microwave oven, ~microwave', de: 'Mikrowellengerät, ~Mikrowelle' },
+    'microwave-oven': { en: 'microwave oven, ?microwave', de: 'Mikrowellengerät, ~Mikrowelle' },
     blender: {
       en: 'blender, smoothie maker, juicer',
       de: 'Standmixer, Stabmixer, Entsafter',
@@ -28,13 +28,13 @@ export const appliancesAndElectronics: Aisle = {
       brands: 'KitchenAid',
     },
     multicooker: {
-      en: 'multicooker, rice cooker, slow cooker, pressure cooker, egg cooker, soup maker, food steamer, ~cooker',
-      de: 'Multikocher, Reiskocher, Eierkocher, Schnellkochtopf, Dampfgarer',
+      en: 'multicooker, >rice cooker, >slow cooker, >pressure cooker, >egg cooker, >soup maker, >food steamer, ~>cooker',
+      de: 'Multikocher, >Reiskocher, >Eierkocher, >Schnellkochtopf, >Dampfgarer',
       brands: 'Instant Pot, Crock-Pot',
     },
     'kitchen-appliance': {
-      en: 'kitchen appliance, bread maker, ice cream maker, ice maker, popcorn maker, pasta maker, yogurt maker, sparkling water maker, pizza oven, vacuum sealer',
-      de: 'Küchengerät, Brotbackautomat, Eismaschine, Popcornmaschine, Nudelmaschine, Wassersprudler, Pizzaofen, Minibackofen, Kochplatte, Vakuumierer',
+      en: 'kitchen appliance, >bread maker, >ice cream maker, >ice maker, >popcorn maker, >pasta maker, >yogurt maker, >sparkling water maker, >pizza oven, >vacuum sealer',
+      de: 'Küchengerät, >Brotbackautomat, >Eismaschine, >Popcornmaschine, >Nudelmaschine, >Wassersprudler, >Pizzaofen, >Minibackofen, >Kochplatte, >Vakuumierer',
       brands: 'SodaStream',
     },
     fridge: {
@@ -52,8 +52,8 @@ export const appliancesAndElectronics: Aisle = {
       de: 'Bügeleisen, Bügelstation, Dampfglätter',
     },
     'electric-fan': {
-      en: 'electric fan, desk fan, tower fan, pedestal fan, air conditioner, air purifier, humidifier, dehumidifier',
-      de: 'Ventilator, Klimagerät, Luftreiniger, Luftbefeuchter, Luftentfeuchter',
+      en: 'electric fan, desk fan, tower fan, pedestal fan, >air conditioner, >air purifier, >humidifier, >dehumidifier',
+      de: 'Ventilator, >Klimagerät, >Luftreiniger, >Luftbefeuchter, >Luftentfeuchter',
     },
     heater: { en: 'heater', de: 'Heizlüfter, Heizstrahler' },
     'hair-dryer': {
@@ -77,8 +77,8 @@ export const appliancesAndElectronics: Aisle = {
       icon: 'laptop',
     },
     'computer-accessory': {
-      en: 'computer accessories, keyboard, wireless mouse, webcam, router, memory card, flash drive, usb stick',
-      de: 'Computerzubehör, Tastatur, Speicherkarte, USB-Stick, Festplatte',
+      en: 'computer accessories, >keyboard, >wireless mouse, >webcam, >router, >memory card, >flash drive, >usb stick',
+      de: 'Computerzubehör, >Tastatur, >Speicherkarte, >USB-Stick, >Festplatte',
       icon: 'keyboard',
     },
     smartwatch: {

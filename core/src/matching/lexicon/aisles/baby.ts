@@ -51,15 +51,15 @@ export const baby: Aisle = {
       icon: 'lotion-bottle',
     },
     'baby-wash': {
-      en: 'baby wash, baby bath, baby shampoo',
+      en: 'baby wash, baby bath, >baby shampoo',
       de: 'Babybad, Babyshampoo, Babywaschgel',
       brands: 'Bübchen, Childs Farm',
       usual: '300 ml',
       icon: 'lotion-bottle',
     },
     'baby-lotion': {
-      en: 'baby lotion, baby oil',
-      de: 'Babylotion, Babyöl, Babypflege',
+      en: '>baby lotion, >baby oil',
+      de: 'Babylotion, >Babyöl, Babypflege',
       usual: '300 ml',
       icon: 'lotion-bottle',
     },

@@ -6,6 +6,7 @@ export const baking: Aisle = {
     yeast: {
       en: "yeast, baker's yeast",
       de: 'Hefe, Germ, Backhefe, Hefewürfel, Frischhefe',
+      role: 'flavour',
       usual: '50 g',
       icon: 'bread',
     },
@@ -48,7 +49,11 @@ export const baking: Aisle = {
       de: 'Gelatine, Blattgelatine',
       usual: '30 g',
     },
-    pectin: { en: 'pectin, agar, agar agar', de: 'Pektin, Agar-Agar, Geliermittel', usual: '30 g' },
+    pectin: {
+      en: '>pectin, >agar, >agar agar',
+      de: '>Pektin, >Agar-Agar, Geliermittel',
+      usual: '30 g',
+    },
     'cake-glaze': { en: 'cake glaze', de: 'Tortenguss, Tortengelee', usual: '36 g' },
     'cream-stabiliser': {
       en: 'cream stabiliser, cream stabilizer',
@@ -56,14 +61,15 @@ export const baking: Aisle = {
       usual: '40 g',
     },
     'baking-extract': {
-      en: 'baking extract, food flavouring, food flavoring, lemon extract, peppermint extract, orange extract, rose water, orange blossom water',
-      de: 'Backaroma, Rumaroma, Zitronenaroma, Rosenwasser',
+      en: 'baking extract, food flavouring, food flavoring, >lemon extract, >peppermint extract, >orange extract, >rose water, >orange blossom water',
+      de: 'Backaroma, >Rumaroma, >Zitronenaroma, >Rosenwasser',
       usual: '50 ml',
     },
     'vanilla-extract': {
       en: 'vanilla extract, vanilla essence, vanilla flavouring, vanilla paste, vanilla bean paste',
       de: 'Vanilleextrakt, Vanillearoma, Vanillepaste',
       parent: 'baking-extract',
+      also: ['vanilla'],
     },
     'almond-extract': {
       en: 'almond extract, almond essence',
@@ -77,17 +83,19 @@ export const baking: Aisle = {
     },
     'cake-decoration': {
       en: 'cake decorations, edible decorations, edible glitter, sugar decorations, cake topper',
-      de: 'Tortendeko, Zuckerdekor, Backdekor, Hagelzucker',
+      de: 'Tortendeko, Zuckerdekor, Backdekor, >Hagelzucker',
       usual: '75 g',
     },
     sprinkle: {
       en: 'sprinkles, hundreds and thousands, sugar strands, nonpareils, sugar pearls',
       de: 'Zuckerstreusel, Schokostreusel, Streudekor, Zuckerperlen',
       parent: 'cake-decoration',
+      role: 'ingredient',
     },
     icing: {
       en: 'icing, frosting, buttercream, writing icing',
       de: 'Zuckerguss, Glasur, Kuchenglasur, Zuckerschrift, Tortencreme',
+      role: 'ingredient',
       usual: '400 g',
     },
     'fondant-icing': {
@@ -96,10 +104,15 @@ export const baking: Aisle = {
       parent: 'icing',
       usual: '500 g',
     },
-    marzipan: { en: 'marzipan, almond paste', de: 'Marzipan, Marzipanrohmasse' },
+    marzipan: {
+      en: 'marzipan, almond paste',
+      de: 'Marzipan, Marzipanrohmasse',
+      role: 'ingredient',
+    },
     'chocolate-chip': {
       en: 'chocolate chips, choc chips, baking chips, chocolate morsels, ~chocolate chunks',
       de: 'Schokotropfen, Schokotröpfchen, Schokoladentropfen, Raspelschokolade, Schokoraspel',
+      role: 'ingredient',
       icon: 'chocolate-bar',
     },
     'cooking-chocolate': {
@@ -110,6 +123,7 @@ export const baking: Aisle = {
     'cocoa-powder': {
       en: 'cocoa powder, cacao powder, baking cocoa, ~cocoa',
       de: 'Backkakao, Kakaopulver',
+      role: 'ingredient',
       usual: '250 g',
       icon: 'chocolate-bar',
     },
@@ -124,7 +138,7 @@ export const baking: Aisle = {
       de: 'Belegkirschen, Cocktailkirschen',
       icon: 'cherries',
     },
-    'mixed-peel': { en: 'mixed peel, candied peel', de: 'Orangeat, Zitronat, Aranzini' },
+    'mixed-peel': { en: 'mixed peel, candied peel', de: '>Orangeat, >Zitronat, >Aranzini' },
     mincemeat: { en: 'mincemeat, fruit mince', de: 'Mincemeat', usual: '400 g', icon: 'jar' },
     'pie-filling': {
       en: 'pie filling, fruit filling, pumpkin purée',
@@ -134,7 +148,12 @@ export const baking: Aisle = {
     },
     suet: { en: 'suet', de: 'Nierenfett', brands: 'Atora' },
     'baking-wafer': { en: 'baking wafers, wafer paper', de: 'Backoblaten', usual: '40 g' },
-    'baking-mix': { en: 'baking mix', de: 'Backmischung', brands: 'Bisquick', usual: '400 g' },
+    'baking-mix': {
+      en: 'baking mix',
+      de: 'Backmischung, Kuchenmix',
+      brands: 'Bisquick',
+      usual: '400 g',
+    },
     'cake-mix': {
       en: 'cake mix, cupcake mix, sponge mix',
       de: 'Kuchenbackmischung, Kuchenmischung',
@@ -144,20 +163,20 @@ export const baking: Aisle = {
     'muffin-mix': { en: 'muffin mix', de: 'Muffin-Backmischung', parent: 'baking-mix' },
     'cookie-mix': { en: 'cookie mix', de: 'Keksbackmischung', parent: 'baking-mix' },
     'bread-mix': {
-      en: 'bread mix, pizza base mix, pizza crust mix, cornbread mix, scone mix',
-      de: 'Brotbackmischung',
+      en: 'bread mix, >pizza base mix, >pizza crust mix, >cornbread mix, >scone mix',
+      de: 'Brotbackmischung, Brotmischung',
       parent: 'baking-mix',
       usual: '500 g',
       icon: 'bread',
     },
     'pancake-mix': {
-      en: 'pancake mix, waffle mix, batter mix, pancake shaker, yorkshire pudding mix',
+      en: 'pancake mix, >waffle mix, batter mix, pancake shaker, >yorkshire pudding mix',
       de: 'Pfannkuchenmischung, Pfannkuchenteig, Palatschinkenteig',
       parent: 'baking-mix',
       icon: 'pancakes',
     },
     'dessert-mix': {
-      en: 'dessert mix, pudding mix, instant pudding, custard powder, jelly crystals',
+      en: 'dessert mix, pudding mix, instant pudding, >custard powder, >jelly crystals',
       de: 'Puddingpulver, Dessertpulver',
       brands: 'Angel Delight',
       usual: '100 g',
@@ -169,10 +188,11 @@ export const baking: Aisle = {
       usual: '12 piece',
       icon: 'soft-ice-cream',
     },
-    'poppy-seed': { en: 'poppy seeds', de: 'Mohn, Blaumohn, Graumohn, Mohnsamen' },
+    'poppy-seed': { en: 'poppy seeds', de: 'Mohn, Blaumohn, Graumohn, Mohnsamen', role: 'flavour' },
     chestnut: {
       en: 'chestnuts, sweet chestnuts, chestnut purée',
       de: 'Maronen, Maroni, Esskastanien',
+      role: 'flavour',
       icon: 'chestnut',
     },
   },

@@ -4,13 +4,13 @@ export const beerAndCider: Aisle = {
   defaults: { category: 'drinks', usual: '2 l', icon: 'beer-mug', themes: ['party'] },
   kinds: {
     beer: {
-      en: 'beer, craft beer',
-      de: 'Bier, Dosenbier, Flaschenbier, Kellerbier, Landbier, Bockbier, Festbier, Zwickl, Kölsch, Altbier',
+      en: 'beer',
+      de: 'Bier, Dosenbier, Flaschenbier, >Kellerbier, >Landbier, >Bockbier, >Festbier, >Zwickl, >Kölsch, >Altbier',
       brands: 'Paulaner, Oettinger, Leffe, Mönchshof',
     },
     lager: {
-      en: 'lager, lager beer, light beer',
-      de: 'Lagerbier, Märzen, Exportbier, Vollbier, ~Helles',
+      en: 'lager, lager beer, >light beer',
+      de: 'Lagerbier, >Märzen, Exportbier, Vollbier, ~Helles',
       brands:
         "Stella Artois, Heineken, Budweiser, Bud Light, Coors, Miller Lite, Michelob, Busch, Corona, Modelo, Carling, Carlsberg, Foster's, Peroni, Birra Moretti, San Miguel, Madri, Estrella Damm, Kronenbourg, Tennent's, Amstel, Asahi, Yuengling, Molson, Labatt, Victoria Bitter, XXXX, Great Northern Brewing, Tooheys, Augustiner, Gösser, Stiegl, Ottakringer, Zipfer, Puntigamer, Schwechater, Wieselburger, Desperados",
       parent: 'beer',
@@ -56,7 +56,7 @@ export const beerAndCider: Aisle = {
       de: 'Radler, Alsterwasser, Biermischgetränk, Biermix, ~Alster',
     },
     cider: {
-      en: 'cider @GB @IE @AU @CA, hard cider, apple cider @GB @IE @AU, pear cider, perry, scrumpy',
+      en: 'cider @GB @IE @AU @CA, hard cider, apple cider @GB @IE @AU, >pear cider, perry, scrumpy',
       de: 'Cider, Cidre, Apfelwein',
       brands:
         'Strongbow, Magners, Bulmers, Thatchers, Kopparberg, Rekorderlig, Somersby, Angry Orchard, Old Mout, Westons',

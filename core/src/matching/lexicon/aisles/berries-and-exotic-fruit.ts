@@ -1,12 +1,20 @@
 import type { Aisle } from '../entry';
 
 export const berriesAndExoticFruit: Aisle = {
-  defaults: { category: 'fruit', usual: '250 g', icon: 'mango', forms: ['fresh'] },
+  defaults: {
+    category: 'fruit',
+    usual: '250 g',
+    icon: 'mango',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
     berry: {
       en: 'berries, soft fruit',
       de: 'Beeren, Beerenobst',
       parent: 'fruit',
+      umbrella: true,
       usual: '250 g',
       icon: 'blueberries',
     },
@@ -14,6 +22,7 @@ export const berriesAndExoticFruit: Aisle = {
       en: 'mixed berries, berry mix, berry medley, berry blend, ~summer fruits, ~forest fruits',
       de: 'Beerenmischung, Beerenmix, Waldbeeren, gemischte Beeren',
       parent: 'berry',
+      plain: false,
       usual: '500 g',
       forms: ['fresh', 'frozen'],
     },
@@ -52,7 +61,7 @@ export const berriesAndExoticFruit: Aisle = {
       en: 'cranberries',
       de: 'Cranberries, Cranberrys, Moosbeeren',
       parent: 'berry',
-      forms: ['fresh', 'frozen'],
+      forms: ['fresh', 'frozen', 'dried'],
     },
     mulberry: { en: 'mulberries', de: 'Maulbeeren', parent: 'berry' },
     boysenberry: { en: 'boysenberries', de: 'Boysenbeeren', parent: 'berry' },
@@ -61,6 +70,7 @@ export const berriesAndExoticFruit: Aisle = {
       en: 'exotic fruit, tropical fruit',
       de: 'exotische Früchte, Südfrüchte, Exoten',
       parent: 'fruit',
+      umbrella: true,
       usual: '500 g',
       icon: 'mango',
     },

@@ -29,7 +29,7 @@ export const biscuits: Aisle = {
       parent: 'biscuit',
     },
     'tea-biscuit': {
-      en: 'rich tea, rich tea biscuits, marie biscuits, malted milk biscuits, morning coffee biscuits, arrowroot biscuits, animal crackers, vanilla wafers',
+      en: 'rich tea, rich tea biscuits, >marie biscuits, >malted milk biscuits, >morning coffee biscuits, >arrowroot biscuits, >animal crackers, >vanilla wafers',
       de: 'Teegebäck, Mariekekse',
       parent: 'biscuit',
     },
@@ -39,7 +39,7 @@ export const biscuits: Aisle = {
       parent: 'biscuit',
     },
     'sandwich-biscuit': {
-      en: 'sandwich biscuits, sandwich cookies, cream biscuits, custard creams, bourbon creams, bourbon biscuits, crunch creams, sandwich cremes, viennese whirls',
+      en: 'sandwich biscuits, sandwich cookies, cream biscuits, >custard creams, >bourbon creams, >bourbon biscuits, >crunch creams, >sandwich cremes, >viennese whirls',
       de: 'Doppelkekse, Doppelkeksrolle',
       brands: 'Oreo, Prinzenrolle, Jammie Dodgers, Nutter Butter',
       parent: 'biscuit',
@@ -69,8 +69,8 @@ export const biscuits: Aisle = {
       parent: 'biscuit',
     },
     biscotti: {
-      en: 'biscotti, cantuccini, amaretti, florentines',
-      de: 'Cantuccini, Amarettini, Vanillekipferl, ~Florentiner',
+      en: 'biscotti, cantuccini, >amaretti, >florentines',
+      de: '>Cantuccini, >Amarettini, >Vanillekipferl, ~>Florentiner',
       parent: 'biscuit',
     },
     'breakfast-biscuit': {
@@ -93,21 +93,21 @@ export const biscuits: Aisle = {
       themes: ['baking'],
     },
     'graham-cracker': {
-      en: 'graham crackers, grahams',
+      en: 'graham crackers, ~=grahams',
       de: 'Grahamkekse',
       brands: 'Honey Maid',
       usual: '400 g',
     },
     gingerbread: {
       en: 'gingerbread, gingerbread men, lebkuchen',
-      de: 'Lebkuchen, Lebkuchenherzen, Printen, Dominosteine, Pfeffernüsse, Zimtsterne',
+      de: 'Lebkuchen, Lebkuchenherzen, >Printen, >Dominosteine, >Pfeffernüsse, >Zimtsterne',
     },
     'snack-bar': {
       en: 'snack bars, ~bar',
       de: 'Snackriegel, ~Riegel',
       usual: '180 g',
-      icon: 'chocolate-bar',
       themes: ['lunchbox'],
+      icon: 'chocolate-bar',
     },
     'cereal-bar': {
       en: 'cereal bars, granola bars, muesli bars, oat bars, breakfast bars, chewy bars',
@@ -139,8 +139,8 @@ export const biscuits: Aisle = {
       de: 'Fruchtsnack',
       brands: 'Fruit Roll-Ups, Gushers, Fruit by the Foot, Fruit Winders, Bear Yoyos',
       usual: '150 g',
-      icon: 'candy',
       themes: ['lunchbox'],
+      icon: 'candy',
     },
   },
 };

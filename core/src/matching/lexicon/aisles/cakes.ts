@@ -3,7 +3,7 @@ import type { Aisle } from '../entry';
 export const cakes: Aisle = {
   defaults: { category: 'bakery', usual: '450 g', icon: 'shortcake' },
   kinds: {
-    cake: { en: 'cake', de: 'Kuchen, Blechkuchen' },
+    cake: { en: 'cake', de: '=Kuchen, Blechkuchen' },
     gateau: {
       en: 'gateau, gateaux, layer cake, cream cake, torte',
       de: 'Torte, Sahnetorte, Cremetorte',
@@ -69,7 +69,7 @@ export const cakes: Aisle = {
     },
     'fruit-flan': {
       en: 'fruit flan, plum cake',
-      de: 'Obstkuchen, Obsttorte, Erdbeerkuchen, Pflaumenkuchen, Zwetschgenkuchen, Kirschkuchen, Marillenkuchen',
+      de: 'Obstkuchen, >Erdbeerkuchen, >Pflaumenkuchen, >Zwetschgenkuchen, >Kirschkuchen, >Marillenkuchen',
       parent: 'cake',
     },
     'apple-cake': { en: 'apple cake', de: 'Apfelkuchen, Apfeltorte', parent: 'cake' },
@@ -80,7 +80,7 @@ export const cakes: Aisle = {
     },
     'cream-slice': {
       en: 'cream slices, vanilla slices, custard slices, mille-feuille',
-      de: 'Cremeschnitten, Bienenstich, Donauwelle, Kardinalschnitten, Esterházyschnitten',
+      de: 'Cremeschnitten, >Bienenstich, >Donauwelle, >Kardinalschnitten, >Esterházyschnitten',
       parent: 'cake',
     },
     battenberg: { en: 'battenberg, battenberg cake', de: 'Battenbergkuchen', parent: 'cake' },

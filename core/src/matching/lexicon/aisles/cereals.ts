@@ -8,6 +8,7 @@ export const cereals: Aisle = {
       de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen',
       brands:
         "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
+      forms: ['dried'],
     },
     cornflake: { en: 'cornflakes, corn flakes', de: 'Cornflakes, Corn Flakes', parent: 'cereal' },
     'frosted-flake': {
@@ -46,32 +47,30 @@ export const cereals: Aisle = {
       parent: 'cereal',
     },
     muesli: {
-      en: 'muesli, bircher muesli',
-      de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli',
-      brands: 'Vitalis',
+      en: 'muesli, bircher muesli, museli',
+      de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy',
       parent: 'cereal',
     },
-    granola: {
-      en: 'granola, oat clusters',
-      de: 'Granola, Knuspermüsli',
-      parent: 'cereal',
-      also: ['muesli'],
-    },
+    granola: { en: 'granola, oat clusters', de: 'Granola, ?Crunchy', parent: 'cereal' },
     oat: {
       en: 'oats, porridge oats, rolled oats, oatmeal, porridge, quick oats, steel cut oats, jumbo oats, old fashioned oats',
       de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken',
+      role: 'ingredient',
       usual: '750 g',
+      forms: ['dried'],
     },
     'instant-oat': {
       en: 'instant oats, instant oatmeal, instant porridge, porridge pot, porridge sachets, oat sachets, overnight oats',
       de: 'Instant-Haferflocken, Overnight Oats',
       brands: 'Oat So Simple, Ready Brek',
       parent: 'oat',
+      role: 'product',
+      plain: false,
       usual: '300 g',
     },
     'grain-flake': {
       en: 'grain flakes, spelt flakes, rye flakes, barley flakes',
-      de: 'Dinkelflocken, Getreideflocken, Hirseflocken',
+      de: '>Dinkelflocken, Getreideflocken, Hirseflocken',
     },
     'toaster-pastry': {
       en: 'toaster pastries, toaster strudel',

@@ -8,6 +8,7 @@ export const cleaning: Aisle = {
       de: 'Reiniger, Putzmittel, Reinigungsmittel, Reinigungsspray',
       brands:
         'Cif, Flash, Mr Muscle, Mr. Clean, Meister Proper, Ajax, Cillit Bang, Pine-Sol, Fabuloso, Frosch, Bref, Astonish',
+      umbrella: true,
       usual: '750 ml',
       icon: 'bubbles',
     },
@@ -120,7 +121,7 @@ export const cleaning: Aisle = {
       icon: 'mans-shoe',
     },
     sponge: {
-      en: 'scourers, sponge scourers, scouring pads, scrub sponges, steel wool, magic eraser, kitchen sponges, dish sponges, washing up sponges, cleaning sponges, ~sponges',
+      en: 'scourers, sponge scourers, scouring pads, scrub sponges, >steel wool, >magic eraser, kitchen sponges, dish sponges, washing up sponges, cleaning sponges, ~sponges',
       de: 'Schwamm, Schwämme, Spülschwamm, Topfreiniger, Topfkratzer, Schmutzradierer',
       brands: 'Scotch-Brite, Scrub Daddy, Brillo, Spontex',
       usual: '6 piece',
@@ -143,7 +144,7 @@ export const cleaning: Aisle = {
       icon: 'broom',
     },
     broom: {
-      en: 'broom, dustpan, dustpan and brush',
+      en: 'broom, >dustpan, >dustpan and brush',
       de: 'Besen, Kehrgarnitur, Handfeger',
       icon: 'broom',
     },
@@ -164,8 +165,8 @@ export const cleaning: Aisle = {
       icon: 'blossom',
     },
     'insect-killer': {
-      en: 'insect killer, fly spray, fly killer, ant killer, ant bait, moth balls, mouse trap, insecticide',
-      de: 'Insektenspray, Ameisenköder, Mottenschutz, Fliegenfalle, Mausefalle',
+      en: 'insect killer, fly spray, fly killer, >ant killer, >ant bait, >moth balls, >mouse trap, >insecticide',
+      de: 'Insektenspray, >Ameisenköder, >Mottenschutz, >Fliegenfalle, >Mausefalle',
       brands: 'Raid, Mortein, Nexa Lotte',
       icon: 'ant',
     },

@@ -1,21 +1,28 @@
 import type { Aisle } from '../entry';
 
 export const coldCuts: Aisle = {
-  defaults: { category: 'meat', usual: '150 g', icon: 'bacon', themes: ['lunchbox'] },
+  defaults: {
+    category: 'meat',
+    usual: '150 g',
+    icon: 'bacon',
+    themes: ['lunchbox'],
+    role: 'ingredient',
+  },
   kinds: {
     'cold-cut': {
       en: 'cold cuts, deli meat, lunch meat, lunchmeat, cooked meat, sliced meat, sandwich meat, cold meat, charcuterie, cured meat',
       de: 'Aufschnitt, Wurstaufschnitt, Wurstwaren, Frischwurst, Stangenwurst',
+      umbrella: true,
     },
     ham: { en: 'ham', de: 'Schinken', parent: 'cold-cut', usual: '200 g' },
     'cooked-ham': {
-      en: 'cooked ham, sliced ham, ham slices, honey roast ham, honey ham, leg ham, deli ham, smoked ham, breaded ham, wiltshire ham, black forest ham, virginia ham',
+      en: 'cooked ham, sliced ham, ham slices, >honey roast ham, >honey ham, >leg ham, deli ham, >smoked ham, >breaded ham, >wiltshire ham, >black forest ham, >virginia ham',
       de: 'Kochschinken, Hinterschinken, gekochter Schinken, Beinschinken, Toastschinken, Pressschinken, Saftschinken, Backschinken, Prosciutto cotto',
       parent: 'ham',
     },
     prosciutto: {
-      en: 'prosciutto, parma ham, serrano ham, jamon, jamon serrano, prosciutto crudo, iberico ham, speck',
-      de: 'Rohschinken, Serranoschinken, Parmaschinken, Schwarzwälder Schinken, Katenschinken, Lachsschinken, Schinkenspeck, Prosciutto, Nussschinken',
+      en: 'prosciutto, >parma ham, >serrano ham, jamon, >jamon serrano, prosciutto crudo, >iberico ham, >speck',
+      de: 'Rohschinken, >Serranoschinken, >Parmaschinken, >Schwarzwälder Schinken, >Katenschinken, >Lachsschinken, >Schinkenspeck, Prosciutto, >Nussschinken, >Serrano, Jamón',
       parent: 'ham',
       usual: '100 g',
     },
@@ -26,19 +33,19 @@ export const coldCuts: Aisle = {
       usual: '2 kg',
     },
     salami: {
-      en: 'salami, salame, saucisson, soppressata, sopressa, summer sausage, cervelat, fuet',
-      de: 'Salami, Cervelatwurst, Dauerwurst, Plockwurst, Kantwurst, Schlackwurst, Fuet, Rohwurst',
+      en: 'salami, salame, >saucisson, >soppressata, >sopressa, >summer sausage, >cervelat, >fuet',
+      de: 'Salami, >Cervelatwurst, >Dauerwurst, >Plockwurst, >Kantwurst, >Schlackwurst, >Fuet, >Rohwurst',
       parent: 'cold-cut',
     },
     pepperoni: { en: 'pepperoni', de: 'Peperonisalami, Peperoniwurst', parent: 'cold-cut' },
     chorizo: {
-      en: 'chorizo, chorizo sausage, nduja, sucuk',
-      de: 'Chorizo, Sucuk, Paprikawurst, Kolbasz',
+      en: 'chorizo, chorizo sausage, >nduja, >sucuk',
+      de: 'Chorizo, >Sucuk, >Paprikawurst, >Kolbasz',
       parent: 'cold-cut',
     },
     mortadella: {
-      en: 'mortadella, bologna, baloney, devon @AU, polony, strasburg, garlic sausage, luncheon sausage',
-      de: 'Mortadella, Lyoner, Fleischwurst, Extrawurst, Schinkenwurst, Bierschinken, Jagdwurst, Gelbwurst, Bierwurst, Pikantwurst, Geflügelwurst, Putenwurst, Käsewurst',
+      en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage',
+      de: '>Mortadella, >Lyoner, >Fleischwurst, >Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst',
       parent: 'cold-cut',
     },
     'cooked-chicken': {
@@ -52,7 +59,7 @@ export const coldCuts: Aisle = {
       parent: 'cold-cut',
     },
     'roast-beef': {
-      en: 'roast beef, sliced beef, beef slices, salt beef',
+      en: 'roast beef, salt beef',
       de: 'Roastbeef, Roastbeefaufschnitt',
       parent: 'cold-cut',
     },
@@ -64,7 +71,7 @@ export const coldCuts: Aisle = {
     pastrami: { en: 'pastrami, smoked meat', de: 'Pastrami', parent: 'cold-cut' },
     bresaola: {
       en: 'bresaola',
-      de: 'Bresaola, Bündnerfleisch, Rinderschinken',
+      de: '>Bresaola, >Bündnerfleisch, >Rinderschinken',
       parent: 'cold-cut',
     },
     coppa: { en: 'coppa, capicola, capocollo', de: 'Coppa', parent: 'cold-cut' },
@@ -77,7 +84,7 @@ export const coldCuts: Aisle = {
     },
     brawn: {
       en: 'brawn, head cheese, ox tongue, lunch tongue',
-      de: 'Sülze, Sulz, Presswurst, Presssack, Zungenwurst, Schwartenmagen',
+      de: 'Sülze, Sulz, >Presswurst, >Presssack, >Zungenwurst, >Schwartenmagen',
       parent: 'cold-cut',
     },
     leberkase: {
@@ -87,7 +94,7 @@ export const coldCuts: Aisle = {
       usual: '300 g',
     },
     'luncheon-meat': {
-      en: 'luncheon meat, chopped pork, chopped ham, potted meat, tinned meat, canned meat, tinned ham, canned ham',
+      en: 'luncheon meat, chopped pork, chopped ham, potted meat, tinned meat, canned meat, tinned ham, canned ham, chopped pork and ham',
       de: 'Frühstücksfleisch, Dosenfleisch, Dosenwurst, Schmalzfleisch',
       brands: 'Spam',
       usual: '340 g',
@@ -103,6 +110,8 @@ export const coldCuts: Aisle = {
     pate: {
       en: 'pâté, liver pâté, chicken liver pâté, liver parfait, terrine, rillettes, meat paste, potted beef, foie gras',
       de: 'Pastete, Leberpastete, Pâté, Terrine, Leberaufstrich',
+      role: 'product',
+      plain: false,
     },
     'liver-sausage': {
       en: 'liver sausage, liverwurst, braunschweiger',
@@ -111,11 +120,11 @@ export const coldCuts: Aisle = {
     },
     teewurst: {
       en: 'teewurst, mettwurst',
-      de: 'Teewurst, Mettwurst, Zwiebelmettwurst, Zwiebelmett',
+      de: '>Teewurst, >Mettwurst, >Zwiebelmettwurst, >Zwiebelmett',
     },
     kabanos: {
       en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks',
-      de: 'Kabanos, Cabanossi, Kabanossi, Landjäger, Pfefferbeißer, Minisalami, Salami Sticks, Kaminwurzen',
+      de: 'Kabanos, Cabanossi, Kabanossi, >Landjäger, >Pfefferbeißer, >Minisalami, >Salami Sticks, >Kaminwurzen',
       brands: 'Peperami, BiFi, Knabbernossi',
     },
     jerky: {

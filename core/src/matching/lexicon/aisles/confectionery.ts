@@ -4,15 +4,17 @@ export const confectionery: Aisle = {
   defaults: { category: 'snacks', usual: '200 g', icon: 'candy' },
   kinds: {
     sweet: {
-      en: 'sweets, candy, candies, lollies @AU, confectionery, pick and mix',
+      en: '=sweets, candy, candies, lollies @AU, confectionery, pick and mix',
       de: 'Süßigkeiten, Süßwaren, Naschzeug, Naschereien',
       brands: "Swizzels, Barratt, Allen's, Nerds, PEZ, Ahoj-Brause, SweeTarts",
+      umbrella: true,
     },
     chocolate: {
       en: 'chocolate, chocolate block, block chocolate, ~choc',
       de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko',
       brands:
         "Milka, Cadbury, Lindt, Ritter Sport, Hershey's, Toblerone, Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's",
+      role: 'ingredient',
       usual: '100 g',
       icon: 'chocolate-bar',
     },
@@ -41,15 +43,19 @@ export const confectionery: Aisle = {
         'Twix, Snickers, Mars, KitKat, Milky Way, Bounty, Twirl, Wispa, Crunchie, Double Decker, Curly Wurly, Toffee Crisp, Coffee Crisp, Cherry Ripe, Violet Crumble, Butterfinger, Baby Ruth, 3 Musketeers, Almond Joy, Oh Henry, Kinder Bueno, Kinder Country, Duplo, Balisto, Yogurette, Kinder Schokolade',
       parent: 'chocolate',
       also: ['sweet'],
+      role: 'product',
+      plain: false,
       usual: '150 g',
     },
     praline: {
-      en: 'boxed chocolates, box of chocolates, chocolate box, chocolate truffles, assorted chocolates, selection box, ~pralines',
+      en: 'boxed chocolates, box of chocolates, chocolate box, chocolate truffles, assorted chocolates, ~pralines, =chocolates',
       de: 'Pralinen, Pralinés, Konfekt, Mozartkugeln, Weinbrandbohnen',
       brands:
         'Lindor, Ferrero Rocher, Raffaello, Mon Chéri, Ferrero Küsschen, Giotto, Toffifee, Merci, Celebrations, Quality Street, Milk Tray, After Eight, Thorntons, Guylian, Russell Stover, Godiva',
       parent: 'chocolate',
       also: ['sweet'],
+      role: 'product',
+      plain: false,
       usual: '200 g',
       themes: ['party'],
     },
@@ -60,6 +66,8 @@ export const confectionery: Aisle = {
         "M&M's, Maltesers, Smarties, Minstrels, Revels, Munchies, Rolo, Whoppers, Milk Duds, Choco Crossies",
       parent: 'chocolate',
       also: ['sweet'],
+      role: 'product',
+      plain: false,
       usual: '150 g',
     },
     'peanut-butter-cup': {
@@ -68,6 +76,8 @@ export const confectionery: Aisle = {
       brands: "Reese's",
       parent: 'chocolate',
       also: ['sweet'],
+      role: 'product',
+      plain: false,
     },
     'easter-egg': {
       en: 'easter eggs, chocolate eggs, creme eggs, mini eggs, surprise eggs, caramel eggs',
@@ -88,7 +98,7 @@ export const confectionery: Aisle = {
       icon: 'christmas-tree',
     },
     gummy: {
-      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, gummy worms, jelly sweets, wine gums, fruit gums, fruit pastilles, jelly babies, cola bottles, strawberry laces, ~gummies',
+      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, >cola bottles, >strawberry laces, ~>gummies',
       de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären',
       brands:
         "Haribo, Trolli, Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",
@@ -125,26 +135,31 @@ export const confectionery: Aisle = {
       de: 'Lakritz, Lakritze, Lakritzschnecken',
       brands: 'Twizzlers, Red Vines',
       parent: 'sweet',
+      role: 'ingredient',
     },
     toffee: {
       en: 'toffees, chocolate caramels, soft caramels',
       de: 'Toffees, Karamellbonbons, Karamellen',
       brands: 'Storck Riesen',
       parent: 'sweet',
+      role: 'ingredient',
     },
-    fudge: { en: 'fudge', de: 'Fudge, Weichkaramell', parent: 'sweet' },
+    fudge: { en: 'fudge', de: 'Fudge, Weichkaramell', parent: 'sweet', role: 'ingredient' },
     'chocolate-mint': {
       en: 'after dinner mints, mint thins, mint creams, peppermint patties',
       de: 'Minztäfelchen, Pfefferminztaler',
       brands: 'Junior Mints, Matchmakers',
       parent: 'chocolate',
       also: ['sweet'],
+      role: 'product',
+      plain: false,
     },
     marshmallow: {
       en: 'marshmallows, mallows',
       de: 'Marshmallows, Mäusespeck, Schaumzucker',
       brands: 'Peeps, Jet-Puffed, Flumps',
       parent: 'sweet',
+      role: 'ingredient',
     },
     'chocolate-marshmallow': {
       en: 'chocolate teacakes, marshmallow teacakes',
@@ -153,7 +168,12 @@ export const confectionery: Aisle = {
       parent: 'sweet',
     },
     'turkish-delight': { en: 'turkish delight, lokum', de: 'Lokum', parent: 'sweet' },
-    nougat: { en: 'nougat, torrone', de: 'türkischer Honig, ~Nougat', parent: 'sweet' },
+    nougat: {
+      en: 'nougat, torrone',
+      de: 'türkischer Honig, ~Nougat',
+      parent: 'sweet',
+      role: 'ingredient',
+    },
     brittle: {
       en: 'peanut brittle, nut brittle',
       de: 'Erdnusskrokant, gebrannte Mandeln',

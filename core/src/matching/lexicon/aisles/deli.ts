@@ -3,7 +3,7 @@ import type { Aisle } from '../entry';
 export const deli: Aisle = {
   defaults: { category: 'pantry', usual: '200 g', icon: 'green-salad' },
   kinds: {
-    dip: { en: 'dips', de: 'Dip', themes: ['party'], icon: 'bowl-with-spoon' },
+    dip: { en: 'dips', de: 'Dip', umbrella: true, themes: ['party'], icon: 'bowl-with-spoon' },
     hummus: { en: 'hummus, houmous, hommus, humous', de: 'Hummus, Houmous', parent: 'dip' },
     guacamole: {
       en: 'guacamole, avocado dip, smashed avocado',
@@ -26,7 +26,7 @@ export const deli: Aisle = {
       parent: 'dip',
     },
     'cheese-dip': { en: 'cheese dip, queso dip, salsa con queso', de: 'Käsedip', parent: 'dip' },
-    olive: { en: 'olives', de: 'Oliven', icon: 'olive' },
+    olive: { en: 'olives', de: 'Oliven', role: 'ingredient', icon: 'olive' },
     'green-olive': {
       en: 'green olives, manzanilla olives, queen olives, stuffed olives, halkidiki olives, nocellara',
       de: 'grüne Oliven',
@@ -39,8 +39,8 @@ export const deli: Aisle = {
     },
     tapenade: { en: 'tapenade, olive paste', de: 'Tapenade, Olivenpaste', icon: 'olive' },
     antipasti: {
-      en: 'antipasti, antipasto, mezze, tapas, dolmades, stuffed vine leaves',
-      de: 'Antipasti, Tapas, gefüllte Weinblätter',
+      en: '~antipasti, ~antipasto, ~mezze, ~tapas, dolmades, stuffed vine leaves',
+      de: '~Antipasti, ~Tapas, gefüllte Weinblätter',
       themes: ['party'],
       icon: 'olive',
     },
@@ -72,20 +72,20 @@ export const deli: Aisle = {
       parent: 'deli-salad',
     },
     'meat-salad': {
-      en: 'meat salad, chicken salad, ham salad, coronation chicken',
-      de: 'Fleischsalat, Wurstsalat, Geflügelsalat',
+      en: 'meat salad, >chicken salad, >ham salad, >coronation chicken',
+      de: '>Fleischsalat, >Wurstsalat, >Geflügelsalat',
       parent: 'deli-salad',
       category: 'meat',
     },
     'seafood-salad': {
-      en: 'seafood salad, tuna salad, herring salad, ~prawn cocktail, shrimp cocktail',
-      de: 'Heringssalat, Thunfischsalat, Krabbensalat, Matjessalat, Garnelensalat',
+      en: 'seafood salad, >tuna salad, >herring salad, ~>prawn cocktail, >shrimp cocktail',
+      de: '>Heringssalat, >Thunfischsalat, >Krabbensalat, >Matjessalat, >Garnelensalat',
       parent: 'deli-salad',
       category: 'fish',
     },
     'grain-salad': {
-      en: 'grain salad, tabbouleh, couscous salad, quinoa salad, rice salad, bean salad, lentil salad',
-      de: 'Couscoussalat, Bulgursalat, Taboulé, Bohnensalat, Linsensalat',
+      en: 'grain salad, >tabbouleh, >couscous salad, >quinoa salad, >rice salad, >bean salad, >lentil salad',
+      de: '>Couscoussalat, >Bulgursalat, >Taboulé, >Bohnensalat, >Linsensalat',
       parent: 'deli-salad',
     },
     'sandwich-filler': {
@@ -111,9 +111,10 @@ export const deli: Aisle = {
       icon: 'bento-box',
     },
     'savoury-pie': {
-      en: 'savoury pie, savory pie, meat pie, steak pie, beef pie, chicken pie, pot pie, ale pie, kidney pie, mushroom pie, leek pie, onion pie, gravy pie, party pies, scotch pie, tourtiere, steak and kidney pudding, suet pudding',
+      en: 'savoury pie, savory pie, meat pie, >steak pie, >beef pie, >chicken pie, >pot pie, >ale pie, >kidney pie, >mushroom pie, >leek pie, >onion pie, >gravy pie, >party pies, >scotch pie, >tourtiere, >steak and kidney pudding, >suet pudding',
       de: 'Fleischpastete',
       brands: "Pukka Pies, Fray Bentos, Four'N Twenty",
+      also: ['pie'],
       usual: '400 g',
       category: 'meat',
       themes: ['quick-dinner'],

@@ -3,7 +3,13 @@ import type { Aisle } from '../entry';
 export const flourAndSugar: Aisle = {
   defaults: { category: 'pantry', usual: '1 kg', icon: 'sheaf-of-rice', themes: ['baking'] },
   kinds: {
-    flour: { en: 'flour, wheat flour', de: 'Mehl' },
+    flour: {
+      en: 'flour, wheat flour',
+      de: 'Mehl',
+      plain: true,
+      madeOf: ['bread', 'pizza', 'cake', 'pasta'],
+      forms: ['dried'],
+    },
     'plain-flour': {
       en: 'plain flour, all purpose flour, white flour, plain white flour',
       de: 'Weizenmehl, Universalmehl, glattes Mehl, griffiges Mehl',
@@ -77,14 +83,21 @@ export const flourAndSugar: Aisle = {
       parent: 'breadcrumb',
       usual: '200 g',
     },
-    sugar: { en: 'sugar', de: 'Zucker', icon: 'spoon' },
+    sugar: {
+      en: 'sugar',
+      de: 'Zucker',
+      role: 'flavour',
+      plain: true,
+      forms: ['dried'],
+      icon: 'spoon',
+    },
     'granulated-sugar': {
       en: 'granulated sugar, white sugar',
       de: 'Kristallzucker, Raffinade, Haushaltszucker, weißer Zucker, Feinkristallzucker',
       parent: 'sugar',
     },
     'caster-sugar': {
-      en: 'caster sugar, castor sugar, superfine sugar',
+      en: 'caster sugar, castor sugar, superfine sugar, ~caster',
       de: 'feinster Zucker, Backzucker',
       parent: 'sugar',
     },
@@ -130,9 +143,10 @@ export const flourAndSugar: Aisle = {
       icon: 'spoon',
     },
     sweetener: {
-      en: 'sweetener, sugar substitute, sucralose, erythritol, xylitol',
-      de: 'Süßstoff, Süßungsmittel, Zuckerersatz, Erythrit, Xylit, Birkenzucker',
+      en: 'sweetener, sugar substitute, >sucralose, >erythritol, >xylitol',
+      de: 'Süßstoff, Süßungsmittel, Zuckerersatz, >Erythrit, >Xylit, >Birkenzucker',
       brands: "Canderel, Splenda, Hermesetas, Sweet'N Low",
+      role: 'flavour',
       usual: '100 g',
       icon: 'spoon',
     },

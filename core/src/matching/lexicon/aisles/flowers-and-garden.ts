@@ -6,15 +6,21 @@ export const flowersAndGarden: Aisle = {
     flower: {
       en: 'flowers, bouquet, cut flowers, flower bouquet',
       de: 'Blumen, Blumenstrauß, Schnittblumen, ~Strauß, ~Sträuße',
+      role: 'flavour',
       icon: 'bouquet',
     },
-    rose: { en: 'rose bouquet, ~roses', de: 'Rosen, Rosenstrauß', parent: 'flower', icon: 'rose' },
+    rose: {
+      en: 'rose bouquet, ~=roses',
+      de: '=Rosen, Rosenstrauß',
+      parent: 'flower',
+      icon: 'rose',
+    },
     tulip: { en: 'tulips', de: 'Tulpen', parent: 'flower', icon: 'tulip' },
     daffodil: { en: 'daffodils', de: 'Narzissen, Osterglocken', parent: 'flower', icon: 'blossom' },
     lily: { en: 'lilies', de: 'Lilien', parent: 'flower' },
     carnation: { en: 'spray carnations, ~carnations', de: 'Edelnelken', parent: 'flower' },
     chrysanthemum: { en: 'chrysanthemums', de: 'Chrysanthemen', parent: 'flower' },
-    plant: { en: 'potted plant, pot plant, ~plants', de: 'Pflanze, Topfpflanze' },
+    plant: { en: 'potted plant, pot plant, ~=plants', de: 'Pflanze, Topfpflanze' },
     houseplant: {
       en: 'houseplant, poinsettia, monstera, amaryllis, ~cactus',
       de: 'Zimmerpflanze, Grünpflanze, Kaktus, Kakteen, Sukkulente, Weihnachtsstern, Amaryllis',
@@ -22,8 +28,8 @@ export const flowersAndGarden: Aisle = {
     },
     orchid: { en: 'orchid', de: 'Orchidee, Phalaenopsis', parent: 'houseplant' },
     'garden-plant': {
-      en: 'garden plants, bedding plants, shrub, hanging basket, geraniums, hydrangea, pansies, petunias, hyacinths',
-      de: 'Gartenpflanze, Beetpflanze, Balkonpflanze, Stauden, Geranien, Hortensie, Stiefmütterchen, Primeln, Petunien, Hyazinthen',
+      en: 'garden plants, bedding plants, shrub, hanging basket, geraniums, hydrangea, pansies, petunias, hyacinths, seedlings',
+      de: 'Gartenpflanze, Beetpflanze, Balkonpflanze, Stauden, Geranien, Hortensie, Stiefmütterchen, Primeln, Petunien, Hyazinthen, Setzlinge',
       parent: 'plant',
     },
     'flower-bulb': {
@@ -56,16 +62,16 @@ export const flowersAndGarden: Aisle = {
       usual: '1 l',
     },
     'plant-pot': {
-      en: 'plant pot, flower pot, raised bed',
-      de: 'Blumentopf, Pflanzkübel, Übertopf, Blumenkasten, Hochbeet',
+      en: 'plant pot, flower pot, raised bed, ?pots',
+      de: 'Blumentopf, Pflanzkübel, Übertopf, Blumenkasten, Hochbeet, ?Töpfe',
     },
     'garden-tool': {
-      en: 'garden tools, secateurs, pruner, spade, shovel, trowel, hedge trimmer, wheelbarrow, ~rake',
-      de: 'Gartengeräte, Gartenschere, Heckenschere, Spaten, Schaufel, Rechen, Schubkarre',
+      en: 'garden tools, >secateurs, >pruner, >spade, >shovel, >trowel, >hedge trimmer, >wheelbarrow, ~>rake',
+      de: 'Gartengeräte, >Gartenschere, >Heckenschere, >Spaten, >Schaufel, >Rechen, >Schubkarre',
     },
     'garden-hose': {
-      en: 'garden hose, hose reel, sprinkler, watering can',
-      de: 'Gartenschlauch, Gießkanne, Rasensprenger',
+      en: 'garden hose, hose reel, >sprinkler, >watering can',
+      de: '>Gartenschlauch, >Gießkanne, >Rasensprenger',
       icon: 'droplet',
     },
     'lawn-mower': {
@@ -73,10 +79,10 @@ export const flowersAndGarden: Aisle = {
       de: 'Rasenmäher, Mähroboter, Rasentrimmer',
     },
     'barbecue-grill': {
-      en: 'barbecue grill, gas grill, charcoal grill, gas bbq, charcoal bbq, disposable bbq, instant bbq',
-      de: 'Gasgrill, Holzkohlegrill, Kugelgrill, Elektrogrill, Einweggrill',
-      icon: 'fire',
+      en: 'barbecue grill, gas grill, charcoal grill, gas bbq, charcoal bbq, disposable bbq, instant bbq, ?grill, ?barbecue, ?bbq',
+      de: 'Gasgrill, Holzkohlegrill, Kugelgrill, Elektrogrill, Einweggrill, ?Grill',
       themes: ['barbecue'],
+      icon: 'fire',
     },
     'garden-furniture': {
       en: 'garden furniture, patio set, parasol, sun lounger, gazebo, hammock',

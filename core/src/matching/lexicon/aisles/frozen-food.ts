@@ -32,8 +32,8 @@ export const frozenFood: Aisle = {
     },
     'tarte-flambee': { en: 'tarte flambée', de: 'Flammkuchen', usual: '300 g', icon: 'pizza' },
     'french-fry': {
-      en: 'french fries, fries, chips @GB @IE, oven chips, frozen chips, home chips, straight cut chips, steak cut chips, crinkle cut chips @GB @IE, chunky chips, steakhouse chips, cooked chips, beer battered chips',
-      de: 'Pommes, Pommes frites, Fritten, Backofen Frites, Frites',
+      en: 'french fries, =fries, chips @GB @IE, oven chips, frozen chips, home chips, straight cut chips, steak cut chips, crinkle cut chips @GB @IE, chunky chips, steakhouse chips, beer battered chips, triple cooked chips, superfries',
+      de: 'Pommes, Pommes frites, =Fritten, Backofen Frites, =Frites',
       usual: '1 kg',
       icon: 'french-fries',
     },
@@ -44,19 +44,19 @@ export const frozenFood: Aisle = {
       usual: '500 g',
     },
     'potato-wedge': {
-      en: 'potato wedges, ~wedges',
+      en: 'potato wedges, ~=wedges',
       de: 'Kartoffelspalten, Kartoffelecken, Wedges',
       usual: '750 g',
       icon: 'french-fries',
     },
     'hash-brown': {
       en: 'hash browns, hashbrown, rosti, hash brown potatoes, potato pancakes, latkes, potato patties',
-      de: 'Rösti, Röstiecken, Kartoffelpuffer, Reibekuchen, Erdäpfelpuffer',
+      de: '>Rösti, >Röstiecken, >Kartoffelpuffer, >Reibekuchen, >Erdäpfelpuffer',
       themes: ['breakfast'],
       icon: 'potato',
     },
     croquette: {
-      en: 'croquettes, potato croquettes, tater tots, potato gems, potato waffles, potato smiles, potato puffs, potato shapes',
+      en: 'croquettes, potato croquettes, >tater tots, >potato gems, >potato waffles, >potato smiles, >potato puffs, >potato shapes',
       de: 'Kroketten, Herzoginkartoffeln, Kartoffeltaschen',
       icon: 'potato',
     },
@@ -68,7 +68,7 @@ export const frozenFood: Aisle = {
     },
     'onion-ring': { en: 'onion rings', de: 'Zwiebelringe', icon: 'onion' },
     'yorkshire-pudding': {
-      en: 'yorkshire puddings, yorkshires',
+      en: 'yorkshire puddings, =yorkshires',
       de: 'Yorkshire Pudding',
       usual: '230 g',
       icon: 'pie',
@@ -101,12 +101,17 @@ export const frozenFood: Aisle = {
       de: 'Cordon bleu, Hähnchen Kiew',
       parent: 'breaded-chicken',
     },
+    'seasoned-wing': {
+      en: 'buffalo wings, hot wings',
+      de: 'Buffalo Wings, Hot Wings',
+      parent: 'breaded-chicken',
+    },
     'corn-dog': { en: 'corn dogs, dagwood dog', de: 'Corn Dog', icon: 'hot-dog' },
     'ice-cream': {
       en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae',
-      de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato',
+      de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato, Glace',
       brands:
-        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's, Blue Bell",
+        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's",
       usual: '900 ml',
       icon: 'ice-cream',
     },

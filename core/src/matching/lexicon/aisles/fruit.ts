@@ -1,9 +1,16 @@
 import type { Aisle } from '../entry';
 
 export const fruit: Aisle = {
-  defaults: { category: 'fruit', usual: '1 kg', icon: 'red-apple', forms: ['fresh'] },
+  defaults: {
+    category: 'fruit',
+    usual: '1 kg',
+    icon: 'red-apple',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
-    fruit: { en: 'fruit, fresh fruit', de: 'Obst, Früchte, Frischobst, ~Frucht' },
+    fruit: { en: 'fruit, fresh fruit', de: 'Obst, Früchte, Frischobst, ~Frucht', umbrella: true },
     apple: {
       en: 'apples, eating apples, dessert apples',
       de: 'Äpfel, Apfel, Tafeläpfel, Tafelapfel',
@@ -64,7 +71,7 @@ export const fruit: Aisle = {
     pear: {
       en: 'pears',
       de: 'Birnen, Tafelbirnen',
-      brands: 'Abate Fetel, Packham, Bartlett, Bosc, Comice, Williams Christ',
+      brands: 'Abate Fetel, Packham, Bosc, Comice, Williams Christ',
       parent: 'fruit',
       pieceGrams: 180,
       icon: 'pear',
@@ -117,6 +124,7 @@ export const fruit: Aisle = {
       en: 'citrus fruit, ~citrus',
       de: 'Zitrusfrüchte, Zitrusfrucht',
       parent: 'fruit',
+      umbrella: true,
       icon: 'tangerine',
     },
     orange: {
@@ -133,7 +141,7 @@ export const fruit: Aisle = {
       pieceGrams: 160,
     },
     mandarin: {
-      en: 'mandarins, mandarin oranges, mandarines, easy peelers, clementines, satsumas, tangerines',
+      en: 'mandarins, mandarin oranges, mandarines, easy peelers, clementines, >satsumas, tangerines',
       de: 'Mandarinen, Clementinen, Klementinen, Satsumas',
       brands: 'Cuties, Halos, Afourer, Nadorcott',
       parent: 'citrus-fruit',
@@ -184,6 +192,7 @@ export const fruit: Aisle = {
       en: 'stone fruit',
       de: 'Steinobst',
       parent: 'fruit',
+      umbrella: true,
       usual: '500 g',
       icon: 'peach',
     },
@@ -202,7 +211,7 @@ export const fruit: Aisle = {
     },
     apricot: { en: 'apricots', de: 'Aprikosen, Marillen', parent: 'stone-fruit', pieceGrams: 50 },
     plum: {
-      en: 'plums, damsons, pluots, plumcots, prune plums',
+      en: 'plums, >damsons, pluots, plumcots, prune plums',
       de: 'Pflaumen, Zwetschgen, Zwetschken, Zwetschen',
       parent: 'stone-fruit',
       pieceGrams: 70,
@@ -262,6 +271,8 @@ export const fruit: Aisle = {
     'fruit-salad': {
       en: 'fruit salad, fruit platter, fruit tray, fruit medley, cut fruit',
       de: 'Obstsalat, Fruchtsalat, Obstbecher, Schnittobst',
+      role: 'product',
+      plain: false,
       usual: '300 g',
       themes: ['lunchbox'],
     },

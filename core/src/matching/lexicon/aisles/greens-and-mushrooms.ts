@@ -1,14 +1,21 @@
 import type { Aisle } from '../entry';
 
 export const greensAndMushrooms: Aisle = {
-  defaults: { category: 'vegetables', usual: '250 g', icon: 'leafy-green', forms: ['fresh'] },
+  defaults: {
+    category: 'vegetables',
+    usual: '250 g',
+    icon: 'leafy-green',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
     broccoli: {
       en: 'broccoli, broccoli crowns, broccoli florets',
       de: 'Brokkoli, Broccoli, Brokkoliröschen',
       parent: 'vegetable',
       pieceGrams: 375,
-      forms: ['fresh', 'frozen'],
+      forms: ['fresh'],
     },
     'tenderstem-broccoli': {
       en: 'tenderstem broccoli, tenderstem, broccolini, baby broccoli, sprouting broccoli',
@@ -29,7 +36,7 @@ export const greensAndMushrooms: Aisle = {
       parent: 'vegetable',
       usual: '800 g',
       pieceGrams: 800,
-      forms: ['fresh', 'frozen'],
+      forms: ['fresh'],
     },
     'cauliflower-rice': {
       en: 'cauliflower rice, riced cauliflower',
@@ -40,7 +47,7 @@ export const greensAndMushrooms: Aisle = {
     romanesco: { en: 'romanesco', de: 'Romanesco', parent: 'vegetable', pieceGrams: 600 },
     cabbage: {
       en: 'cabbage',
-      de: 'Kohl, Kraut, Kopfkohl',
+      de: 'Kohl, Kraut, Kopfkohl, Kabis',
       parent: 'vegetable',
       usual: '1 kg',
       pieceGrams: 1000,
@@ -119,7 +126,7 @@ export const greensAndMushrooms: Aisle = {
       parent: 'kale',
     },
     'collard-green': {
-      en: 'collard greens, collards, spring greens, ~greens',
+      en: 'collard greens, collards, spring greens, ~=greens',
       de: 'Blattkohl',
       parent: 'vegetable',
       icon: 'leafy-green',
@@ -160,6 +167,8 @@ export const greensAndMushrooms: Aisle = {
     'creamed-spinach': {
       en: 'creamed spinach',
       de: 'Rahmspinat, Cremespinat',
+      role: 'product',
+      plain: false,
       usual: '450 g',
       forms: ['frozen'],
       category: 'frozen',

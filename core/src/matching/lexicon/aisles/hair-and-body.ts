@@ -17,8 +17,8 @@ export const hairAndBody: Aisle = {
     },
     'dry-shampoo': { en: 'dry shampoo', de: 'Trockenshampoo', brands: 'Batiste', usual: '200 ml' },
     'hair-treatment': {
-      en: 'hair mask, hair treatment, hair oil, hair serum, hair food, detangler',
-      de: 'Haarkur, Haarmaske, Haaröl, Haarwasser',
+      en: 'hair mask, hair treatment, >hair oil, >hair serum, hair food, detangler',
+      de: 'Haarkur, Haarmaske, >Haaröl, >Haarwasser',
     },
     hairspray: {
       en: 'hairspray',
@@ -26,8 +26,8 @@ export const hairAndBody: Aisle = {
       brands: 'Elnett, Drei Wetter Taft, Silvikrin',
     },
     'hair-gel': {
-      en: 'hair gel, styling gel, hair wax, hair clay, pomade, styling cream, curl cream, styling paste',
-      de: 'Haargel, Haarwachs, Stylinggel',
+      en: 'hair gel, styling gel, >hair wax, >hair clay, >pomade, >styling cream, >curl cream, >styling paste',
+      de: 'Haargel, >Haarwachs, Stylinggel',
       brands: 'got2b, Brylcreem',
       usual: '150 ml',
     },
@@ -85,7 +85,7 @@ export const hairAndBody: Aisle = {
       icon: 'bathtub',
     },
     'bath-salt': {
-      en: 'bath salts, epsom salts, bath bomb',
+      en: 'bath salts, >epsom salts, >bath bomb',
       de: 'Badesalz, Badekugel, Badekristalle',
       usual: '500 g',
       icon: 'bathtub',
@@ -97,8 +97,8 @@ export const hairAndBody: Aisle = {
       icon: 'sponge',
     },
     'essential-oil': {
-      en: 'essential oil, tea tree oil, eucalyptus oil, massage oil',
-      de: 'ätherisches Öl, Teebaumöl, Massageöl',
+      en: 'essential oil, >tea tree oil, >eucalyptus oil, >massage oil',
+      de: 'ätherisches Öl, >Teebaumöl, >Massageöl',
       usual: '30 ml',
     },
     deodorant: {
@@ -108,8 +108,8 @@ export const hairAndBody: Aisle = {
       usual: '150 ml',
     },
     'body-lotion': {
-      en: 'body lotion, lotion, body milk, body cream, body butter, body oil, body yogurt',
-      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, Körperöl, Hautcreme, Pflegecreme',
+      en: 'body lotion, lotion, body milk, body cream, >body butter, >body oil, body yogurt',
+      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, >Körperöl, Hautcreme, Pflegecreme',
       brands: 'Aveeno, E45, Jergens, Eucerin',
     },
     'body-scrub': { en: 'body scrub, face scrub, facial scrub, exfoliator, ~scrub', de: 'Peeling' },
@@ -126,8 +126,8 @@ export const hairAndBody: Aisle = {
       usual: '75 ml',
     },
     moisturiser: {
-      en: 'moisturiser, moisturizer, face cream, day cream, night cream, moisturising cream, moisturizing cream, eye cream, skin cream, wrinkle cream',
-      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, Nachtcreme, Augencreme, Tagespflege, Nachtpflege, Gesichtspflege',
+      en: 'moisturiser, moisturizer, face cream, >day cream, >night cream, moisturising cream, moisturizing cream, >eye cream, skin cream, wrinkle cream',
+      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, >Nachtcreme, >Augencreme, Tagespflege, Nachtpflege, Gesichtspflege',
       brands: 'Olay, CeraVe, Cetaphil, Revitalift',
       usual: '50 ml',
     },
@@ -143,15 +143,21 @@ export const hairAndBody: Aisle = {
       usual: '150 ml',
     },
     'micellar-water': {
-      en: 'micellar water, cleansing water, makeup remover',
-      de: 'Mizellenwasser, Make-up-Entferner',
+      en: 'micellar water, cleansing water',
+      de: 'Mizellenwasser',
       parent: 'face-cleanser',
+      also: ['makeup-remover'],
       usual: '400 ml',
+    },
+    'makeup-remover': {
+      en: 'makeup remover, eye makeup remover',
+      de: 'Make-up-Entferner, Abschminke, Abschminkmittel',
     },
     'face-toner': { en: 'facial toner, ~toner', de: 'Gesichtswasser' },
     'face-wipe': {
       en: 'face wipes, facial wipes, cleansing wipes, makeup wipes, makeup remover wipes',
       de: 'Abschminktücher',
+      also: ['makeup-remover'],
       usual: '25 piece',
     },
     'face-mask': {
@@ -161,7 +167,7 @@ export const hairAndBody: Aisle = {
     },
     'lip-balm': {
       en: 'lip balm, lip butter, lip care',
-      de: 'Lippenpflege, Lippenbalsam, Lippenpflegestift',
+      de: 'Lippenpflege, Lippenbalsam, Lippenpflegestift, Lippenpomade',
       brands: 'Labello, ChapStick, Carmex, Blistex',
       usual: '1 piece',
       icon: 'lipstick',

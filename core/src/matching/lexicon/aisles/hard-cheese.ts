@@ -1,16 +1,23 @@
 import type { Aisle } from '../entry';
 
 export const hardCheese: Aisle = {
-  defaults: { category: 'dairy', usual: '250 g', icon: 'cheese-wedge' },
+  defaults: {
+    category: 'dairy',
+    usual: '250 g',
+    icon: 'cheese-wedge',
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
     cheese: {
       en: 'cheese, cheese block, block cheese, cheese bars',
       de: 'Käse, Käsestück, Stückkäse',
+      madeOf: ['milk', 'cream', 'goat-milk', 'sheep-milk'],
       usual: '300 g',
     },
     'grated-cheese': {
-      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend',
-      de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse',
+      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds',
+      de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse',
       parent: 'cheese',
       usual: '250 g',
     },
@@ -149,7 +156,9 @@ export const hardCheese: Aisle = {
     },
     'cheese-fondue': {
       en: 'cheese fondue, fondue',
-      de: 'Käsefondue, Fonduekäse',
+      de: 'Käsefondue, Fonduekäse, ~Fondue',
+      role: 'product',
+      plain: false,
       usual: '400 g',
       icon: 'fondue',
     },
@@ -187,6 +196,8 @@ export const hardCheese: Aisle = {
       en: 'cheese selection, cheese board, cheeseboard, cheese platter, cheese tray',
       de: 'Käseplatte, Käseauswahl',
       parent: 'cheese',
+      role: 'product',
+      plain: true,
       themes: ['party'],
     },
     'snack-cheese': {
@@ -208,6 +219,8 @@ export const hardCheese: Aisle = {
       en: 'vegan cheese, dairy free cheese, plant based cheese, cheese alternative, alternative to cheese, cheddar alternative',
       de: 'veganer Käse, Käsealternative, Käseersatz, Genießerscheiben',
       brands: 'Violife, Daiya, Simply V, Sheese',
+      role: 'product',
+      plain: false,
       usual: '200 g',
       themes: ['plant-based'],
     },

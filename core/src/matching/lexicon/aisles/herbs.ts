@@ -1,12 +1,33 @@
 import type { Aisle } from '../entry';
 
 export const herbs: Aisle = {
-  defaults: { category: 'vegetables', usual: '30 g', icon: 'herb', forms: ['fresh', 'dried'] },
+  defaults: {
+    category: 'vegetables',
+    usual: '30 g',
+    icon: 'herb',
+    forms: ['fresh', 'dried'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
-    herb: { en: 'herbs', de: 'Kräuter, Küchenkräuter, Topfkräuter, Schnittkräuter' },
-    basil: { en: 'basil, basil leaves, sweet basil', de: 'Basilikum', parent: 'herb' },
+    herb: {
+      en: 'herbs',
+      de: 'Kräuter, Küchenkräuter, Topfkräuter, Schnittkräuter',
+      umbrella: true,
+    },
+    basil: {
+      en: 'basil, basil leaves, sweet basil',
+      de: 'Basilikum',
+      parent: 'herb',
+      forms: ['fresh'],
+    },
     'thai-basil': { en: 'thai basil', de: 'Thai Basilikum', parent: 'basil' },
-    parsley: { en: 'parsley, parsley leaves', de: 'Petersilie, Petersil', parent: 'herb' },
+    parsley: {
+      en: 'parsley, parsley leaves',
+      de: 'Petersilie, Petersil',
+      parent: 'herb',
+      forms: ['fresh'],
+    },
     'flat-leaf-parsley': {
       en: 'flat leaf parsley, italian parsley, continental parsley',
       de: 'glatte Petersilie, Blattpetersilie',
@@ -21,18 +42,25 @@ export const herbs: Aisle = {
       en: 'coriander, cilantro, coriander leaf, coriander leaves',
       de: 'Koriander, Koriandergrün, Korianderblätter',
       parent: 'herb',
+      forms: ['fresh'],
     },
     mint: {
       en: 'mint, mint leaves, garden mint',
       de: 'Minze, Minzblätter, ~Pfefferminze',
       parent: 'herb',
+      forms: ['fresh'],
     },
-    dill: { en: 'dill, dill weed', de: 'Dill, Dille, Dillspitzen', parent: 'herb' },
+    dill: {
+      en: 'dill, dill weed',
+      de: 'Dill, Dille, Dillspitzen',
+      parent: 'herb',
+      forms: ['fresh'],
+    },
     chive: {
       en: 'chives, garlic chives',
       de: 'Schnittlauch',
       parent: 'herb',
-      forms: ['fresh', 'frozen', 'dried'],
+      forms: ['fresh', 'frozen'],
     },
     rosemary: { en: 'rosemary, rosemary leaves', de: 'Rosmarin', parent: 'herb' },
     thyme: {
@@ -113,6 +141,7 @@ export const herbs: Aisle = {
       en: 'mixed herbs, herb mix, herb blend, bouquet garni',
       de: 'Kräutermischung, gemischte Kräuter, Gartenkräuter, Salatkräuter',
       parent: 'herb',
+      plain: false,
       usual: '20 g',
       forms: ['dried', 'frozen', 'fresh'],
       category: 'pantry',

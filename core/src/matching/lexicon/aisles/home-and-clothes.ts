@@ -37,20 +37,20 @@ export const homeAndClothes: Aisle = {
       de: 'Tischdecke, Tischläufer, Tischset',
     },
     furniture: {
-      en: 'furniture, chair, sofa, coffee table, side table, dining table, desk, bookcase, shelving, wardrobe',
-      de: 'Möbel, Stuhl, Stühle, Sessel, Sofa, Couchtisch, Beistelltisch, Schreibtisch, Regal, Schrank, Kommode, Hocker',
+      en: 'furniture, >chair, >sofa, >coffee table, >side table, >dining table, >desk, >bookcase, >shelving, >wardrobe',
+      de: 'Möbel, >Stuhl, >Stühle, >Sessel, >Sofa, >Couchtisch, >Beistelltisch, >Schreibtisch, >Regal, >Schrank, >Kommode, >Hocker',
       icon: 'couch-and-lamp',
     },
     lamp: {
-      en: 'lamp, fairy lights, string lights, solar lights, night light, lantern',
-      de: 'Lampe, Leuchte, Lichterkette, Laterne',
+      en: 'lamp, >fairy lights, >string lights, >solar lights, >night light, >lantern',
+      de: 'Lampe, Leuchte, >Lichterkette, >Laterne',
       icon: 'light-bulb',
     },
     torch: { en: 'torch, flashlight', de: 'Taschenlampe, Stirnlampe', icon: 'flashlight' },
     'smoke-alarm': { en: 'smoke alarm, smoke detector', de: 'Rauchmelder' },
     'home-decor': {
-      en: 'home decor, vase, photo frame, picture frame, baubles, wreath, candle holder, mirror, clock, ~ornament',
-      de: 'Vase, Bilderrahmen, Kerzenhalter, Spiegel, Wanduhr, Wecker, Christbaumkugeln, Adventskranz, ~Deko',
+      en: 'home decor, >vase, >photo frame, >picture frame, >baubles, >wreath, >candle holder, >mirror, >clock, ~>ornament',
+      de: '>Vase, >Bilderrahmen, >Kerzenhalter, >Spiegel, >Wanduhr, >Wecker, >Christbaumkugeln, >Adventskranz, ~Deko',
       icon: 'framed-picture',
     },
     'christmas-tree': {
@@ -69,8 +69,8 @@ export const homeAndClothes: Aisle = {
       icon: 'wastebasket',
     },
     'clothes-airer': {
-      en: 'clothes airer, airer, drying rack, clothes line, ironing board',
-      de: 'Wäscheständer, Wäscheleine, Wäschespinne, Bügelbrett',
+      en: 'clothes airer, airer, drying rack, >clothes line, >ironing board',
+      de: 'Wäscheständer, >Wäscheleine, >Wäschespinne, >Bügelbrett',
     },
     'clothes-peg': {
       en: 'clothes pegs, pegs, clothespins',
@@ -82,7 +82,12 @@ export const homeAndClothes: Aisle = {
       de: 'Kleiderbügel',
       usual: '10 piece',
     },
-    clothing: { en: 'clothes, clothing, apparel', de: 'Kleidung, Bekleidung', icon: 't-shirt' },
+    clothing: {
+      en: 'clothes, clothing, apparel',
+      de: 'Kleidung, Bekleidung',
+      umbrella: true,
+      icon: 't-shirt',
+    },
     shirt: { en: 'shirt, t-shirt, blouse', de: 'Shirt, T-Shirt, Hemd, Bluse', parent: 'clothing' },
     jumper: {
       en: 'jumper, sweater, sweatshirt, hoodie, cardigan',
@@ -90,7 +95,7 @@ export const homeAndClothes: Aisle = {
       parent: 'clothing',
     },
     trouser: {
-      en: 'trousers, jeans, leggings, joggers, sweatpants, ~shorts',
+      en: 'trousers, jeans, leggings, joggers, sweatpants, ~=shorts',
       de: 'Hose, Jeans, Leggings, Jogginghose',
       parent: 'clothing',
       icon: 'jeans',
@@ -103,7 +108,7 @@ export const homeAndClothes: Aisle = {
       icon: 'coat',
     },
     sock: { en: 'socks', de: 'Socken, Strümpfe', parent: 'clothing', icon: 'socks' },
-    tight: { en: 'tights, pantyhose', de: 'Strumpfhose', parent: 'clothing', icon: 'socks' },
+    tight: { en: '=tights, pantyhose', de: 'Strumpfhose', parent: 'clothing', icon: 'socks' },
     underwear: {
       en: 'underwear, briefs, boxers, knickers, bra, bodysuit',
       de: 'Unterwäsche, Unterhose, Unterhemd, Boxershorts, Slips, BH',
@@ -116,20 +121,20 @@ export const homeAndClothes: Aisle = {
       parent: 'clothing',
     },
     'winter-accessory': {
-      en: 'scarf, scarves, beanie, mittens, ~gloves',
-      de: 'Mütze, Handschuhe, Strickschal, Winterschal',
+      en: '>scarf, >scarves, >beanie, >mittens, ~>gloves',
+      de: '>Mütze, >Handschuhe, >Strickschal, >Winterschal',
       parent: 'clothing',
       icon: 'scarf',
     },
     shoe: {
-      en: 'shoes, trainers, sneakers, slippers, sandals, wellies, flip flops, ~boots',
-      de: 'Schuhe, Sneaker, Hausschuhe, Stiefel, Sandalen, Pantoletten',
+      en: 'shoes, trainers, sneakers, >slippers, >sandals, >wellies, >flip flops, ~>boots',
+      de: 'Schuhe, Sneaker, >Hausschuhe, >Stiefel, >Sandalen, >Pantoletten',
       icon: 'running-shoe',
     },
     umbrella: { en: 'umbrella', de: 'Regenschirm, Taschenschirm', icon: 'umbrella' },
     luggage: {
-      en: 'luggage, suitcase, backpack, rucksack, handbag, wallet',
-      de: 'Koffer, Rucksack, Reisetasche, Handtasche, Geldbörse, Schulranzen',
+      en: 'luggage, >suitcase, >backpack, >rucksack, >handbag, >wallet',
+      de: '>Koffer, >Rucksack, >Reisetasche, >Handtasche, >Geldbörse, >Schulranzen',
       icon: 'luggage',
     },
     eyewear: { en: 'reading glasses, sunglasses', de: 'Lesebrille, Sonnenbrille', icon: 'glasses' },

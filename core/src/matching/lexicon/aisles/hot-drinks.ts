@@ -8,6 +8,9 @@ export const hotDrinks: Aisle = {
       de: 'Kaffee, Röstkaffee, Bohnenkaffee',
       brands:
         "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob",
+      role: 'ingredient',
+      plain: true,
+      forms: ['dried'],
       themes: ['breakfast'],
     },
     'ground-coffee': {
@@ -31,8 +34,9 @@ export const hotDrinks: Aisle = {
     'coffee-pod': {
       en: 'coffee pods, coffee capsules, k-cups, k-cup pods, espresso capsules, espresso pods, ~lungo, ~ristretto',
       de: 'Kaffeekapseln, Espressokapseln',
-      brands: "Nespresso, Tassimo, Dolce Gusto, Cafissimo, L'OR",
+      brands: 'Nespresso, Tassimo, Dolce Gusto, Cafissimo',
       parent: 'coffee',
+      role: 'product',
       usual: '16 piece',
     },
     'coffee-pad': {
@@ -40,6 +44,7 @@ export const hotDrinks: Aisle = {
       de: 'Kaffeepads',
       brands: 'Senseo',
       parent: 'coffee',
+      role: 'product',
       usual: '16 piece',
     },
     espresso: { en: 'espresso, espresso coffee', de: 'Espresso', parent: 'coffee', usual: '250 g' },
@@ -77,11 +82,12 @@ export const hotDrinks: Aisle = {
       de: 'Tee, Teebeutel',
       brands: 'Twinings, Teekanne, Meßmer, Bigelow, Dilmah, Teapigs, Tazo, Milford',
       usual: '40 piece',
-      icon: 'teacup-without-handle',
+      forms: ['dried'],
       themes: ['breakfast'],
+      icon: 'teacup-without-handle',
     },
     'black-tea': {
-      en: 'black tea, breakfast tea, english breakfast, assam, darjeeling, ceylon tea, orange pekoe',
+      en: 'black tea, breakfast tea, english breakfast, >assam, >darjeeling, >ceylon tea, orange pekoe',
       de: 'Schwarztee, schwarzer Tee, Ostfriesentee',
       brands: 'PG Tips, Tetley, Typhoo, Yorkshire Tea, Bushells',
       parent: 'tea',
@@ -101,11 +107,12 @@ export const hotDrinks: Aisle = {
     matcha: {
       en: 'matcha, matcha powder',
       de: 'Matcha, Matchapulver',
+      role: 'ingredient',
       usual: '50 g',
       icon: 'teacup-without-handle',
     },
     'herbal-tea': {
-      en: 'herbal tea, herb tea, herbal infusion, tisane, ~infusion',
+      en: 'herbal tea, herb tea, herbal infusion, tisane, ~=infusion',
       de: 'Kräutertee',
       brands: 'Pukka Herbs, Yogi Tea, Celestial Seasonings',
       parent: 'tea',
@@ -147,9 +154,10 @@ export const hotDrinks: Aisle = {
       usual: '250 g',
     },
     'hot-chocolate': {
-      en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix',
+      en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix, ?cocoa drink',
       de: 'Trinkschokolade, Kakao, heiße Schokolade, Trinkkakao, kakaohaltiges Getränkepulver, Kakaogetränkepulver',
       brands: 'Swiss Miss, Nesquik, Kaba, Benco, Suchard Express',
+      role: 'ingredient',
       usual: '400 g',
     },
     'malt-drink': {

@@ -15,8 +15,8 @@ export const kitchenware: Aisle = {
       icon: 'pot-of-food',
     },
     bakeware: {
-      en: 'bakeware, baking tray, baking sheet, cookie sheet, cake tin, cake pan, loaf tin, loaf pan, muffin tray, muffin pan, roasting tin, baking dish, pie dish, oven tray, pizza stone, pizza tray',
-      de: 'Backform, Backblech, Springform, Kastenform, Auflaufform, Muffinform, Pizzastein',
+      en: 'bakeware, >baking tray, >baking sheet, >cookie sheet, >cake tin, >cake pan, >loaf tin, >loaf pan, >muffin tray, >muffin pan, >roasting tin, >baking dish, >pie dish, >oven tray, >pizza stone, >pizza tray',
+      de: 'Backform, >Backblech, >Springform, >Kastenform, >Auflaufform, >Muffinform, >Pizzastein',
     },
     'kitchen-knife': {
       en: 'kitchen knife, knife, knives, knife block',
@@ -28,8 +28,8 @@ export const kitchenware: Aisle = {
       de: 'Schneidebrett, Schneidbrett',
     },
     'kitchen-utensil': {
-      en: 'kitchen utensils, utensils, spatula, whisk, tongs, ladle, masher, rolling pin, garlic press, pizza cutter, cookie cutter, squeezer, ice cream scoop, vegetable peeler, potato peeler, ~slicer',
-      de: 'Küchenhelfer, Pfannenwender, Schneebesen, Kochlöffel, Grillzange, Nudelholz, Knoblauchpresse, Zitruspresse, Sparschäler, Ausstecher, Eierschneider',
+      en: 'kitchen utensils, utensils, >spatula, >whisk, >tongs, >ladle, >masher, >rolling pin, >garlic press, >pizza cutter, >cookie cutter, >squeezer, >ice cream scoop, >vegetable peeler, >potato peeler, ~>slicer',
+      de: 'Küchenhelfer, >Pfannenwender, >Schneebesen, >Kochlöffel, >Grillzange, >Nudelholz, >Knoblauchpresse, >Zitruspresse, >Sparschäler, >Ausstecher, >Eierschneider',
       icon: 'spoon',
     },
     grater: { en: 'grater', de: 'Reibe, Gemüsehobel' },
@@ -41,12 +41,12 @@ export const kitchenware: Aisle = {
     'ice-cube-tray': { en: 'ice cube tray, ice lolly moulds', de: 'Eiswürfelform', icon: 'ice' },
     colander: { en: 'colander, sieve, strainer, salad spinner', de: 'Sieb, Salatschleuder' },
     'can-opener': {
-      en: 'can opener, tin opener, bottle opener, corkscrew',
-      de: 'Dosenöffner, Flaschenöffner, Korkenzieher',
+      en: 'can opener, tin opener, >bottle opener, >corkscrew',
+      de: '>Dosenöffner, >Flaschenöffner, >Korkenzieher',
     },
     'measuring-jug': { en: 'measuring jug, measuring cups, measuring spoons', de: 'Messbecher' },
     'weighing-scale': {
-      en: 'kitchen scales, bathroom scales, ~scales',
+      en: 'kitchen scales, bathroom scales, ~=scales',
       de: 'Küchenwaage, Personenwaage, Waage',
       icon: 'balance-scale',
     },
@@ -61,7 +61,7 @@ export const kitchenware: Aisle = {
     },
     'egg-cup': { en: 'egg cup, egg timer', de: 'Eierbecher, Eieruhr' },
     mug: {
-      en: 'coffee mug, travel mug, coffee cups, teacup, ~mug',
+      en: 'coffee mug, travel mug, coffee cups, teacup, ?mug',
       de: 'Kaffeebecher, Kaffeetasse, Teetasse, Thermobecher, ~Tasse',
       icon: 'hot-beverage',
     },
@@ -81,7 +81,7 @@ export const kitchenware: Aisle = {
       brands: 'Thermos',
     },
     'food-container': {
-      en: 'food containers, food storage containers, lunch box, bread bin, bread box, mason jars, storage jar',
+      en: 'food containers, food storage containers, ~lunch box, bread bin, bread box, mason jars, storage jar',
       de: 'Frischhaltedose, Vorratsdose, Brotdose, Brotkasten, Einmachglas, Einmachgläser',
       brands: 'Tupperware, Sistema, Rubbermaid',
       icon: 'bento-box',

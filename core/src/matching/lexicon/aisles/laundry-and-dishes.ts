@@ -5,7 +5,7 @@ export const laundryAndDishes: Aisle = {
   kinds: {
     'laundry-detergent': {
       en: 'laundry detergent, detergent, laundry soap, washing detergent',
-      de: 'Waschmittel, Vollwaschmittel, Colorwaschmittel, Feinwaschmittel, Wollwaschmittel',
+      de: 'Waschmittel, >Vollwaschmittel, >Colorwaschmittel, >Feinwaschmittel, >Wollwaschmittel',
       brands:
         'Persil, Ariel, Tide, Daz, Omo, Surf, Gain, Purex, Woolite, Perwoll, Spee, Weißer Riese, Cold Power, Biozet, Dreft',
       icon: 'basket',
@@ -46,7 +46,7 @@ export const laundryAndDishes: Aisle = {
     },
     'stain-remover': {
       en: 'stain remover, laundry soaker, laundry booster',
-      de: 'Fleckenentferner, Fleckentferner, Fleckensalz, Gallseife, Fleckenspray',
+      de: 'Fleckenentferner, Fleckentferner, Fleckensalz, >Gallseife, Fleckenspray',
       brands: 'Vanish, OxiClean, Napisan, Sard',
       usual: '500 g',
     },
@@ -78,7 +78,7 @@ export const laundryAndDishes: Aisle = {
     },
     'washing-up-liquid': {
       en: 'washing up liquid, dish soap, dishwashing liquid, dish liquid, dish detergent, dish spray',
-      de: 'Spülmittel, Geschirrspülmittel, Handspülmittel, Spüli',
+      de: 'Spülmittel, Geschirrspülmittel, Handspülmittel, Spüli, Abwaschmittel',
       brands: 'Fairy, Dawn, Pril, Morning Fresh',
       usual: '500 ml',
     },
@@ -89,14 +89,14 @@ export const laundryAndDishes: Aisle = {
     },
     'dishwasher-tablet': {
       en: 'dishwasher tablets, dishwasher tabs, dishwasher pods, dishwasher capsules, dishwashing tablets, dishwasher pacs, dishwasher detergent pods, dishwashing capsules, dishwasher detergent pacs',
-      de: 'Spülmaschinentabs, Geschirrspültabs, Geschirrreinigertabs, Spültabs, Spülmaschinencaps, Multitabs',
+      de: 'Spülmaschinentabs, Geschirrspültabs, Geschirrreinigertabs, Spültabs, Spülmaschinencaps, Multitabs, Geschirrtabs, ?Tabs',
       brands: 'Finish Powerball, Finish Quantum, Finish Ultimate, Somat, Cascade',
       parent: 'dishwasher-detergent',
       usual: '40 piece',
     },
     'dishwasher-salt': {
       en: 'dishwasher salt',
-      de: 'Spülmaschinensalz, Spezialsalz, Regeneriersalz, Geschirrspülsalz',
+      de: 'Spülmaschinensalz, Spezialsalz, Regeneriersalz, Geschirrspülsalz, Geschirrsalz',
       usual: '2 kg',
     },
     'rinse-aid': { en: 'rinse aid', de: 'Klarspüler', brands: 'Jet-Dry', usual: '500 ml' },

@@ -3,7 +3,7 @@ import type { Aisle } from '../entry';
 export const meatSubstitutes: Aisle = {
   defaults: { category: 'pantry', usual: '300 g', icon: 'seedling', themes: ['plant-based'] },
   kinds: {
-    tofu: { en: 'tofu, bean curd', de: 'Tofu, Naturtofu' },
+    tofu: { en: 'tofu, bean curd', de: 'Tofu, Naturtofu', role: 'ingredient' },
     'silken-tofu': { en: 'silken tofu, soft tofu', de: 'Seidentofu', parent: 'tofu' },
     'smoked-tofu': { en: 'smoked tofu', de: 'Räuchertofu', parent: 'tofu' },
     'meat-substitute': {
@@ -11,6 +11,7 @@ export const meatSubstitutes: Aisle = {
       de: 'Fleischersatz, Fleischalternative',
       brands:
         'Quorn, Beyond Meat, Gardein, Tofurky, MorningStar Farms, Linda McCartney, Garden Gourmet, Like Meat, Vivera',
+      umbrella: true,
     },
     tempeh: { en: 'tempeh', de: 'Tempeh', parent: 'meat-substitute' },
     seitan: { en: 'seitan', de: 'Seitan', parent: 'meat-substitute' },

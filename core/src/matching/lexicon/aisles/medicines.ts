@@ -22,8 +22,8 @@ export const medicines: Aisle = {
     },
     aspirin: { en: 'aspirin', de: 'Aspirin, Acetylsalicylsäure', parent: 'painkiller' },
     'muscle-rub': {
-      en: 'muscle rub, pain relief gel, pain relief cream, heat patches',
-      de: 'Schmerzgel, Wärmepflaster, Pferdesalbe, Franzbranntwein',
+      en: 'muscle rub, pain relief gel, pain relief cream, heat patches, >cooling gel, muscle cream',
+      de: 'Schmerzgel, Wärmepflaster, Pferdesalbe, Franzbranntwein, >Kühlgel, Muskelcreme',
       brands: 'Voltaren, Voltarol, Deep Heat, Icy Hot, Tiger Balm',
       usual: '100 g',
     },
@@ -45,7 +45,7 @@ export const medicines: Aisle = {
     },
     'nasal-spray': {
       en: 'nasal spray, nose spray',
-      de: 'Nasenspray, Nasentropfen',
+      de: 'Nasenspray, Nasentropfen, >Nasensalbe',
       brands: 'Otrivine, Flonase, Afrin',
       usual: '20 ml',
       icon: 'nose',
@@ -80,6 +80,8 @@ export const medicines: Aisle = {
       de: 'Nahrungsergänzungsmittel, Nahrungsergänzung, Brausetabletten',
       brands:
         "Doppelherz, Abtei, Tetesept, Nature Made, Nature's Bounty, Blackmores, Swisse, Jamieson, Vitabiotics",
+      umbrella: true,
+      role: 'flavour',
       usual: '60 piece',
     },
     vitamin: {
@@ -102,8 +104,8 @@ export const medicines: Aisle = {
     },
     magnesium: { en: 'magnesium', de: 'Magnesium', parent: 'supplement' },
     'mineral-supplement': {
-      en: 'mineral supplement, iron tablets, zinc tablets, calcium tablets',
-      de: 'Eisentabletten, Zinktabletten, Calciumtabletten',
+      en: 'mineral supplement, >iron tablets, >zinc tablets, >calcium tablets',
+      de: '>Eisentabletten, >Zinktabletten, >Calciumtabletten',
       parent: 'supplement',
     },
     'fish-oil': {
@@ -126,8 +128,8 @@ export const medicines: Aisle = {
       icon: 'cup-with-straw',
     },
     plaster: {
-      en: 'plasters, bandages, adhesive bandages, band aids, gauze, wound dressing',
-      de: 'Pflaster, Wundpflaster, Mullbinden, Kompressen',
+      en: 'plasters, bandages, adhesive bandages, band aids, >gauze, wound dressing',
+      de: 'Pflaster, Wundpflaster, >Mullbinden, >Kompressen, >Verband',
       brands: 'Elastoplast, Hansaplast, Compeed',
       icon: 'adhesive-bandage',
     },
@@ -138,7 +140,7 @@ export const medicines: Aisle = {
       icon: 'adhesive-bandage',
     },
     antiseptic: {
-      en: 'antiseptic, antiseptic cream, ointment, hydrocortisone cream, rubbing alcohol, hydrogen peroxide',
+      en: 'antiseptic, antiseptic cream, ointment, >hydrocortisone cream, >rubbing alcohol, >hydrogen peroxide',
       de: 'Wundsalbe, Heilsalbe, Wundspray, Salbe',
       brands: 'Savlon, Germolene, Neosporin, Polysporin',
       usual: '30 g',
@@ -146,7 +148,7 @@ export const medicines: Aisle = {
     },
     'insect-repellent': {
       en: 'insect repellent, bug spray, mosquito repellent',
-      de: 'Mückenspray, Mückenschutz, Zeckenschutz, Gelsenspray',
+      de: 'Mückenspray, Mückenschutz, Zeckenschutz, Gelsenspray, Insektenschutz, Insektenschutzmittel',
       brands: 'Autan, Aerogard, Jungle Formula, Anti Brumm',
       usual: '100 ml',
       icon: 'mosquito',
@@ -174,7 +176,7 @@ export const medicines: Aisle = {
     insole: { en: 'insoles', de: 'Einlegesohlen', usual: '2 piece', icon: 'foot' },
     'contact-lens-solution': {
       en: 'contact lens solution, contact solution',
-      de: 'Kontaktlinsenlösung, Kontaktlinsenpflege',
+      de: 'Kontaktlinsenlösung, Kontaktlinsenpflege, Kontaktlinsenmittel, Linsenmittel, Kontaktlinsenflüssigkeit',
       brands: 'Opti-Free, Biotrue',
       usual: '360 ml',
       icon: 'eye',

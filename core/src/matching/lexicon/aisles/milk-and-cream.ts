@@ -7,6 +7,9 @@ export const milkAndCream: Aisle = {
       en: "milk, cow's milk, cows milk, fresh milk, white milk, filtered milk",
       de: 'Milch, Kuhmilch, Frischmilch, Trinkmilch, Heumilch, Weidemilch, Landmilch, Alpenmilch, Bergbauernmilch',
       brands: 'Cravendale',
+      role: 'ingredient',
+      plain: true,
+      madeOf: ['cream'],
       themes: ['breakfast'],
     },
     'whole-milk': {
@@ -41,9 +44,20 @@ export const milkAndCream: Aisle = {
       brands: 'Lactaid',
       parent: 'milk',
     },
-    'goat-milk': { en: "goat's milk, goats milk, goat milk", de: 'Ziegenmilch' },
+    'goat-milk': {
+      en: "goat's milk, goats milk, goat milk",
+      de: 'Ziegenmilch',
+      role: 'ingredient',
+      plain: true,
+    },
     'sheep-milk': { en: "sheep's milk, sheep milk", de: 'Schafmilch, Schafsmilch' },
-    buttermilk: { en: 'buttermilk, butter milk', de: 'Buttermilch', usual: '500 ml' },
+    buttermilk: {
+      en: 'buttermilk, butter milk',
+      de: 'Buttermilch',
+      role: 'ingredient',
+      plain: true,
+      usual: '500 ml',
+    },
     'soured-milk': {
       en: 'soured milk, sour milk, cultured milk',
       de: 'Sauermilch, Dickmilch, Acidophilusmilch',
@@ -107,6 +121,7 @@ export const milkAndCream: Aisle = {
     'plant-milk': {
       en: 'plant milk, plant based milk, non-dairy milk, dairy free milk, vegan milk, milk alternative, plant based beverage, non-dairy beverage, nut milk',
       de: 'Pflanzendrink, Pflanzenmilch, Milchalternative, Milchersatz, vegane Milch',
+      umbrella: true,
       themes: ['plant-based', 'breakfast'],
     },
     'oat-milk': {
@@ -114,24 +129,28 @@ export const milkAndCream: Aisle = {
       de: 'Haferdrink, Hafermilch, Hafer Barista, Barista Hafer',
       brands: 'Oatly, Minor Figures, Planet Oat',
       parent: 'plant-milk',
+      plain: true,
     },
     'almond-milk': {
       en: 'almond milk, almondmilk, almond drink, almond beverage',
       de: 'Mandeldrink, Mandelmilch',
       brands: 'Almond Breeze',
       parent: 'plant-milk',
+      plain: true,
     },
     'soy-milk': {
       en: 'soy milk, soya milk, soymilk, soya drink, soy drink, soy beverage',
       de: 'Sojadrink, Sojamilch',
       brands: 'Bonsoy',
       parent: 'plant-milk',
+      plain: true,
     },
     'rice-milk': {
       en: 'rice milk, ricemilk, rice drink, rice beverage',
       de: 'Reisdrink, Reismilch',
       brands: 'Rice Dream',
       parent: 'plant-milk',
+      plain: true,
     },
     'coconut-drink': {
       en: 'coconut drink, coconut milk drink, coconut beverage, coconut milk beverage',
@@ -158,7 +177,11 @@ export const milkAndCream: Aisle = {
     cream: {
       en: 'cream, fresh cream, dairy cream, pure cream',
       de: 'Sahne, Obers, Rahm, süße Sahne',
+      role: 'ingredient',
+      plain: true,
+      madeOf: ['milk', 'cream'],
       usual: '300 ml',
+      forms: ['fresh'],
     },
     'whipping-cream': {
       en: 'whipping cream, thickened cream',
@@ -187,13 +210,28 @@ export const milkAndCream: Aisle = {
       brands: 'Cool Whip, Reddi-wip',
       usual: '250 g',
     },
-    'clotted-cream': { en: 'clotted cream', de: 'Clotted Cream, Streichrahm', usual: '200 g' },
+    'clotted-cream': {
+      en: 'clotted cream',
+      de: 'Clotted Cream, Streichrahm',
+      role: 'ingredient',
+      plain: true,
+      usual: '200 g',
+    },
     'sour-cream': {
       en: 'sour cream, soured cream',
-      de: 'saure Sahne, Sauerrahm, Schmand, Sour Cream',
+      de: 'saure Sahne, Sauerrahm, Sour Cream, >Schmand',
+      role: 'ingredient',
+      plain: true,
+      madeOf: ['milk', 'cream'],
       usual: '300 g',
     },
-    'creme-fraiche': { en: 'crème fraîche', de: 'Crème fraîche, Crème légère', usual: '200 g' },
+    'creme-fraiche': {
+      en: 'crème fraîche',
+      de: 'Crème fraîche, Crème légère',
+      role: 'ingredient',
+      plain: true,
+      usual: '200 g',
+    },
     'half-and-half': {
       en: 'half and half, half & half, half and half cream, half & half cream, coffee cream',
       de: 'Kaffeesahne, Kaffeeobers, Kaffeerahm',

@@ -1,13 +1,20 @@
 import type { Aisle } from '../entry';
 
 export const nutsAndSeeds: Aisle = {
-  defaults: { category: 'snacks', usual: '200 g', icon: 'peanuts' },
+  defaults: { category: 'snacks', usual: '200 g', icon: 'peanuts', role: 'flavour', plain: true },
   kinds: {
-    nut: { en: 'nuts', de: 'Nüsse, Nuss, Nusskerne', brands: "Planters, KP, Nobby's" },
+    nut: {
+      en: 'nuts',
+      de: 'Nüsse, Nuss, Nusskerne',
+      brands: "Planters, KP, Nobby's",
+      umbrella: true,
+      madeOf: ['salt', 'honey'],
+    },
     'mixed-nut': {
       en: 'mixed nuts, nut mix, nut selection',
       de: 'Nussmischung, Nussmix, Nusskernmischung',
       parent: 'nut',
+      plain: false,
     },
     peanut: {
       en: 'peanuts, monkey nuts, groundnuts',
@@ -25,13 +32,13 @@ export const nutsAndSeeds: Aisle = {
     cashew: { en: 'cashews, cashew nuts', de: 'Cashews, Cashewkerne, Cashewnüsse', parent: 'nut' },
     walnut: {
       en: 'walnuts, walnut halves, walnut pieces',
-      de: 'Walnüsse, Walnuss, Walnusskerne',
+      de: 'Walnüsse, Walnuss, Walnusskerne, Baumnüsse',
       parent: 'nut',
       icon: 'chestnut',
     },
     hazelnut: {
       en: 'hazelnuts, filberts, cobnuts',
-      de: 'Haselnüsse, Haselnuss, Haselnusskerne',
+      de: 'Haselnüsse, Haselnuss, Haselnusskerne, Haselnuß',
       parent: 'nut',
       icon: 'chestnut',
     },
@@ -68,10 +75,14 @@ export const nutsAndSeeds: Aisle = {
       en: 'trail mix, fruit and nut mix, scroggin',
       de: 'Studentenfutter, Nuss-Frucht-Mischung',
       parent: 'nut',
+      role: 'product',
+      plain: false,
     },
     seed: {
       en: 'mixed seeds, seed mix, snacking seeds, ~seeds',
       de: 'Kernemix, Salatkerne, Saatenmix, ~Kerne, ~Saaten, ~Samen',
+      umbrella: true,
+      madeOf: ['salt'],
       category: 'pantry',
       icon: 'seedling',
     },
@@ -100,6 +111,7 @@ export const nutsAndSeeds: Aisle = {
     'dried-fruit': {
       en: 'dried fruit, dried mixed fruit',
       de: 'Trockenfrüchte, Trockenobst, Dörrobst, Softfrüchte',
+      umbrella: true,
       usual: '250 g',
       category: 'pantry',
       icon: 'grapes',
@@ -140,6 +152,8 @@ export const nutsAndSeeds: Aisle = {
       de: 'getrocknete Cranberries',
       brands: 'Craisins',
       parent: 'dried-fruit',
+      also: ['cranberry'],
+      forms: ['dried'],
     },
     'dried-mango': {
       en: 'dried mango',

@@ -1,13 +1,20 @@
 import type { Aisle } from '../entry';
 
 export const oilsAndVinegars: Aisle = {
-  defaults: { category: 'pantry', usual: '500 ml', icon: 'pouring-liquid' },
+  defaults: {
+    category: 'pantry',
+    usual: '500 ml',
+    icon: 'pouring-liquid',
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
-    'cooking-oil': { en: 'cooking oil, oil', de: 'Öl, Speiseöl', usual: '1 l' },
+    'cooking-oil': { en: 'cooking oil, oil', de: 'Öl, Speiseöl', umbrella: true, usual: '1 l' },
     'olive-oil': {
       en: 'olive oil',
       de: 'Olivenöl',
       parent: 'cooking-oil',
+      madeOf: ['olive'],
       usual: '750 ml',
       icon: 'olive',
     },
@@ -60,8 +67,10 @@ export const oilsAndVinegars: Aisle = {
     },
     'walnut-oil': { en: 'walnut oil', de: 'Walnussöl', parent: 'cooking-oil', usual: '250 ml' },
     'flavoured-oil': {
-      en: 'flavoured oil, infused oil, truffle oil, garlic oil',
-      de: 'Würzöl, Trüffelöl, Knoblauchöl',
+      en: 'flavoured oil, infused oil, >truffle oil, >garlic oil',
+      de: 'Würzöl, >Trüffelöl, >Knoblauchöl',
+      role: 'product',
+      plain: false,
       usual: '250 ml',
     },
     'chilli-oil': {
@@ -73,10 +82,12 @@ export const oilsAndVinegars: Aisle = {
       en: 'cooking spray, oil spray, spray oil, baking spray',
       de: 'Ölspray, Backtrennspray',
       brands: 'Frylight',
+      role: 'product',
+      plain: false,
       usual: '200 ml',
     },
     'duck-fat': {
-      en: 'duck fat, goose fat, beef dripping, beef tallow',
+      en: '>duck fat, >goose fat, >beef dripping, >beef tallow',
       de: 'Gänseschmalz, Entenfett, Rindertalg',
       usual: '250 g',
       icon: 'jar',
@@ -95,7 +106,13 @@ export const oilsAndVinegars: Aisle = {
       themes: ['baking'],
       icon: 'butter',
     },
-    vinegar: { en: 'vinegar', de: 'Essig, Kräuteressig' },
+    vinegar: {
+      en: 'vinegar',
+      de: 'Essig, >Kräuteressig',
+      role: 'flavour',
+      plain: true,
+      madeOf: ['fruit', 'herb', 'wine', 'sherry', 'rice', 'cider', 'pearl-barley'],
+    },
     'balsamic-vinegar': {
       en: 'balsamic vinegar, ~balsamic',
       de: 'Balsamico, Balsamessig, Aceto Balsamico, Balsamicoessig, Condimento Bianco',
@@ -108,11 +125,11 @@ export const oilsAndVinegars: Aisle = {
     },
     'white-vinegar': {
       en: 'white vinegar, distilled vinegar, spirit vinegar',
-      de: 'Tafelessig, Branntweinessig, Essigessenz',
+      de: 'Tafelessig, Branntweinessig, >Essigessenz',
       parent: 'vinegar',
     },
     'malt-vinegar': { en: 'malt vinegar', de: 'Malzessig', parent: 'vinegar' },
-    'wine-vinegar': { en: 'wine vinegar, sherry vinegar', de: 'Weinessig', parent: 'vinegar' },
+    'wine-vinegar': { en: 'wine vinegar, >sherry vinegar', de: 'Weinessig', parent: 'vinegar' },
     'red-wine-vinegar': { en: 'red wine vinegar', de: 'Rotweinessig', parent: 'wine-vinegar' },
     'white-wine-vinegar': { en: 'white wine vinegar', de: 'Weißweinessig', parent: 'wine-vinegar' },
     'rice-vinegar': {
@@ -124,6 +141,8 @@ export const oilsAndVinegars: Aisle = {
     'balsamic-glaze': {
       en: 'balsamic glaze',
       de: 'Balsamicocreme, Crema di Balsamico',
+      role: 'product',
+      plain: false,
       usual: '250 ml',
     },
   },

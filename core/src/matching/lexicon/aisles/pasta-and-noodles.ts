@@ -1,9 +1,20 @@
 import type { Aisle } from '../entry';
 
 export const pastaAndNoodles: Aisle = {
-  defaults: { category: 'pantry', usual: '500 g', icon: 'spaghetti', themes: ['quick-dinner'] },
+  defaults: {
+    category: 'pantry',
+    usual: '500 g',
+    icon: 'spaghetti',
+    themes: ['quick-dinner'],
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
-    pasta: { en: 'pasta, pasta shapes', de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln' },
+    pasta: {
+      en: 'pasta, pasta shapes, >gigli, >casarecce, >radiatori, >trofie, >gemelli, >campanelle, >mafalde, >strozzapreti, >cellentani, >trottole, >elbows',
+      de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln, Eiernudeln, >Fleckerl, >Gemelli, >Casarecce, >Girandole, >Riccioli, >Gabelspaghetti',
+      madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
+    },
     spaghetti: {
       en: 'spaghetti, spaghettini, spaghettoni, spaghetti pasta',
       de: 'Spaghetti, Spagetti, Spaghettini',
@@ -16,16 +27,16 @@ export const pastaAndNoodles: Aisle = {
     },
     fusilli: {
       en: 'fusilli, rotini, pasta spirals, pasta twists, spirali, ~spirals, fusilli pasta',
-      de: 'Fusilli, Spiralnudeln, Spirelli',
+      de: 'Fusilli, Spiralnudeln, Spirelli, Spiralen, Eliche, Fusilloni',
       parent: 'pasta',
     },
     macaroni: {
       en: 'macaroni, elbow macaroni, elbow pasta, cavatappi, macaroni pasta',
-      de: 'Makkaroni, Maccheroni, Hörnchennudeln',
+      de: 'Makkaroni, Maccheroni, Hörnchennudeln, Maccaroni, Hörnli',
       parent: 'pasta',
     },
     rigatoni: {
-      en: 'rigatoni, tortiglioni, ziti, paccheri, rigatoni pasta',
+      en: 'rigatoni, >tortiglioni, >ziti, >paccheri, >rigatoni pasta',
       de: 'Rigatoni, Tortiglioni',
       parent: 'pasta',
     },
@@ -35,7 +46,7 @@ export const pastaAndNoodles: Aisle = {
       parent: 'pasta',
     },
     tagliatelle: {
-      en: 'tagliatelle, fettuccine, fettucine, pappardelle, tagliatelle pasta',
+      en: 'tagliatelle, >fettuccine, >fettucine, >pappardelle, >tagliatelle pasta',
       de: 'Tagliatelle, Bandnudeln, Fettuccine, Pappardelle',
       parent: 'pasta',
     },
@@ -65,11 +76,14 @@ export const pastaAndNoodles: Aisle = {
     'lasagne-sheet': {
       en: 'lasagne sheets, lasagna sheets, lasagna noodles, lasagne pasta, lasagna pasta, oven ready lasagna, pasta sheets',
       de: 'Lasagneplatten, Lasagneblätter',
+      madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
     cannelloni: { en: 'cannelloni, manicotti', de: 'Cannelloni', usual: '250 g' },
     'filled-pasta': {
       en: 'filled pasta, stuffed pasta',
       de: 'gefüllte Nudeln, gefüllte Pasta',
+      role: 'product',
+      plain: false,
       usual: '300 g',
     },
     tortellini: {
@@ -82,12 +96,17 @@ export const pastaAndNoodles: Aisle = {
       de: 'Ravioli, Girasoli',
       parent: 'filled-pasta',
     },
-    gnocchi: { en: 'gnocchi', de: 'Gnocchi' },
-    spaetzle: { en: 'spaetzle', de: 'Spätzle, Knöpfle, Eierspätzle, Nockerl' },
+    gnocchi: { en: 'gnocchi', de: 'Gnocchi', madeOf: ['potato', 'pasta'] },
+    spaetzle: {
+      en: 'spaetzle',
+      de: 'Spätzle, Knöpfle, Eierspätzle, Nockerl',
+      madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
+    },
     'potato-noodle': { en: 'potato noodles', de: 'Schupfnudeln' },
     noodle: {
       en: 'noodles, stir fry noodles, wok noodles, hokkien noodles',
       de: 'Asia-Nudeln, Woknudeln, Mie-Nudeln',
+      madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
       usual: '300 g',
       icon: 'steaming-bowl',
     },
@@ -114,7 +133,10 @@ export const pastaAndNoodles: Aisle = {
       de: 'Instantnudeln, Ramen, Nudelsnack, Cup Nudeln',
       brands: 'Pot Noodle, Super Noodles, Maruchan, Indomie, Nongshim, Buldak',
       parent: 'noodle',
+      role: 'product',
+      plain: false,
       usual: '100 g',
+      forms: ['dried'],
     },
   },
 };

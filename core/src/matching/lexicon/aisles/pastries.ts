@@ -4,15 +4,18 @@ export const pastries: Aisle = {
   defaults: { category: 'bakery', usual: '4 piece', icon: 'croissant' },
   kinds: {
     'sweet-pastry': {
-      en: 'pastries, viennoiserie',
+      en: '=pastries, viennoiserie',
       de: 'Feingebäck, Teilchen, süße Stückchen, Mehlspeisen',
+      umbrella: true,
       pieceGrams: 85,
       themes: ['breakfast'],
     },
     croissant: {
       en: 'croissants, butter croissants',
-      de: 'Croissants, Buttercroissants, Laugencroissants',
+      de: 'Croissants, Buttercroissants, Laugencroissants, Gipfeli',
       parent: 'sweet-pastry',
+      plain: true,
+      madeOf: ['butter'],
       pieceGrams: 55,
     },
     'filled-croissant': {
@@ -32,7 +35,7 @@ export const pastries: Aisle = {
       parent: 'sweet-pastry',
     },
     'danish-pastry': {
-      en: 'danish pastries, danish pastry, ~danish, danishes, pecan plaits, bear claws, custard crowns',
+      en: 'danish pastries, danish pastry, ~danish, =danishes, pecan plaits, bear claws, custard crowns',
       de: 'Plunder, Plundergebäck, Plundertaschen, Quarktaschen, Topfengolatschen, Golatschen, Topfentascherl',
       parent: 'sweet-pastry',
     },
@@ -129,6 +132,7 @@ export const pastries: Aisle = {
     'sweet-pie': {
       en: 'fruit pies, sweet pies, cherry pie, blueberry pie, peach pie, berry pie, rhubarb pie, cream pie, banoffee pie',
       de: 'Obstpastete',
+      also: ['pie'],
       usual: '550 g',
       icon: 'pie',
     },
@@ -141,6 +145,7 @@ export const pastries: Aisle = {
       parent: 'sweet-pie',
     },
     'key-lime-pie': { en: 'key lime pie', de: 'Limettentarte', parent: 'sweet-pie' },
+    pie: { en: '~pie', de: '?Pastetchen, ~Pie', usual: '500 g', icon: 'pie' },
     'mince-pie': {
       en: 'mince pies, fruit mince pies, mincemeat tarts',
       de: 'Mince Pies',

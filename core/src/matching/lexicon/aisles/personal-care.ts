@@ -32,10 +32,16 @@ export const personalCare: Aisle = {
       icon: 'tooth',
     },
     'dental-floss': {
-      en: 'dental floss, flossers, floss picks, interdental brushes, ~floss',
-      de: 'Zahnseide, Interdentalbürsten',
-      brands: 'TePe',
+      en: 'dental floss, flossers, floss picks, ~floss',
+      de: 'Zahnseide',
       icon: 'tooth',
+    },
+    'interdental-brush': {
+      en: 'interdental brushes',
+      de: 'Interdentalbürsten',
+      brands: 'TePe',
+      usual: '8 piece',
+      icon: 'toothbrush',
     },
     'denture-care': {
       en: 'denture adhesive, denture cream, denture tablets, denture cleanser',
@@ -86,6 +92,7 @@ export const personalCare: Aisle = {
     'period-care': {
       en: 'period products, feminine care, sanitary products',
       de: 'Damenhygiene, Monatshygiene',
+      umbrella: true,
       usual: '16 piece',
       icon: 'drop-of-blood',
     },
@@ -133,11 +140,12 @@ export const personalCare: Aisle = {
       en: 'makeup, cosmetics',
       de: 'Make-up, Schminke, Kosmetik',
       brands: 'Maybelline, Rimmel, Max Factor, CoverGirl, Revlon, Catrice',
+      umbrella: true,
       icon: 'lipstick',
     },
     mascara: { en: 'mascara', de: 'Mascara, Wimperntusche', parent: 'makeup' },
     lipstick: {
-      en: 'lipstick, lip gloss, lip liner, lip oil',
+      en: 'lipstick, >lip gloss, >lip liner, >lip oil',
       de: 'Lippenstift, Lipgloss',
       parent: 'makeup',
     },
@@ -149,8 +157,8 @@ export const personalCare: Aisle = {
       parent: 'makeup',
     },
     'eye-makeup': {
-      en: 'eye makeup, eyeliner, eyeshadow, brow pencil, false lashes',
-      de: 'Lidschatten, Kajal, Eyeliner, Augenbrauenstift',
+      en: 'eye makeup, >eyeliner, >eyeshadow, >brow pencil, >false lashes',
+      de: '>Lidschatten, >Kajal, >Eyeliner, >Augenbrauenstift',
       parent: 'makeup',
     },
     'nail-polish': {
@@ -166,8 +174,8 @@ export const personalCare: Aisle = {
       icon: 'nail-polish',
     },
     'manicure-tool': {
-      en: 'manicure set, nail clippers, nail file, tweezers',
-      de: 'Nagelschere, Nagelfeile, Nagelknipser, Pinzette',
+      en: 'manicure set, >nail clippers, >nail file, >tweezers',
+      de: '>Nagelschere, >Nagelfeile, >Nagelknipser, >Pinzette',
       icon: 'nail-polish',
     },
   },

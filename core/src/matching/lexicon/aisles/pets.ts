@@ -7,6 +7,7 @@ export const pets: Aisle = {
       en: 'pet food',
       de: 'Tierfutter, Tiernahrung, Alleinfutter, ~Nassfutter, ~Trockenfutter',
       brands: 'Purina, Iams, Royal Canin, Blue Buffalo, Harringtons',
+      umbrella: true,
       usual: '1 kg',
     },
     'cat-food': {
@@ -73,7 +74,7 @@ export const pets: Aisle = {
     },
     'cat-litter': {
       en: 'cat litter, kitty litter, litter',
-      de: 'Katzenstreu, Klumpstreu, Hygienestreu',
+      de: 'Katzenstreu, Klumpstreu, Hygienestreu, ~Streu',
       brands: "Catsan, Tidy Cats, Fresh Step, Biokat's",
       usual: '10 l',
       icon: 'cat',

@@ -1,7 +1,14 @@
 import type { Aisle } from '../entry';
 
 export const podsAndStalks: Aisle = {
-  defaults: { category: 'vegetables', usual: '500 g', icon: 'pea-pod', forms: ['fresh'] },
+  defaults: {
+    category: 'vegetables',
+    usual: '500 g',
+    icon: 'pea-pod',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
     pea: {
       en: 'peas, garden peas, green peas, sweet peas, baby peas, petits pois, petit pois',
@@ -76,7 +83,7 @@ export const podsAndStalks: Aisle = {
     },
     asparagus: {
       en: 'asparagus, asparagus spears, asparagus tips',
-      de: 'Spargel, Grünspargel, Bleichspargel, Spargelspitzen, Solospargel',
+      de: 'Spargel, >Grünspargel, Bleichspargel, Spargelspitzen, Solospargel',
       parent: 'vegetable',
       usual: '400 g',
       icon: 'leafy-green',
@@ -86,6 +93,7 @@ export const podsAndStalks: Aisle = {
       de: 'Artischocken',
       parent: 'vegetable',
       pieceGrams: 300,
+      forms: ['fresh', 'tinned', 'pickled'],
       icon: 'leafy-green',
     },
     celery: {

@@ -1,7 +1,14 @@
 import type { Aisle } from '../entry';
 
 export const potatoesAndRoots: Aisle = {
-  defaults: { category: 'vegetables', usual: '1 kg', icon: 'potato', forms: ['fresh'] },
+  defaults: {
+    category: 'vegetables',
+    usual: '1 kg',
+    icon: 'potato',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
     potato: {
       en: 'potatoes, potato, spuds, white potatoes',
@@ -104,6 +111,7 @@ export const potatoesAndRoots: Aisle = {
       en: 'root vegetables, root veg',
       de: 'Wurzelgemüse',
       parent: 'vegetable',
+      umbrella: true,
       icon: 'carrot',
     },
     carrot: {

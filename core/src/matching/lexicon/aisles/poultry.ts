@@ -1,17 +1,25 @@
 import type { Aisle } from '../entry';
 
 export const poultry: Aisle = {
-  defaults: { category: 'meat', usual: '500 g', icon: 'poultry-leg', forms: ['fresh', 'frozen'] },
+  defaults: {
+    category: 'meat',
+    usual: '500 g',
+    icon: 'poultry-leg',
+    forms: ['fresh', 'frozen'],
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
     poultry: {
       en: 'poultry',
       de: 'Geflügel, Geflügelfleisch',
       parent: 'meat',
+      umbrella: true,
       icon: 'poultry-leg',
     },
     chicken: {
       en: 'chicken, chook',
-      de: 'Hähnchen, Huhn, Hühner, Hühnchen, Hendl, Hähnchenfleisch, Hühnerfleisch',
+      de: 'Hähnchen, Huhn, Hühner, Hühnchen, Hendl, Hähnchenfleisch, Hühnerfleisch, Poulet',
       parent: 'poultry',
       usual: '750 g',
     },
@@ -24,7 +32,7 @@ export const poultry: Aisle = {
     },
     'chicken-breast': {
       en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet',
-      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak',
+      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust',
       parent: 'chicken',
       usual: '600 g',
       pieceGrams: 180,
@@ -36,7 +44,7 @@ export const poultry: Aisle = {
       pieceGrams: 50,
     },
     'diced-chicken': {
-      en: 'diced chicken, diced chicken breast, chicken stir fry strips',
+      en: 'diced chicken, diced chicken breast, chicken stir fry strips, chicken stir fry',
       de: 'Hähnchengeschnetzeltes, Hühnergeschnetzeltes, Hähnchengulasch',
       parent: 'chicken-breast',
     },
@@ -59,7 +67,7 @@ export const poultry: Aisle = {
       pieceGrams: 110,
     },
     'chicken-wing': {
-      en: 'chicken wings, wingettes, drumettes, chicken nibbles, buffalo wings, hot wings, ~wings',
+      en: 'chicken wings, wingettes, drumettes, chicken nibbles, ~wings',
       de: 'Hähnchenflügel, Hühnerflügel, Chicken Wings, Hendlflügerl',
       parent: 'chicken',
       pieceGrams: 80,
@@ -80,7 +88,7 @@ export const poultry: Aisle = {
     },
     'turkey-breast': {
       en: 'turkey breast, turkey steak, turkey breast steak, turkey fillet, turkey cutlet, turkey tenderloin, diced turkey',
-      de: 'Putenbrust, Putenbrustfilet, Putenschnitzel, Putensteak, Putenfilet, Putengeschnetzeltes, Putengulasch, Putenmedaillon',
+      de: 'Putenbrust, Putenbrustfilet, >Putenschnitzel, >Putensteak, >Putenfilet, >Putengeschnetzeltes, >Putengulasch, >Putenmedaillon',
       parent: 'turkey',
     },
     'turkey-mince': {
@@ -120,7 +128,7 @@ export const poultry: Aisle = {
       icon: 'goose',
     },
     'game-bird': {
-      en: 'game birds, quail, pheasant, partridge, guinea fowl',
+      en: 'game birds, >quail, >pheasant, >partridge, >guinea fowl',
       de: 'Wachtel, Fasan, Perlhuhn, Rebhuhn',
       parent: 'poultry',
     },

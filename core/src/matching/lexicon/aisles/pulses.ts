@@ -1,9 +1,14 @@
 import type { Aisle } from '../entry';
 
 export const pulses: Aisle = {
-  defaults: { category: 'pantry', usual: '400 g', icon: 'beans' },
+  defaults: { category: 'pantry', usual: '400 g', icon: 'beans', role: 'ingredient', plain: true },
   kinds: {
-    pulse: { en: 'pulses, legumes', de: 'Hülsenfrüchte, Hülsenfrucht', forms: ['tinned', 'dried'] },
+    pulse: {
+      en: 'pulses, legumes',
+      de: 'Hülsenfrüchte, Hülsenfrucht',
+      umbrella: true,
+      forms: ['tinned', 'dried', 'cooked'],
+    },
     bean: { en: 'beans', de: 'Bohnen, Bohnenkerne', parent: 'pulse' },
     'kidney-bean': {
       en: 'kidney beans, red kidney beans, red beans',
@@ -44,11 +49,15 @@ export const pulses: Aisle = {
       en: 'baked beans, beans in tomato sauce, pork and beans, beanz, beans and sausages',
       de: 'Baked Beans, gebackene Bohnen',
       parent: 'bean',
+      role: 'product',
+      plain: false,
     },
     'chilli-bean': {
       en: 'chilli beans, chili beans, taco beans',
       de: 'Chilibohnen',
       parent: 'bean',
+      role: 'product',
+      plain: false,
     },
     chickpea: {
       en: 'chickpeas, chick peas, garbanzo beans, garbanzos',
@@ -81,7 +90,7 @@ export const pulses: Aisle = {
       usual: '500 g',
       forms: ['dried', 'tinned'],
     },
-    'refried-bean': { en: 'refried beans', de: 'Bohnenmus' },
+    'refried-bean': { en: 'refried beans', de: 'Bohnenmus', role: 'product', plain: false },
     'mushy-pea': {
       en: 'mushy peas, marrowfat peas, processed peas, pease pudding',
       de: 'Erbspüree, Erbsenpüree',

@@ -1,27 +1,43 @@
 import type { Aisle } from '../entry';
 
 export const redMeat: Aisle = {
-  defaults: { category: 'meat', usual: '500 g', icon: 'cut-of-meat', forms: ['fresh', 'frozen'] },
+  defaults: {
+    category: 'meat',
+    usual: '500 g',
+    icon: 'cut-of-meat',
+    forms: ['fresh', 'frozen'],
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
     meat: {
       en: 'meat, fresh meat, ~fillet, ~tenderloin',
       de: 'Fleisch, Frischfleisch, Grillfleisch, ~Filet',
+      umbrella: true,
     },
     mince: {
       en: '~mince, minced meat, ground meat, mince meat @AU @NZ',
       de: 'Hackfleisch, Hack, Faschiertes, Gehacktes',
       parent: 'meat',
+      umbrella: true,
     },
     'mixed-mince': {
       en: 'mixed mince, beef and pork mince, pork and beef mince, ground beef and pork, pork and veal mince, meatloaf mix',
       de: 'gemischtes Hackfleisch, Hackfleisch gemischt, gemischtes Hack, gemischtes Faschiertes, Faschiertes gemischt',
       parent: 'mince',
     },
-    chop: { en: '~chops, ~cutlet', de: '~Kotelett, ~Karree', parent: 'meat', pieceGrams: 180 },
+    chop: {
+      en: '~chops, ~cutlet',
+      de: '~Kotelett, ~Karree',
+      parent: 'meat',
+      umbrella: true,
+      pieceGrams: 180,
+    },
     'roasting-joint': {
       en: 'roasting joint, meat joint, meat roast',
       de: '~Braten, ~Rollbraten',
       parent: 'meat',
+      umbrella: true,
       usual: '1 kg',
     },
     rib: {
@@ -41,6 +57,7 @@ export const redMeat: Aisle = {
       en: '~steak',
       de: '~Steak, ~Grillsteak, ~Minutensteak',
       parent: 'meat',
+      umbrella: true,
       usual: '400 g',
       pieceGrams: 225,
     },
@@ -91,7 +108,7 @@ export const redMeat: Aisle = {
     },
     'beef-joint': {
       en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast',
-      de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, Tafelspitz, Sauerbraten, Schulterscherzel, falsches Filet',
+      de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, >Tafelspitz, >Sauerbraten, Schulterscherzel, falsches Filet',
       parent: 'beef',
       also: ['roasting-joint'],
       usual: '1 kg',
@@ -103,8 +120,8 @@ export const redMeat: Aisle = {
       parent: 'beef',
     },
     'beef-strip': {
-      en: 'beef strips, stir fry beef, beef stir fry strips, shaved beef, shaved steak',
-      de: 'Rindergeschnetzeltes, Rinderstreifen',
+      en: 'beef strips, stir fry beef, beef stir fry strips, shaved beef, shaved steak, ?sliced beef, beef stir fry',
+      de: 'Rindergeschnetzeltes, Rinderstreifen, ?Geschnetzeltes',
       parent: 'beef',
     },
     'beef-rib': {
@@ -114,7 +131,7 @@ export const redMeat: Aisle = {
     },
     'beef-shin': {
       en: 'beef shin, beef shank, shin of beef, ox cheek, beef cheek',
-      de: 'Beinscheibe, Suppenfleisch, Wadschinken, Ochsenbäckchen',
+      de: '>Beinscheibe, >Suppenfleisch, >Wadschinken, >Ochsenbäckchen',
       parent: 'beef',
     },
     'beef-roulade': {
@@ -126,13 +143,13 @@ export const redMeat: Aisle = {
     oxtail: { en: 'oxtail', de: 'Ochsenschwanz, Ochsenschlepp', parent: 'beef' },
     veal: {
       en: 'veal, veal escalope, veal cutlet, osso buco',
-      de: 'Kalbfleisch, Kalb, Kalbsschnitzel, Kalbsbraten, Kalbsrücken, Kalbsgulasch',
+      de: 'Kalbfleisch, Kalb, >Kalbsschnitzel, >Kalbsbraten, >Kalbsrücken, >Kalbsgulasch',
       parent: 'meat',
     },
     pork: { en: 'pork', de: 'Schweinefleisch, Schwein, Schweine, Spanferkel', parent: 'meat' },
     'pork-mince': {
       en: 'pork mince, minced pork, ground pork',
-      de: 'Schweinehackfleisch, Schweinehack, Hackfleisch vom Schwein, Schweinsfaschiertes, Schweinemett, Mett, Hackepeter',
+      de: 'Schweinehackfleisch, Schweinehack, Hackfleisch vom Schwein, Schweinsfaschiertes, Schweinemett, >Mett, Hackepeter',
       parent: 'pork',
       also: ['mince'],
     },
@@ -264,7 +281,7 @@ export const redMeat: Aisle = {
     kangaroo: { en: 'kangaroo, kangaroo steak', de: 'Kängurufleisch', parent: 'meat' },
     bison: { en: 'bison, ground bison', de: 'Bisonfleisch', parent: 'meat' },
     offal: {
-      en: 'offal, tripe, giblets, gizzards, chicken gizzards, chicken hearts, lamb hearts, ox heart, beef heart, beef tripe, beef tongue, chicken feet, chicken necks',
+      en: 'offal, >tripe, >giblets, >gizzards, >chicken gizzards, >chicken hearts, >lamb hearts, >ox heart, >beef heart, >beef tripe, >beef tongue, >chicken feet, >chicken necks',
       de: 'Innereien, Kutteln, Hähnchenherzen, Hähnchenmägen, Beuschel',
       usual: '400 g',
     },

@@ -1,12 +1,18 @@
 import type { Aisle } from '../entry';
 
 export const riceAndGrains: Aisle = {
-  defaults: { category: 'pantry', usual: '500 g', icon: 'sheaf-of-rice' },
+  defaults: {
+    category: 'pantry',
+    usual: '500 g',
+    icon: 'sheaf-of-rice',
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
-    rice: { en: 'rice', de: 'Reis', usual: '1 kg', icon: 'cooked-rice' },
+    rice: { en: 'rice', de: 'Reis', usual: '1 kg', forms: ['dried'], icon: 'cooked-rice' },
     'white-rice': { en: 'white rice, medium grain rice', de: 'weißer Reis', parent: 'rice' },
     'long-grain-rice': {
-      en: 'long grain rice, long grain white rice, easy cook rice, parboiled rice',
+      en: 'long grain rice, long grain white rice, easy cook rice, parboiled rice, ~long grain',
       de: 'Langkornreis, Parboiled Reis, Spitzenreis',
       parent: 'rice',
       also: ['white-rice'],
@@ -48,13 +54,15 @@ export const riceAndGrains: Aisle = {
       en: 'microwave rice, microwavable rice, microwaveable rice, micro rice, ready rice, rice pouch, rice cups, steamed rice, savoury rice, pilau rice, rice pilaf, mexican rice, spanish rice, vegetable rice, coconut rice',
       de: 'Expressreis, Mikrowellenreis',
       brands: 'Rice-A-Roni',
+      role: 'product',
+      plain: false,
       usual: '250 g',
       themes: ['quick-dinner'],
       icon: 'cooked-rice',
     },
-    couscous: { en: 'couscous, cous cous', de: 'Couscous' },
-    bulgur: { en: 'bulgur, bulgur wheat, bulgar wheat, burghul', de: 'Bulgur' },
-    quinoa: { en: 'quinoa', de: 'Quinoa' },
+    couscous: { en: 'couscous, cous cous', de: 'Couscous', forms: ['dried'] },
+    bulgur: { en: 'bulgur, bulgur wheat, bulgar wheat, burghul', de: 'Bulgur', forms: ['dried'] },
+    quinoa: { en: 'quinoa', de: 'Quinoa', forms: ['dried'] },
     'pearl-barley': {
       en: 'pearl barley, pot barley, ~barley',
       de: 'Graupen, Perlgraupen, Rollgerste',
@@ -64,14 +72,14 @@ export const riceAndGrains: Aisle = {
     amaranth: { en: 'amaranth', de: 'Amaranth' },
     farro: {
       en: 'farro, freekeh, wheat berries, spelt grain',
-      de: 'Grünkern, Dinkelkörner, Zartweizen, Weizenkörner',
+      de: '>Grünkern, >Dinkelkörner, >Zartweizen, >Weizenkörner',
     },
     polenta: { en: 'polenta, cornmeal, corn meal, maize meal', de: 'Polenta, Maisgrieß' },
     grit: { en: 'grits, hominy', de: 'Maisgrütze' },
     semolina: { en: 'semolina, farina, cream of wheat', de: 'Grieß, Weizengrieß, Hartweizengrieß' },
     'wheat-bran': {
-      en: 'wheat bran, oat bran, wheat germ, wheatgerm',
-      de: 'Kleie, Haferkleie, Weizenkleie, Weizenkeime',
+      en: '>wheat bran, >oat bran, >wheat germ, >wheatgerm',
+      de: 'Kleie, >Haferkleie, >Weizenkleie, >Weizenkeime',
     },
   },
 };

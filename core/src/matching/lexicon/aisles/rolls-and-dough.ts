@@ -71,7 +71,7 @@ export const rollsAndDough: Aisle = {
     },
     'milk-roll': {
       en: 'brioche rolls, milk rolls, pains au lait, pain au lait',
-      de: 'Milchbrötchen, Briochebrötchen, Rosinenbrötchen, Schokobrötchen',
+      de: 'Milchbrötchen, Briochebrötchen, >Rosinenbrötchen, >Schokobrötchen',
       pieceGrams: 40,
     },
     'sandwich-thin': {
@@ -89,7 +89,7 @@ export const rollsAndDough: Aisle = {
     },
     'pretzel-roll': {
       en: 'pretzel rolls, pretzel buns',
-      de: 'Laugenstangen, Laugenbrötchen, Laugenstangerl, Laugenecken, Laugenweckerl, Laugengebäck',
+      de: '>Laugenstangen, >Laugenbrötchen, Laugenstangerl, Laugenecken, Laugenweckerl, Laugengebäck',
       usual: '4 piece',
       pieceGrams: 85,
       icon: 'pretzel',
@@ -149,6 +149,7 @@ export const rollsAndDough: Aisle = {
     dough: {
       en: 'dough',
       de: 'Teig, Frischteig, Fertigteig',
+      umbrella: true,
       usual: '400 g',
       themes: ['baking'],
       icon: 'pie',
@@ -166,7 +167,7 @@ export const rollsAndDough: Aisle = {
     },
     'shortcrust-pastry': {
       en: 'shortcrust pastry, shortcrust, short crust pastry, pie dough',
-      de: 'Mürbeteig, Mürbteig, Quicheteig, Tarteteig',
+      de: 'Mürbeteig, Mürbteig, Quicheteig, Tarteteig, Kuchenteig',
       parent: 'pastry-dough',
     },
     'filo-pastry': {

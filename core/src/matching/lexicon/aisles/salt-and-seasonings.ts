@@ -7,6 +7,8 @@ export const saltAndSeasonings: Aisle = {
       en: 'salt, cooking salt',
       de: 'Salz, Speisesalz, Kochsalz',
       brands: 'Saxa',
+      role: 'flavour',
+      plain: true,
       usual: '500 g',
     },
     'table-salt': { en: 'table salt', de: 'Tafelsalz, Markensalz', parent: 'salt' },
@@ -40,6 +42,9 @@ export const saltAndSeasonings: Aisle = {
       de: 'Gewürzmischung, Gewürzzubereitung, Würzmischung, Streuwürze, ~Würzer',
       brands: 'Aromat, Fondor, Vegeta, Tajín, Mrs Dash',
       parent: 'spice',
+      umbrella: true,
+      role: 'product',
+      plain: false,
     },
     'seasoned-salt': {
       en: 'seasoned salt, seasoning salt, herb salt, chicken salt, onion salt',
@@ -57,7 +62,7 @@ export const saltAndSeasonings: Aisle = {
     },
     'curry-powder': {
       en: 'curry powder, madras powder',
-      de: 'Currypulver, Currygewürz',
+      de: 'Currypulver, Currygewürz, ?Curry',
       parent: 'seasoning',
     },
     'garam-masala': { en: 'garam masala', de: 'Garam Masala', parent: 'seasoning' },
@@ -160,6 +165,7 @@ export const saltAndSeasonings: Aisle = {
     'fried-onion': {
       en: 'crispy onions, fried onions, crispy fried onions, fried shallots',
       de: 'Röstzwiebeln',
+      role: 'ingredient',
       usual: '150 g',
       icon: 'onion',
     },

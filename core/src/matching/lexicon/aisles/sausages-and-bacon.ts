@@ -1,7 +1,7 @@
 import type { Aisle } from '../entry';
 
 export const sausagesAndBacon: Aisle = {
-  defaults: { category: 'meat', usual: '400 g', icon: 'hot-dog' },
+  defaults: { category: 'meat', usual: '400 g', icon: 'hot-dog', role: 'ingredient' },
   kinds: {
     sausage: {
       en: 'sausages, bangers, snags @AU, sausage links',
@@ -44,8 +44,8 @@ export const sausagesAndBacon: Aisle = {
       themes: ['breakfast'],
     },
     'hot-dog': {
-      en: 'hot dogs, hotdog, frankfurters, franks, wieners, beef franks, frankfurts, hot dog sausage, vienna sausage, saveloy',
-      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog',
+      en: 'hot dogs, hotdog, frankfurters, =franks, wieners, beef franks, frankfurts, hot dog sausage, vienna sausage, saveloy',
+      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog',
       parent: 'sausage',
       pieceGrams: 50,
     },
@@ -57,7 +57,7 @@ export const sausagesAndBacon: Aisle = {
     },
     'smoked-sausage': {
       en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, smokies, knackwurst',
-      de: 'Krakauer, Käsekrainer, Krainer, Debreziner, Knacker, Knackwurst, Mettenden, Mettendchen, Kohlwurst, Burenwurst, Berner Würstel, Rauchenden',
+      de: '>Krakauer, >Käsekrainer, >Krainer, >Debreziner, >Knacker, >Knackwurst, >Mettenden, >Mettendchen, >Kohlwurst, >Burenwurst, >Berner Würstel, >Rauchenden',
       parent: 'sausage',
       pieceGrams: 100,
     },
@@ -76,6 +76,8 @@ export const sausagesAndBacon: Aisle = {
     'pigs-in-blanket': {
       en: 'pigs in blankets, pigs in a blanket',
       de: 'Würstchen im Speckmantel, Würstchen im Schlafrock',
+      role: 'product',
+      plain: false,
       themes: ['party'],
     },
     bacon: {
@@ -122,6 +124,8 @@ export const sausagesAndBacon: Aisle = {
     burger: {
       en: 'burgers, hamburger, burger patty, hamburger patty, quarter pounder, ~patty, ~sliders',
       de: 'Burger, Hamburger, Burgerpatty, Burger Patties',
+      role: 'product',
+      plain: false,
       pieceGrams: 113,
       themes: ['barbecue'],
       icon: 'hamburger',
@@ -140,22 +144,28 @@ export const sausagesAndBacon: Aisle = {
     meatball: {
       en: 'meatballs, meat balls, rissoles',
       de: 'Frikadelle, Hackbällchen, Fleischbällchen, Bulette, Fleischpflanzerl, Fleischlaibchen, faschierte Laibchen, Köttbullar, Fleischklößchen',
+      role: 'product',
+      plain: false,
       icon: 'falafel',
     },
     meatloaf: {
       en: 'meatloaf, meat loaf',
       de: 'Hackbraten, faschierter Braten',
+      role: 'product',
+      plain: false,
       icon: 'cut-of-meat',
     },
     kebab: {
       en: 'kebabs, kabob, kofta, kofte, souvlaki, chicken skewers, pork skewers, beef skewers, lamb skewers, cevapcici, chicken satay, satay skewers',
-      de: 'Fleischspieß, Grillspieß, Hähnchenspieß, Putenspieß, Schaschlik, Cevapcici, Souvlaki, Köfte',
+      de: 'Fleischspieß, Grillspieß, Hähnchenspieß, Putenspieß, Schaschlik, >Cevapcici, Souvlaki, Köfte',
+      role: 'product',
+      plain: false,
       themes: ['barbecue'],
       icon: 'oden',
     },
     'doner-kebab': {
       en: 'doner kebab, doner, donair, gyros, shawarma',
-      de: 'Döner, Gyros, Kebab, Pfannengyros',
+      de: 'Döner, >Gyros, Kebab, Pfannengyros',
       icon: 'stuffed-flatbread',
     },
     'pulled-pork': {

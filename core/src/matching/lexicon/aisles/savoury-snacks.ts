@@ -6,9 +6,10 @@ export const savourySnacks: Aisle = {
     snack: {
       en: 'savoury snacks, savory snacks, salty snacks, ~snacks, ~nibbles',
       de: 'Knabberzeug, Knabberartikel, Knabbereien, Knabbergebäck, Salzgebäck, ~Snack',
+      umbrella: true,
     },
     crisp: {
-      en: 'crisps, potato crisps, potato chips, chips @US @CA @AU, kettle chips, kettle cooked chips, ripple chips, wavy chips, hand cooked crisps, crinkle cut crisps',
+      en: '=crisps, potato crisps, potato chips, chips @US @CA @AU, kettle chips, kettle cooked chips, ripple chips, wavy chips, hand cooked crisps, crinkle cut crisps',
       de: 'Chips @DE @AT, Kartoffelchips, Kesselchips, Stapelchips, Riffelchips',
       brands:
         "Pringles, Walkers, Lay's, Ruffles, McCoy's, Tyrrells, Seabrook, Smith's, Red Rock Deli, Cape Cod, Miss Vickie's, Utz, Herr's, Old Dutch, Popchips, funny-frisch, Chipsfrisch, Crunchips, Chio",
@@ -16,8 +17,8 @@ export const savourySnacks: Aisle = {
       themes: ['party'],
     },
     'tortilla-chip': {
-      en: 'tortilla chips, corn chips, nachos, nacho chips, tortilla strips, tortilla rounds',
-      de: 'Tortillachips, Nachos, Maischips',
+      en: 'tortilla chips, corn chips, =nachos, nacho chips, tortilla strips, tortilla rounds, tortilla crisps',
+      de: 'Tortillachips, =Nachos, Maischips',
       brands: "Doritos, Tostitos, Fritos, Takis, Santitas, CC's",
       parent: 'snack',
       usual: '200 g',
@@ -41,7 +42,7 @@ export const savourySnacks: Aisle = {
       parent: 'snack',
     },
     'corn-snack': {
-      en: 'corn snacks, maize snacks, potato snacks, corn puffs, potato sticks, potato hoops, ~puffs',
+      en: 'corn snacks, maize snacks, potato snacks, corn puffs, potato sticks, potato hoops, ~=puffs',
       de: 'Maissnack, Kartoffelsnack, Kartoffelsticks, Weizensnack',
       brands:
         'Monster Munch, Hula Hoops, Skips, Nik Naks, Frazzles, Pom-Bear, Pom-Bär, Bugles, Funyuns, SunChips, Sunbites, PopCorners, Grain Waves, Burger Rings',
@@ -142,7 +143,7 @@ export const savourySnacks: Aisle = {
     },
     'corn-cake': {
       en: 'corn cakes, corn thins, lentil cakes',
-      de: 'Maiswaffeln, Linsenwaffeln, Dinkelwaffeln',
+      de: 'Maiswaffeln, >Linsenwaffeln, >Dinkelwaffeln',
       usual: '130 g',
       icon: 'rice-cracker',
     },

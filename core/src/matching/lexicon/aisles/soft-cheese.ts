@@ -1,7 +1,13 @@
 import type { Aisle } from '../entry';
 
 export const softCheese: Aisle = {
-  defaults: { category: 'dairy', usual: '200 g', icon: 'cheese-wedge' },
+  defaults: {
+    category: 'dairy',
+    usual: '200 g',
+    icon: 'cheese-wedge',
+    role: 'ingredient',
+    plain: true,
+  },
   kinds: {
     'soft-ripened-cheese': {
       en: 'soft ripened cheese, soft cheese @US @CA @AU, washed rind cheese',
@@ -107,17 +113,25 @@ export const softCheese: Aisle = {
       en: 'cream cheese, soft cheese @GB, cream cheese spread, neufchâtel, neufchâtel cheese',
       de: 'Frischkäse, Doppelrahmfrischkäse, Frischkäsezubereitung, Frischkäseaufstrich',
       brands: 'Philadelphia, Boursin, Almette, Exquisa, Bresso, Buko, Miree, Gervais, Kiri',
+      plain: false,
       themes: ['breakfast'],
     },
     'cottage-cheese': {
       en: 'cottage cheese',
       de: 'Hüttenkäse, körniger Frischkäse, Cottage Cheese',
+      madeOf: ['milk', 'cream'],
       usual: '300 g',
     },
-    ricotta: { en: 'ricotta, ricotta cheese', de: 'Ricotta', usual: '250 g' },
+    ricotta: {
+      en: 'ricotta, ricotta cheese',
+      de: 'Ricotta',
+      madeOf: ['milk', 'cream'],
+      usual: '250 g',
+    },
     mascarpone: {
       en: 'mascarpone, mascarpone cheese',
       de: 'Mascarpone',
+      madeOf: ['milk', 'cream'],
       usual: '250 g',
       themes: ['baking'],
     },
@@ -125,11 +139,14 @@ export const softCheese: Aisle = {
       en: 'cheese spread, spreadable cheese, cheese triangles, pimento cheese',
       de: 'Schmelzkäse, Streichkäse, Käseecken, Eckerlkäse, Käseaufstrich, Schmelzkäsezubereitung, Kochkäse',
       brands: 'Dairylea, Laughing Cow, La Vache qui rit, Primula, Cheez Whiz, Milkana',
+      role: 'product',
+      plain: false,
     },
     'processed-cheese': {
       en: 'processed cheese, american cheese, cheese singles, processed cheese slices, burger cheese, cheese product, cheesy slices',
       de: 'Schmelzkäsescheiben, Scheibletten, Toastkäse, Schmelzscheiben',
       brands: 'Kraft Singles, Velveeta',
+      plain: false,
       usual: '250 g',
     },
     obatzda: {

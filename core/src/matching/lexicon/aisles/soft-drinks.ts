@@ -4,16 +4,17 @@ export const softDrinks: Aisle = {
   defaults: { category: 'drinks', usual: '2 l', icon: 'cup-with-straw' },
   kinds: {
     'soft-drink': {
-      en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, diet soda, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
+      en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
       de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade',
       brands:
         'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade',
+      also: ['beverage'],
       themes: ['party'],
     },
     cola: {
-      en: 'cola, coke',
+      en: 'cola',
       de: 'Cola, Kola',
-      brands: 'Coca-Cola, Pepsi, Pepsi Max, Diet Coke, Coke Zero, fritz-kola, Afri',
+      brands: 'Coca-Cola, Pepsi, Pepsi Max, Diet Coke, Coke Zero, fritz-kola, Afri, Coke',
       parent: 'soft-drink',
     },
     'cola-mix': {
@@ -69,15 +70,17 @@ export const softDrinks: Aisle = {
     },
     'fruit-spritzer': {
       en: 'sparkling juice, sparkling cider @US @CA, ~pressé',
-      de: 'Schorle, Apfelschorle, Saftschorle, Fruchtschorle',
+      de: 'Schorle, >Apfelschorle, Saftschorle, Fruchtschorle',
       brands: 'Appletiser, Shloer',
       parent: 'soft-drink',
       usual: '1 l',
     },
+    beverage: { en: '?drinks, ?beverages', de: '?Getränke', umbrella: true },
     'iced-tea': {
       en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink',
       de: 'Eistee, Teegetränk',
       brands: 'Fuze Tea, Nestea, Snapple, AriZona, Pure Leaf, Gold Peak, Brisk, Club-Mate',
+      also: ['beverage'],
       usual: '1.5 l',
     },
     kombucha: { en: 'kombucha', de: 'Kombucha', usual: '500 ml' },

@@ -1,9 +1,9 @@
 import type { Aisle } from '../entry';
 
 export const spices: Aisle = {
-  defaults: { category: 'pantry', usual: '50 g', icon: 'salt' },
+  defaults: { category: 'pantry', usual: '50 g', icon: 'salt', role: 'flavour', plain: true },
   kinds: {
-    spice: { en: 'spices', de: 'Gewürze' },
+    spice: { en: 'spices', de: 'Gewürze', umbrella: true },
     pepper: { en: 'pepper, ground pepper', de: 'Pfeffer, gemahlener Pfeffer', parent: 'spice' },
     'black-pepper': {
       en: 'black pepper, ground black pepper, cracked pepper',
@@ -143,9 +143,16 @@ export const spices: Aisle = {
       en: 'vanilla pods, vanilla beans',
       de: 'Vanilleschoten, Vanillestangen',
       parent: 'spice',
+      also: ['vanilla'],
       usual: '2 piece',
       pieceGrams: 3,
       themes: ['baking'],
+    },
+    vanilla: {
+      en: '?vanilla',
+      de: '?Vanille, ?Bourbon Vanille, gemahlene Vanille',
+      role: 'product',
+      plain: false,
     },
     sumac: { en: 'sumac', de: 'Sumach', parent: 'spice' },
     asafoetida: { en: 'asafoetida, hing', de: 'Asant, Asafoetida', parent: 'spice' },

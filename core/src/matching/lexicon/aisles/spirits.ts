@@ -3,7 +3,13 @@ import type { Aisle } from '../entry';
 export const spirits: Aisle = {
   defaults: { category: 'drinks', usual: '700 ml', icon: 'tumbler-glass' },
   kinds: {
-    spirit: { en: 'spirits, liquor, spirit drink', de: 'Spirituosen' },
+    spirit: {
+      en: 'spirits, liquor, spirit drink',
+      de: 'Spirituosen',
+      umbrella: true,
+      role: 'ingredient',
+      plain: true,
+    },
     vodka: {
       en: 'vodka',
       de: 'Wodka, Vodka',
@@ -43,8 +49,8 @@ export const spirits: Aisle = {
       parent: 'whisky',
     },
     brandy: {
-      en: 'brandy, cognac, armagnac, calvados',
-      de: 'Weinbrand, Cognac',
+      en: 'brandy, >cognac, >armagnac, >calvados',
+      de: 'Weinbrand, >Cognac',
       brands: 'Hennessy, Courvoisier, Rémy Martin, Martell, Asbach, Metaxa, Chantré, Mariacron',
       parent: 'spirit',
     },
@@ -55,13 +61,14 @@ export const spirits: Aisle = {
       parent: 'spirit',
     },
     schnapps: {
-      en: 'schnapps, grappa, aquavit, fruit brandy',
-      de: 'Schnaps, Obstler, Obstbrand, Doppelkorn, Weizenkorn, Kornbrand, Kirschwasser, Himbeergeist, Marillenbrand, Williamsbrand, Sliwowitz, Grappa',
+      en: 'schnapps, >grappa, >aquavit, >fruit brandy',
+      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa',
       parent: 'spirit',
+      plain: false,
     },
     'aniseed-spirit': {
-      en: 'ouzo, sambuca, pastis, raki, absinthe',
-      de: 'Ouzo, Anisschnaps, Absinth',
+      en: '>ouzo, >sambuca, >pastis, >raki, >absinthe',
+      de: '>Ouzo, Anisschnaps, Absinth',
       brands: 'Pernod',
       parent: 'spirit',
     },
@@ -71,6 +78,8 @@ export const spirits: Aisle = {
       brands:
         'Malibu, Southern Comfort, Chambord, Licor 43, Berentzen, Kleiner Feigling, Passoã, Fireball',
       parent: 'spirit',
+      role: 'product',
+      plain: false,
     },
     'cream-liqueur': {
       en: 'cream liqueur, irish cream',
@@ -118,7 +127,7 @@ export const spirits: Aisle = {
     },
     'premixed-cocktail': {
       en: 'premixed cocktail, canned cocktail, gin and tonic, gin & tonic, rum and cola, vodka soda, espresso martini, ~cocktail, ~margarita, ~mojito, ~pina colada, ~spritz',
-      de: 'Longdrink, Gin Tonic, Fertigcocktail, ~Cocktail',
+      de: 'Longdrink, Gin Tonic, Fertigcocktail, ~Cocktail, ~Mojito, ~Caipirinha, ~Pina Colada, ~Spritz, ~Hugo',
       brands: 'BuzzBallz, Cutwater',
       usual: '250 ml',
       icon: 'cocktail-glass',

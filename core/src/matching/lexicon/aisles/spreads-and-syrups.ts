@@ -4,8 +4,9 @@ export const spreadsAndSyrups: Aisle = {
   defaults: { category: 'pantry', usual: '350 g', icon: 'jar', themes: ['breakfast'] },
   kinds: {
     jam: {
-      en: 'jam, conserve, preserves, jelly @US @CA, fruit spread',
+      en: 'jam, conserve, =preserves, jelly @US @CA, fruit spread',
       de: 'Marmelade, Konfitüre, Fruchtaufstrich, Gelee',
+      role: 'ingredient',
     },
     'strawberry-jam': {
       en: 'strawberry jam, strawberry conserve, strawberry preserves, strawberry jelly @US @CA, strawberry fruit spread',
@@ -35,18 +36,30 @@ export const spreadsAndSyrups: Aisle = {
     'plum-jam': { en: 'plum jam, plum butter', de: 'Pflaumenmus, Powidl', parent: 'jam' },
     'grape-jelly': { en: 'grape jelly, grape jam', de: 'Traubengelee', parent: 'jam' },
     'redcurrant-jelly': { en: 'redcurrant jelly', de: 'Johannisbeergelee' },
-    marmalade: { en: 'marmalade, orange marmalade', de: 'Orangenmarmelade, Orangenkonfitüre' },
-    'lemon-curd': { en: 'lemon curd, fruit curd, lemon butter @AU', de: 'Lemon Curd' },
+    marmalade: {
+      en: 'marmalade, orange marmalade',
+      de: 'Orangenmarmelade, Orangenkonfitüre',
+      role: 'ingredient',
+    },
+    'lemon-curd': {
+      en: 'lemon curd, fruit curd, lemon butter @AU',
+      de: 'Lemon Curd',
+      role: 'ingredient',
+    },
     'apple-butter': { en: 'apple butter', de: 'Apfelkraut' },
     honey: {
       en: 'honey, runny honey, clear honey, set honey',
-      de: 'Honig, Blütenhonig, Bienenhonig, Waldhonig, Akazienhonig',
+      de: 'Honig, Blütenhonig, Bienenhonig, >Waldhonig, >Akazienhonig',
+      role: 'flavour',
+      plain: true,
+      madeOf: ['orange', 'herb', 'chestnut', 'lime'],
       icon: 'honey-pot',
     },
     'manuka-honey': { en: 'manuka honey', de: 'Manukahonig', parent: 'honey', usual: '250 g' },
     'nut-butter': {
       en: 'nut butter, seed butter, sunflower butter, hazelnut butter',
       de: 'Nussmus, Haselnussmus',
+      role: 'ingredient',
       icon: 'peanuts',
     },
     'peanut-butter': {
@@ -57,11 +70,16 @@ export const spreadsAndSyrups: Aisle = {
     },
     'almond-butter': { en: 'almond butter', de: 'Mandelmus', parent: 'nut-butter' },
     'cashew-butter': { en: 'cashew butter', de: 'Cashewmus', parent: 'nut-butter' },
-    tahini: { en: 'tahini, sesame paste, tahina', de: 'Tahini, Tahin, Sesammus, Sesampaste' },
+    tahini: {
+      en: 'tahini, sesame paste, tahina',
+      de: 'Tahini, Tahin, Sesammus, Sesampaste',
+      role: 'ingredient',
+    },
     'chocolate-spread': {
-      en: 'chocolate spread, hazelnut spread, chocolate hazelnut spread, cocoa spread',
+      en: 'chocolate spread, hazelnut spread, chocolate hazelnut spread, cocoa spread, ?nougat cream',
       de: 'Nuss-Nougat-Creme, Nussnougatcreme, Schokoaufstrich, Schokocreme, Haselnusscreme, Nougatcreme',
       brands: 'Nutella, Nudossi, Nusspli',
+      role: 'ingredient',
       usual: '400 g',
     },
     'biscuit-spread': {
@@ -84,11 +102,12 @@ export const spreadsAndSyrups: Aisle = {
       brands: 'Marmite, Vegemite, Promite, Bovril',
       usual: '250 g',
     },
-    syrup: { en: 'syrup', de: '~Sirup', icon: 'honey-pot' },
+    syrup: { en: 'syrup', de: '~Sirup, Speisesirup', umbrella: true, icon: 'honey-pot' },
     'maple-syrup': {
       en: 'maple syrup',
       de: 'Ahornsirup',
       parent: 'syrup',
+      role: 'ingredient',
       usual: '250 ml',
       icon: 'maple-leaf',
     },
@@ -102,6 +121,7 @@ export const spreadsAndSyrups: Aisle = {
       en: 'golden syrup',
       de: 'heller Sirup, Zuckersirup',
       parent: 'syrup',
+      role: 'ingredient',
       themes: ['baking'],
     },
     'agave-syrup': {
@@ -114,6 +134,7 @@ export const spreadsAndSyrups: Aisle = {
     treacle: {
       en: 'treacle, molasses, black treacle',
       de: 'Zuckerrübensirup, Melasse, Rübenkraut',
+      role: 'ingredient',
       themes: ['baking'],
     },
     'corn-syrup': {
@@ -122,8 +143,8 @@ export const spreadsAndSyrups: Aisle = {
       themes: ['baking'],
     },
     'dessert-sauce': {
-      en: 'dessert sauce, chocolate sauce, caramel sauce, toffee sauce, strawberry sauce, chocolate syrup, ice cream topping, dulce de leche',
-      de: 'Dessertsauce, Dessertsoße, Schokoladensauce, Schokoladensoße, Schokosauce, Schokosoße, Karamellsauce, Karamellsoße',
+      en: 'dessert sauce, >chocolate sauce, >caramel sauce, >toffee sauce, >strawberry sauce, >chocolate syrup, >ice cream topping, >dulce de leche',
+      de: 'Dessertsauce, Dessertsoße, >Schokoladensauce, >Schokoladensoße, >Schokosauce, >Schokosoße, >Karamellsauce, >Karamellsoße',
       themes: ['baking'],
     },
   },

@@ -4,19 +4,19 @@ export const stationeryAndLeisure: Aisle = {
   defaults: { category: 'other', usual: '1 piece', icon: 'shopping-bags' },
   kinds: {
     pen: {
-      en: 'pens, ballpoint, biro, markers, felt tips',
+      en: 'pens, ballpoint, biro, =markers, felt tips',
       de: 'Kugelschreiber, Filzstifte, Textmarker, Füller, ~Stifte',
       brands: 'Sharpie, Stabilo',
       icon: 'pen',
     },
     pencil: {
-      en: 'pencils, crayons',
+      en: 'pencils, >crayons',
       de: 'Bleistifte, Buntstifte, Wachsmalstifte',
       brands: 'Crayola',
       icon: 'pencil',
     },
     notebook: {
-      en: 'notebook, notepad, exercise book, sticky notes, refill pad',
+      en: 'notebook, notepad, exercise book, >sticky notes, refill pad',
       de: 'Notizbuch, Notizblock, Schulheft, Collegeblock, Haftnotizen',
       brands: 'Post-it',
       icon: 'notebook',
@@ -47,8 +47,8 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'paperclip',
     },
     'office-supply': {
-      en: 'stationery, office supplies, school supplies, scissors, stapler, paper clips, ring binder, folders, eraser, ruler, calculator, pencil case',
-      de: 'Schreibwaren, Bürobedarf, Schere, Ordner, Locher, Radiergummi, Lineal, Taschenrechner',
+      en: 'stationery, office supplies, school supplies, >scissors, >stapler, >paper clips, >ring binder, >folders, >eraser, >ruler, >calculator, >pencil case',
+      de: 'Schreibwaren, Bürobedarf, >Schere, >Ordner, >Locher, >Radiergummi, >Lineal, >Taschenrechner',
       icon: 'paperclip',
     },
     'craft-supply': {
@@ -75,14 +75,14 @@ export const stationeryAndLeisure: Aisle = {
     balloon: {
       en: 'balloons, party decorations, party poppers, ~bunting',
       de: 'Luftballons, Girlande, Luftschlangen',
-      icon: 'balloon',
       themes: ['party'],
+      icon: 'balloon',
     },
     'birthday-candle': {
       en: 'birthday candles, cake candles',
       de: 'Geburtstagskerzen, Wunderkerzen',
-      icon: 'birthday-cake',
       themes: ['party'],
+      icon: 'birthday-cake',
     },
     book: { en: 'book, paperback, cookbook', de: 'Buch, Bücher, Kochbuch, Malbuch', icon: 'books' },
     magazine: { en: 'magazine, newspaper', de: 'Zeitschrift, Zeitung', icon: 'newspaper' },
@@ -114,8 +114,8 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'tent',
     },
     'hand-tool': {
-      en: 'tools, tool kit, tool set, screwdriver, pliers, wrench, spanner, claw hammer, tape measure, ladder',
-      de: 'Werkzeug, Werkzeugkoffer, Schraubendreher, Zange, Steckschlüssel, Wasserwaage, Maßband, Leiter',
+      en: 'tools, tool kit, tool set, >screwdriver, >pliers, >wrench, >spanner, >claw hammer, >tape measure, >ladder',
+      de: 'Werkzeug, Werkzeugkoffer, >Schraubendreher, >Zange, >Steckschlüssel, >Wasserwaage, >Maßband, >Leiter',
       icon: 'hammer-and-wrench',
     },
     'power-tool': {
@@ -125,13 +125,13 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'hammer-and-wrench',
     },
     fixing: {
-      en: 'screws, wall plugs, cable ties, nuts and bolts',
-      de: 'Schrauben, Dübel, Kabelbinder',
+      en: '>screws, >wall plugs, >cable ties, >nuts and bolts, ?>nails',
+      de: '>Schrauben, >Dübel, >Kabelbinder, ?>Nägel',
       icon: 'nut-and-bolt',
     },
     paint: {
-      en: 'paint, spray paint, paint brush, paint roller',
-      de: 'Wandfarbe, Sprühlack, Pinsel, Farbroller',
+      en: 'paint, spray paint, >paint brush, >paint roller',
+      de: 'Wandfarbe, Sprühlack, >Pinsel, >Farbroller',
       icon: 'paintbrush',
     },
     'motor-oil': {

@@ -6,6 +6,8 @@ export const tinsAndSoups: Aisle = {
     'tinned-tomato': {
       en: 'tinned tomatoes, canned tomatoes, tin of tomatoes, can of tomatoes, stewed tomatoes, tomatoes in tomato juice',
       de: 'Dosentomaten, Tomatenkonserve, Tomaten in der Dose',
+      role: 'ingredient',
+      plain: false,
       forms: ['tinned'],
     },
     'chopped-tomato': {
@@ -21,22 +23,28 @@ export const tinsAndSoups: Aisle = {
     passata: {
       en: 'passata, sieved tomatoes, strained tomatoes, tomato purée @US @CA @AU',
       de: 'passierte Tomaten, Passata, Tomaten passiert',
+      plain: true,
       usual: '500 g',
     },
     'tomato-paste': {
       en: 'tomato paste, tomato purée @GB @IE, tomato concentrate',
-      de: 'Tomatenmark',
+      de: 'Tomatenmark, Tomatenkonzentrat, ?Tomatenpüree',
+      plain: true,
       usual: '200 g',
     },
     'sun-dried-tomato': {
       en: 'sun-dried tomatoes, sundried tomatoes, semi dried tomatoes',
       de: 'getrocknete Tomaten',
+      role: 'ingredient',
+      plain: true,
       usual: '280 g',
       icon: 'jar',
     },
     'coconut-milk': {
       en: 'coconut milk',
       de: 'Kokosmilch, Kokosnussmilch',
+      role: 'ingredient',
+      plain: true,
       usual: '400 ml',
       icon: 'coconut',
     },
@@ -152,7 +160,7 @@ export const tinsAndSoups: Aisle = {
     },
     gravy: {
       en: 'gravy, gravy granules, gravy mix, gravy powder',
-      de: 'Bratensauce, Bratensoße, Bratensaft, Sauce zu Braten, Soße zu Braten, Rahmsauce, Rahmsoße, Jägersauce, Jägersoße',
+      de: 'Bratensauce, Bratensoße, Bratensaft, Sauce zu Braten, Soße zu Braten, >Rahmsauce, >Rahmsoße, >Jägersauce, >Jägersoße',
       brands: 'Bisto, Gravox',
       usual: '200 g',
       icon: 'pot-of-food',
@@ -171,7 +179,7 @@ export const tinsAndSoups: Aisle = {
     },
     crouton: {
       en: 'croutons',
-      de: 'Croutons, Backerbsen, Frittaten',
+      de: '>Croutons, >Backerbsen, >Frittaten',
       usual: '100 g',
       icon: 'bread',
     },

@@ -1,13 +1,26 @@
 import type { Aisle } from '../entry';
 
 export const vegetables: Aisle = {
-  defaults: { category: 'vegetables', usual: '500 g', icon: 'broccoli', forms: ['fresh'] },
+  defaults: {
+    category: 'vegetables',
+    usual: '500 g',
+    icon: 'broccoli',
+    forms: ['fresh'],
+    role: 'flavour',
+    plain: true,
+  },
   kinds: {
-    vegetable: { en: 'vegetables, veg, ~veggies', de: 'Gemüse, Frischgemüse' },
+    vegetable: {
+      en: 'vegetables, veg, ~=veggies',
+      de: 'Gemüse, Frischgemüse',
+      umbrella: true,
+      madeOf: ['honey', 'salad', 'snack'],
+    },
     'mixed-vegetable': {
       en: 'mixed vegetables, mixed veg, vegetable mix, vegetable medley, vegetable blend, peas and carrots',
       de: 'Mischgemüse, Gemüsemischung, Gemüsemix, Kaisergemüse, Buttergemüse, Sommergemüse, Leipziger Allerlei',
       parent: 'vegetable',
+      plain: false,
       forms: ['frozen', 'fresh', 'tinned'],
     },
     'stir-fry-vegetable': {
@@ -28,6 +41,7 @@ export const vegetables: Aisle = {
       de: 'Tomaten, Paradeiser, Salattomaten',
       brands: 'Kumato',
       parent: 'vegetable',
+      madeOf: ['honey', 'salad', 'snack', 'cherry', 'plum', 'orange', 'date', 'strawberry'],
       pieceGrams: 110,
       icon: 'tomato',
     },
@@ -93,7 +107,7 @@ export const vegetables: Aisle = {
       pieceGrams: 160,
     },
     'bell-pepper': {
-      en: 'peppers, bell peppers, sweet peppers, mixed peppers, capsicums',
+      en: '=peppers, bell peppers, sweet peppers, mixed peppers, capsicums',
       de: 'Paprika, Paprikaschoten, Gemüsepaprika, Paprikamix, Blockpaprika',
       parent: 'vegetable',
       pieceGrams: 170,

@@ -10,8 +10,8 @@ export const wine: Aisle = {
         "Barefoot, Yellow Tail, Hardys, Echo Falls, Blossom Hill, Jacob's Creek, Casillero del Diablo, 19 Crimes, McGuigan, Wolf Blass, Lindeman's, Penfolds, Sutter Home, Woodbridge, Josh Cellars, Kendall-Jackson, Franzia, Gallo Family, Blanchet",
     },
     'red-wine': {
-      en: "red wine, red blend, claret, côtes du rhône, beaujolais, châteauneuf-du-pape, grenache, garnacha, pinotage, carmenere, montepulciano, valpolicella, barolo, amarone, barbera, nero d'avola, lambrusco, ~bordeaux",
-      de: 'Rotwein, Dornfelder, Trollinger, Lemberger, Blaufränkisch, ~Portugieser',
+      en: "red wine, red blend, >claret, >côtes du rhône, >beaujolais, >châteauneuf-du-pape, >grenache, >garnacha, >pinotage, >carmenere, >montepulciano, >valpolicella, >barolo, >amarone, >barbera, >nero d'avola, >lambrusco, ~>bordeaux",
+      de: 'Rotwein, >Dornfelder, >Trollinger, >Lemberger, >Blaufränkisch, ~>Portugieser',
       parent: 'wine',
     },
     merlot: { en: 'merlot', de: 'Merlot', parent: 'red-wine' },
@@ -38,8 +38,8 @@ export const wine: Aisle = {
     },
     zweigelt: { en: 'zweigelt', de: 'Zweigelt', parent: 'red-wine' },
     'white-wine': {
-      en: 'white wine, chenin blanc, viognier, semillon, albariño, verdejo, soave, gavi, picpoul, vinho verde, lugana',
-      de: 'Weißwein, Silvaner, Müller-Thurgau, Rivaner, Gewürztraminer, Scheurebe, Gemischter Satz',
+      en: 'white wine, >chenin blanc, >viognier, >semillon, >albariño, >verdejo, >soave, >gavi, >picpoul, >vinho verde, >lugana',
+      de: 'Weißwein, >Silvaner, >Müller-Thurgau, >Rivaner, >Gewürztraminer, >Scheurebe, >Gemischter Satz',
       parent: 'wine',
     },
     chardonnay: { en: 'chardonnay, chablis', de: 'Chardonnay', parent: 'white-wine' },
@@ -66,19 +66,19 @@ export const wine: Aisle = {
     },
     moscato: { en: 'moscato', de: 'Muskateller', parent: 'white-wine' },
     'rose-wine': {
-      en: 'rosé wine, blush wine, white zinfandel, rosado, rosato, zinfandel rosé, pinot grigio rosé, pinot grigio blush, provence rosé, rioja rosé, merlot rosé, grenache rosé, pinot noir rosé, shiraz rosé, dry rosé, pink moscato',
-      de: 'Roséwein, Weißherbst, Schilcher, Rosé trocken, Rosé halbtrocken, Rosé lieblich, Dornfelder Rosé, Zweigelt Rosé, Spätburgunder Rosé',
+      en: 'rosé wine, blush wine, white zinfandel, rosado, rosato, zinfandel rosé, pinot grigio rosé, pinot grigio blush, provence rosé, rioja rosé, merlot rosé, grenache rosé, pinot noir rosé, shiraz rosé, dry rosé, pink moscato, ~rosé',
+      de: 'Roséwein, Weißherbst, Schilcher, Rosé trocken, Rosé halbtrocken, Rosé lieblich, Dornfelder Rosé, Zweigelt Rosé, Spätburgunder Rosé, ~Rosé',
       brands: 'Whispering Angel, Mateus',
       parent: 'wine',
     },
     'sparkling-wine': {
-      en: 'sparkling wine, cava, crémant, spumante, sparkling rosé, brut rosé, cava rosé, ~brut',
+      en: 'sparkling wine, >cava, crémant, spumante, sparkling rosé, brut rosé, cava rosé, ~brut',
       de: 'Sekt, Schaumwein, Perlwein, Frizzante, Secco, Sekt Rosé',
       brands:
         'Rotkäppchen, Freixenet, Henkell, Mumm, Söhnlein, Schlumberger, Hochriegl, Fürst von Metternich, Korbel',
       parent: 'wine',
-      icon: 'bottle-with-popping-cork',
       themes: ['party'],
+      icon: 'bottle-with-popping-cork',
     },
     prosecco: {
       en: 'prosecco, prosecco rosé',

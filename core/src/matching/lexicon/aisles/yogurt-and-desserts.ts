@@ -13,8 +13,10 @@ export const yogurtAndDesserts: Aisle = {
     },
     'natural-yogurt': {
       en: 'natural yogurt, natural yoghurt, plain yogurt, plain yoghurt, plain yogourt, pot set yoghurt',
-      de: 'Naturjoghurt, Joghurt natur, Naturjogurt',
+      de: 'Naturjoghurt, Joghurt natur, Naturjogurt, Joghurt mild, Vollmilchjoghurt',
       parent: 'yogurt',
+      plain: true,
+      madeOf: ['milk', 'cream'],
     },
     'greek-yogurt': {
       en: 'greek yogurt, greek yoghurt, greek yogourt, greek style yogurt, greek style yoghurt, strained yogurt, greek nonfat yogurt',
@@ -27,6 +29,8 @@ export const yogurtAndDesserts: Aisle = {
       de: 'griechischer Naturjoghurt, griechischer Joghurt natur',
       parent: 'greek-yogurt',
       also: ['natural-yogurt'],
+      plain: true,
+      madeOf: ['milk', 'cream'],
     },
     'fruit-yogurt': {
       en: 'fruit yogurt, fruit yoghurt, flavoured yogurt, flavoured yoghurt, flavored yogurt',
@@ -46,7 +50,9 @@ export const yogurtAndDesserts: Aisle = {
       en: 'skyr, skyr yogurt, icelandic yogurt, icelandic style yogurt',
       de: 'Skyr',
       brands: "Siggi's",
-      parent: 'yogurt',
+      plain: true,
+      madeOf: ['milk', 'cream'],
+      usual: '500 g',
     },
     'plant-yogurt': {
       en: 'dairy free yogurt, dairy free yoghurt, non-dairy yogurt, vegan yogurt, plant based yogurt, yogurt alternative, yoghurt alternative, alternative to yogurt, oat yogurt, oatgurt',
@@ -76,7 +82,10 @@ export const yogurtAndDesserts: Aisle = {
     lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
     quark: {
       en: 'quark, curd cheese, twarog',
-      de: 'Quark, Topfen, Speisequark, Speisetopfen, Sahnequark',
+      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark',
+      role: 'ingredient',
+      plain: true,
+      madeOf: ['milk', 'cream'],
       icon: 'bowl-with-spoon',
     },
     'low-fat-quark': {
@@ -101,6 +110,7 @@ export const yogurtAndDesserts: Aisle = {
       en: 'desserts, dessert pots, pudding @GB @AU',
       de: 'Dessert, Nachtisch, Nachspeise',
       brands: 'Gü',
+      umbrella: true,
       usual: '400 g',
     },
     'cream-pudding': {
@@ -113,6 +123,8 @@ export const yogurtAndDesserts: Aisle = {
       en: 'custard, pouring custard, crème anglaise',
       de: 'Vanillesoße, Vanillesauce',
       parent: 'dessert',
+      role: 'ingredient',
+      plain: false,
       usual: '500 g',
     },
     'rice-pudding': {

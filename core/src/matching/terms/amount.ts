@@ -1,5 +1,5 @@
-import type { Amount } from '../catalog/measure';
-import { readNumber, readUnit, times, unitPattern } from '../catalog/unit';
+import type { Amount } from '../../catalog/measure';
+import { readNumber, readUnit, times, unitPattern } from '../../catalog/unit';
 
 const numberWords = new Map<string, number>([
   ...['half a', 'half', 'a half', 'ein halbes', 'ein halber', 'halbes', 'halber', '½'].map(

@@ -1,0 +1,52 @@
+const sizes = `small, medium, large, big, mini, baby, little, petite, giant, jumbo, colossal, extra, xl, xxl,
+  king, size, sized, family, value, bulk, club, twin, single, double, triple, half, quarter, whole, long,
+  short, thick, thin, thinly, fine, finely, coarse, regular, standard, min, minimum, avg, weight, x, s,
+  funsize, assorted, mixed, variety, varieties, selection, selected, multi, mega, super, ultra`;
+
+const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, cut, halves, portion, strip,
+  stick, baton, floret, spear, tip, heart, leaf, stalk, stem, crown, root, bulb, segment, ring, round,
+  wedge, block, wheel, log, truckle, flake, flaked, kernel, grain, crystal, grated, shredded, shaved,
+  crumbled, minced, crushed, peeled, pitted, trimmed, shelled, blanched, slivered, split, boneless,
+  skinless, bone, bone in, skin, skin on, shell, tail, breast, leg, loin, shoulder, neck, shank, belly,
+  rump, joint, medallion, filet, side, back, center, centre, top, bottom, lean, rindless, seedless,
+  stoneless, butterflied, deveined, grinder, mill, shaker, refill, squeezy, squeeze, resealable`;
+
+const colours = `red, green, yellow, white, black, brown, blue, purple, pink, golden, gold, ruby, silver, dark,
+  light, rainbow, blush, amber, clear, cloudy, tricolore, bianco, blanco, rosso`;
+
+const qualities = `new, classic, original, traditional, natural, naturally, pure, plain, simply, simple,
+  real, premium, finest, best, choice, select, prime, special, specially, signature, deluxe, luxury,
+  gourmet, quality, grade, class, fancy, essential, everyday, basic, savers, smart, great, good,
+  perfect, perfectly, imperfect, wonky, odd, ultimate, authentic, artisan, homestyle, rustic, sun,
+  lite, lighter, lightly, slightly, mild, mature, matured, vintage, aged, old, young, sharp, tasty, strong,
+  rich, creamy, smooth, soft, firm, hard, crunchy, crusty, crumbly, fluffy, tender, juicy, succulent,
+  =sweet, supersweet, hot, dry, ripe, ripen, ripened, ready, blend, extra flavour, ready to cook, easy, quick,
+  instant, washed, unwashed, brushed, unwaxed, salted, unsalted, unsmoked, cured, sweetened,
+  unsweetened, filtered, pasteurised, pasteurized, homogenised, pressed, squeezed, cold, chilled,
+  refined, virgin, enriched, bleached, unbleached, fortified, wholemeal, wholewheat, wholegrain,
+  multigrain, multiseed, seeded, malted, wheat, rye, spelt, durum, stonebaked, baked, batch, farmhouse,
+  bronze, wild, farmed, caught, farm, farmer, field, garden, orchard, greenhouse, hothouse, vine,
+  grown, local, seasonal, summer, winter, spring, autumn, heritage, heirloom, free range, cage free,
+  free run, barn, cage, caged, outdoor, bred, reared, raised, grass, halal, kosher, fairtrade, rspca,
+  approved, assured, responsibly, sourced, sustainably, msc, asc, pdo, dop, aop, pgi, usda, angus,
+  wagyu, protein, fibre, fiber, gluten, lactose, dairy, calorie, sodium, alcohol, omega, high, full,
+  full fat, half fat, natural fat, cooking, baking, roasting, frying, grilling, slicing, snacking, eating,
+  table, home, country, market, kitchen, deli, bakery, butcher, brand, limited, edition, collection,
+  the, a, an, to, at, it, our, your, my, just, so, very, all, all purpose, breakfast, kids, bits,
+  previously frozen, never frozen, not from concentrate, from concentrate, microwave, microwaveable,
+  full of flavour, full flavour, rich roast, blossom, wildflower, set, runny, barista, uht, long life`;
+
+const origins = `british, english, scottish, welsh, irish, cornish, jersey, yorkshire, french, italian, spanish,
+  greek, dutch, german, swiss, polish, european, american, canadian, australian, aussie, tasmanian,
+  new zealand, california, mexican, indian, thai, chinese, japanese, asian, atlantic, pacific, alaskan,
+  norwegian, mediterranean, continental, imported`;
+
+const varieties = `gala, fuji, cox, mcintosh, ambrosia, conference, anjou, william, navel, imperial, cavendish,
+  hass, shepard, kent, kensington, ataulfo, roma, truss, piccolo, marzano, chantenay, desiree, charlotte,
+  rooster, dutch cream, russet, vidalia, butternut, sable, sweetheart, sugardrop, ruby red, star ruby`;
+
+// Own labels whose names hold a food's.
+const labels = `blue ribbon, blue menu, no name, maple leaf, maple lodge, peppertree, cherry tree, oak smoked,
+  apple wood, cherry wood, honey suckle, sugar loaf, taste the difference, bake shop, ready set cook`;
+
+export const descriptors = [sizes, cuts, colours, qualities, origins, varieties, labels].join(', ');

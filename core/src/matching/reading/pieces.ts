@@ -1,0 +1,135 @@
+import { times } from '../../catalog/unit';
+import { isJoiner } from '../lexicon/names';
+import { tokenise } from '../text';
+import { unknown, type Dictionary, type Sense, type Word } from './dictionary';
+
+/** Where in a name a piece stands. Only `main` can name the product. */
+type Clause = 'main' | 'with' | 'in' | 'for' | 'absent' | 'taste' | 'brand';
+
+/** One or more words that are read together: "olive oil", "no added", "500 g". */
+export interface Piece extends Sense {
+  words: readonly Word[];
+  last: Word;
+  at: number;
+  clause: Clause;
+  /** Counts the commas, dashes, brackets, sizes and packs before it. */
+  segment: number;
+}
+
+const longestPhrase = 5;
+const longestName = 60;
+
+const size: Sense = { ...unknown, cue: 'size' };
+
+/** A hyphen binds a word to the next, and a number and its unit become one word. */
+export function readWords(text: string, dictionary: Dictionary): Word[] {
+  const words: Word[] = [];
+  for (const token of tokenise(text)) {
+    const at = words.length - 1;
+    const previous = at < 0 ? undefined : words[at];
+    const read = token === '-' ? [] : dictionary.read(token);
+    const unit = read.length === 1 && previous?.sense.cue === 'number' ? read[0]?.unit : null;
+    if (previous && unit) {
+      words[at] = {
+        ...previous,
+        text: `${previous.text} ${token}`,
+        sense: size,
+        unit: times(unit, Number(previous.text)),
+        bound: false,
+      };
+    } else if (previous && token === '-') words[at] = { ...previous, bound: true };
+    else for (const word of read) words.push(word);
+    if (words.length >= longestName) break;
+  }
+  return words;
+}
+
+const endsPhrase = ({ sense }: Word) => sense.cue === 'break' || sense.cue === 'size';
+
+/** Groups words into the longest known phrases, from the right, where a phrase has its noun. */
+export function readPieces(words: readonly Word[], dictionary: Dictionary): Piece[] {
+  const pieces: Piece[] = [];
+  let end = words.length;
+  for (let last = words[end - 1]; last; last = end > 0 ? words[end - 1] : undefined) {
+    let { sense, singular: key, text: spelled } = last;
+    let start = end - 1;
+    for (let at = end - 2; at >= 0 && at >= end - longestPhrase && !endsPhrase(last); at--) {
+      const word = words[at];
+      if (!word || endsPhrase(word)) break;
+      if (!word.link) continue;
+      key = word.link + key;
+      spelled = word.link + spelled;
+      const phrase =
+        dictionary.senseOf(key) ?? (at === end - 2 ? dictionary.senseOf(`=${spelled}`) : undefined);
+      if (phrase && !isChance(phrase, words.slice(at, end))) [sense, start] = [phrase, at];
+    }
+    const { name, kind, cue, maker } = sense;
+    pieces.push({
+      name,
+      kind,
+      cue,
+      maker,
+      words: words.slice(start, end),
+      last,
+      at: 0,
+      clause: 'main',
+      segment: 0,
+    });
+    end = start;
+  }
+  return markClauses(pieces.reverse());
+}
+
+/** Words can run together as a name does without being it: "Cheese & Crackers", "Saft Orange". */
+function isChance({ name, kind }: Sense, words: readonly Word[]): boolean {
+  if (!name) return false;
+  if (words.some(({ link }) => !link)) return !tokenise(name.text).some(isJoiner);
+  const isPluralCompound = kind?.role === 'flavour' && /^[A-Z]\S+[el]n$/.test(name.text);
+  return (
+    isPluralCompound &&
+    words[0]?.sense.kind?.role === 'product' &&
+    !words[words.length - 1]?.text.endsWith('n')
+  );
+}
+
+function markClauses(pieces: Piece[]): Piece[] {
+  let clause: Clause = 'main';
+  let segment = 0;
+  let named = false;
+  pieces.forEach((piece, at) => {
+    const { cue } = piece;
+    const before = at > 0 ? pieces[at - 1] : undefined;
+    const after = pieces[at + 1]?.cue;
+    if (cue === 'size' || cue === 'break') {
+      segment++;
+      if (piece.last.text !== ',') clause = 'main';
+    }
+    if (cue === 'pack' && before?.cue !== 'number' && !piece.last.bound) segment++;
+    // Before any noun, these words belong to a brand or a slogan: "All in One", "Made with Love".
+    if (
+      (named || (cue === 'with' && before && !before.cue)) &&
+      (cue === 'with' || cue === 'in' || cue === 'for') &&
+      after !== 'number'
+    )
+      clause = cue;
+
+    if (before?.cue === 'without' || after === 'free' || isShare(before, piece))
+      piece.clause = 'absent';
+    else if (before?.cue === 'like' || after === 'flavoured') piece.clause = 'taste';
+    else piece.clause = named || piece.kind?.role !== 'product' ? clause : 'main';
+    piece.at = at;
+    piece.segment = segment;
+    named ||=
+      piece.clause === 'main' &&
+      (cue === 'dish' || (piece.name !== null && piece.name.strength !== 'brand'));
+  });
+  return pieces;
+}
+
+/** "5% fat" and "0% sugar" say how much there is of something, not what the product is. */
+function isShare(before: Piece | undefined, piece: Piece): boolean {
+  const figure = before?.last.text;
+  return figure === '0%'
+    ? piece.kind?.id === 'sugar' || piece.cue === 'dish'
+    : piece.cue === 'dish' && !!figure?.endsWith('%');
+}
