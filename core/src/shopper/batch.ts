@@ -34,7 +34,10 @@ export function applyBatch(
   const sent = new Set(edits.map(({ number }) => number));
   return {
     records,
-    log: { done: done.slice(-maxRemembered), refusals: refusals.slice(-maxRemembered) },
+    log:
+      done === log.done
+        ? log
+        : { done: done.slice(-maxRemembered), refusals: refusals.slice(-maxRemembered) },
     refusals: refusals.filter(({ number }) => sent.has(number)),
   };
 }

@@ -18,6 +18,11 @@ export function lineSchema(maxLength: number) {
 export const termSchema = lineSchema(maxTermLength).min(1);
 export const quantitySchema = z.int().min(1).max(maxQuantity);
 
+export const localeSchema = z
+  .string()
+  .max(35)
+  .regex(/^[A-Za-z]{2,3}([-_][A-Za-z\d]+)*$/);
+
 export const storeIdsSchema = z
   .array(idSchema)
   .max(maxStores)
@@ -26,5 +31,5 @@ export const storeIdsSchema = z
 /** Always as `toISOString` writes it, so that instants compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(/^[1-8]/, { abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .regex(/^[1-9]/);

@@ -8,6 +8,7 @@ import {
   idSchema,
   instantSchema,
   lineSchema,
+  localeSchema,
   maxStores,
   quantitySchema,
   storeIdsSchema,
@@ -28,12 +29,7 @@ export const maxPacks = 9999;
 export const profileSchema = z.object({
   storeIds: storeIdsSchema,
   cardStoreIds: storeIdsSchema.describe('The stores whose loyalty card she has.'),
-  locale: z
-    .string()
-    .max(35)
-    .regex(/^[A-Za-z]{2,3}([-_][A-Za-z\d]+)*$/)
-    .nullable()
-    .describe('Null until she or her phone has named one.'),
+  locale: localeSchema.nullable().describe('Null until she or her phone has named one.'),
   pushToken: lineSchema(500).min(1).nullable(),
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -100,7 +96,13 @@ export const watchedItemSchema = z.object({
   addedAt: instantSchema,
   seenAt: instantSchema.nullable().describe('The time of the latest news that she has seen.'),
   lastMatchAt: instantSchema.nullable(),
-  news: z.array(z.object({ offerId: idSchema, at: instantSchema })),
+  news: z.array(
+    z.object({
+      offerId: idSchema,
+      at: instantSchema,
+      price: moneySchema.optional().describe('Her best price then, where the offer had one.'),
+    }),
+  ),
 });
 export type WatchedItem = z.infer<typeof watchedItemSchema>;
 

@@ -7,12 +7,9 @@ import { flyerSchema } from '../catalog/flyer';
 import { pricePeriodSchema } from '../catalog/history';
 import { offerSchema } from '../catalog/offer';
 import { storeSchema } from '../catalog/store';
+import { localeSchema } from '../shopper/fields';
 import { candidateSchema, tripItemSchema } from '../trip/comparison';
 
-const localeSchema = z
-  .string()
-  .max(35)
-  .regex(/^[A-Za-z]{2,3}([-_][A-Za-z\d]+)*$/);
 const storeIdsSchema = z.array(z.guid().toLowerCase()).max(200);
 const storeIdsQuerySchema = z
   .string()

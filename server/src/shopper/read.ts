@@ -7,7 +7,8 @@ import {
   type Records,
 } from '@grocery/core/shopper/records';
 import { inOrder } from '@grocery/core/shopper/rules';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Database, Transaction } from '../database/connect';
@@ -35,19 +36,17 @@ export function recordColumns(name: Collection): [string, PgColumn][] {
   );
 }
 
-/** A whole collection as one column of a query on `users`. */
+/** A whole collection as one column of a query on `users`. As text, it is put together only once. */
 function collection<Name extends Collection>(name: Name) {
-  const table = recordTables[name];
-  const pairs = recordColumns(name).map(([field, column]) => {
+  const columns = recordColumns(name).map(([field, column]) => {
     const value = column.getSQLType().startsWith('timestamp')
-      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-      : column;
-    return sql`${value} as ${sql.identifier(field)}`;
+      ? `to_char(${toSnakeCase(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : toSnakeCase(field);
+    return `${value} as "${field}"`;
   });
-  return sql<RecordOf[Name][]>`(
-    select coalesce(json_agg(one), '[]')
-    from (select ${sql.join(pairs, sql`, `)} from ${table} where ${table.userId} = ${users.id}) one
-  )`;
+  const table = getTableName(recordTables[name]);
+  const rows = sql.raw(`select ${columns.join()} from ${table} where user_id = users.id`);
+  return sql<RecordOf[Name][]>`(select coalesce(json_agg(one), '[]') from (${rows}) one)`;
 }
 
 const { storeIds, cardStoreIds, locale, pushToken, revision } = profiles;

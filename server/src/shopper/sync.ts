@@ -40,7 +40,7 @@ async function exchange(
   if (!shopper) return undefined;
   const account = { userId, email: shopper.email };
   const { records, log, refusals } = applyBatch(shopper.records, shopper.log, edits);
-  if (edits.length === 0 && records === shopper.stored) {
+  if (log === shopper.log && records === shopper.stored) {
     return { account, revision: shopper.revision, refusals, records };
   }
 

@@ -4,6 +4,8 @@ import { fail, failedAs, succeed, type Result } from '../../api/result';
 import type { Services } from '../../services';
 
 const key = 'session';
+/** Far longer than two calls take, and far shorter than a token lives. */
+const suspendedMs = 10 * 60_000;
 
 const heldSchema = sessionSchema.extend({
   /** The anonymous account that went into this one, and whose unsent edits may follow it. */
@@ -15,7 +17,7 @@ export type Held = z.infer<typeof heldSchema>;
 export class Credentials {
   private signingIn: Promise<Result<Held>> | null = null;
 
-  constructor(private readonly services: Pick<Services, 'api' | 'secrets'>) {}
+  constructor(private readonly services: Pick<Services, 'api' | 'secrets' | 'clock'>) {}
 
   async read(): Promise<Result<Held | null>> {
     try {
@@ -56,11 +58,15 @@ export class Credentials {
     const first = await call(held.accessToken);
     if (!failedAs(first, 'unauthorized')) return first;
 
+    const { clock } = this.services;
+    const renewedAtMs = clock().getTime();
     const renewed = await this.renew(held, signal);
     if (!renewed.ok) return renewed;
     if (renewed.value?.userId !== userId) return first;
     const second = await call(renewed.value.accessToken);
     if (!failedAs(second, 'unauthorized')) return second;
+    // If the app was suspended in between, the new token has merely run out too.
+    if (clock().getTime() - renewedAtMs > suspendedMs) return this.authorised(userId, call, signal);
     const dropped = await this.replace(renewed.value, null);
     return dropped.ok ? second : dropped;
   }

@@ -115,5 +115,13 @@ function withAccount(document: ShopperDocument, held: Held | null): ShopperDocum
   if (held?.mergedUserId === owner.userId) {
     return { ...document, account, expired: false, revision: null };
   }
+  if (isUnused(document)) return { ...document, account, revision: null };
   return expired ? document : { ...document, expired: true };
+}
+
+/** An anonymous shopper who never got past onboarding has nothing to be asked about. */
+function isUnused({ account, confirmed, outbox }: ShopperDocument): boolean {
+  const { profile, basket, list, watched } = confirmed;
+  const all = [outbox, profile.storeIds, basket, list, watched];
+  return account?.email === null && all.every(({ length }) => length === 0);
 }
