@@ -1,9 +1,15 @@
 export { account } from './de/account';
+export { basket } from './de/basket';
 export { common } from './de/common';
+export { comparison } from './de/comparison';
+export { list } from './de/list';
 export { offers } from './de/offers';
 export { settings } from './de/settings';
 export { status } from './de/status';
 export { stores } from './de/stores';
 export { terms } from './de/terms';
+export { trip } from './de/trip';
 export { watched } from './de/watched';
-export { list } from './de/list';
+export { deals } from './de/deals';
+export { search } from './de/search';
+export { offerDetail } from './de/offer-detail';

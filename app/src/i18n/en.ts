@@ -1,9 +1,15 @@
 export { account } from './en/account';
+export { basket } from './en/basket';
 export { common } from './en/common';
+export { comparison } from './en/comparison';
+export { list } from './en/list';
 export { offers } from './en/offers';
 export { settings } from './en/settings';
 export { status } from './en/status';
 export { stores } from './en/stores';
 export { terms } from './en/terms';
+export { trip } from './en/trip';
 export { watched } from './en/watched';
-export { list } from './en/list';
+export { deals } from './en/deals';
+export { search } from './en/search';
+export { offerDetail } from './en/offer-detail';

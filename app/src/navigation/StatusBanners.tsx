@@ -19,7 +19,7 @@ export function StatusBanners() {
   const retry = {
     label: t('status.retry'),
     onPress: () => {
-      sync.retry();
+      void sync.retry();
       catalog.retry();
     },
   };

@@ -9,6 +9,9 @@ interface Message {
   action?: { label: string; onPress: () => void };
 }
 
+/** Space to leave at the end of a list, so that its last row can be scrolled clear of a message. */
+export const toastRoom = 80;
+
 const plainMs = 4000;
 const withActionMs = 8000;
 

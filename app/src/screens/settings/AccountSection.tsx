@@ -5,7 +5,7 @@ import { useSession, useSessionActions } from '../../data/session/hooks';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { Question } from '../../ui/Question';
-import { Section } from './Section';
+import { Section } from '../../ui/Section';
 import { useAttempt } from './use-attempt';
 
 export function AccountSection() {

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { Question } from '../../ui/Question';
 import { useToast } from '../../ui/Toast';
-import { Section } from './Section';
+import { Section } from '../../ui/Section';
 import { useAttempt } from './use-attempt';
 
 export function DataSection() {

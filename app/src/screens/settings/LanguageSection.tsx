@@ -3,7 +3,7 @@ import { useChangeProfile } from '../../data/shopper/hooks';
 import { type Language, languageOf, languages, shownLocale } from '../../i18n/locale';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
-import { Section } from './Section';
+import { Section } from '../../ui/Section';
 
 /** Each in its own language, so that she finds hers from any other. */
 const names: Record<Language, string> = { en: 'English', de: 'Deutsch' };

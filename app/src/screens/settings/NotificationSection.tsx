@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePushPermission } from '../../data/push/PushProvider';
 import { Button } from '../../ui/Button';
-import { Section } from './Section';
+import { Section } from '../../ui/Section';
 
 export function NotificationSection() {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function NotificationSection() {
       hint={status ? t(`settings.push.${status}`) : undefined}
     >
       {status === 'unasked' && (
-        <Button small kind="tinted" label={t('settings.allowPush')} onPress={() => void ask()} />
+        <Button small kind="tinted" label={t('settings.allowPush')} onPress={ask} />
       )}
       {status === 'denied' && (
         <Button small kind="tinted" label={t('settings.turnOnPush')} onPress={openSettings} />

@@ -8,7 +8,7 @@ import { toggled } from '../../stores/toggled';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
-import { Section } from './Section';
+import { Section } from '../../ui/Section';
 
 export function StoresSection() {
   const { t } = useTranslation();
