@@ -15,6 +15,7 @@ export default defineConfig({
           ...timeouts,
         },
       },
+      { test: { name: 'release', include: ['e2e/release/*.test.ts'], testTimeout: 900_000 } },
     ],
   },
 });
