@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { smtpMailer } from './mail/smtp-mailer';
+import { expoSender } from './push/expo-sender';
 import { readSettingsWithMail } from './settings';
 import { startServer, type RunningServer } from './start';
 import { StartupError } from './startup-error';
@@ -26,7 +27,8 @@ try {
   if (existsSync('.env')) process.loadEnvFile('.env');
   const settings = readSettingsWithMail(process.env);
   const clock = () => new Date();
-  stopWithProcess(await startServer({ settings, clock, mailer: smtpMailer(settings) }));
+  const pushSender = await expoSender(settings);
+  stopWithProcess(await startServer({ settings, clock, mailer: smtpMailer(settings), pushSender }));
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
   console.error(error.message);

@@ -27,6 +27,9 @@ const serverVariables = z.object({
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
     .default('info'),
   SENTRY_DSN: address(/^https?:\/\/.+@.+\/\d+$/, 'https://KEY@HOST/PROJECT').optional(),
+  // Expo's SDK reads this one by itself.
+  EXPO_BASE_URL: address(/^https?:\/\/./, 'https://exp.host').optional(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
 const mailVariables = z.object({
@@ -60,6 +63,7 @@ function toSettings(variables: z.infer<typeof serverVariables>) {
     cachedOffers: variables.CACHED_OFFERS,
     logLevel: variables.LOG_LEVEL,
     sentryDsn: variables.SENTRY_DSN,
+    expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     webAppFolder,
   };
 }

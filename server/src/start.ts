@@ -1,17 +1,23 @@
 import type { Clock } from '@grocery/core/catalog/day';
+import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
 import type { Mailer } from './mail/mailer';
 import { startMonitor, type Monitor } from './monitoring/monitor';
+import type { PushSender } from './push/sender';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
+import { startWatchWorker } from './watch/worker';
 
 interface ServerParts {
   settings: Settings;
   mailer: Mailer;
+  pushSender: PushSender;
   clock: Clock;
+  /** Adds an entry point's own routes. */
+  moreRoutes?: (app: FastifyInstance) => void;
   /** By default, standard output. */
   logStream?: DestinationStream;
 }
@@ -42,19 +48,21 @@ async function prepareDatabase(url: string): Promise<void> {
   }
 }
 
-/** Migrates the database and listens. */
+/** Migrates the database, starts the watch job and listens. */
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
-  const { settings, mailer, clock } = parts;
+  const { settings, mailer, pushSender, clock } = parts;
   await prepareDatabase(settings.databaseUrl);
 
   const monitor = await startMonitor(settings, parts.logStream);
   const db = connect(settings.databaseUrl, { silenceMs: 20_000 });
   const app = await buildApp({ db, settings, clock, mailer, monitor });
+  parts.moreRoutes?.(app);
+  const stopWorker = await startWatchWorker(settings.databaseUrl, { clock, pushSender, monitor });
 
   async function close() {
     // Fastify ends only the connections that are idle now, and would wait a minute for the others.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    await app.close().finally(() => clearInterval(sweep));
+    await Promise.all([app.close().finally(() => clearInterval(sweep)), stopWorker()]);
     await db.$client.end();
     await monitor.close();
   }

@@ -7,7 +7,11 @@ import { rowsInAll, wordFinder } from './word-index';
 const terms = new Memo<string, Term>(5000);
 
 /** A shopper's words as this store reads them. */
-export function termAt({ store }: StoreIndex, text: string, shopperLocale: string): Term {
+export function termAt(
+  { store }: { store: { locale: string } },
+  text: string,
+  shopperLocale: string,
+): Term {
   return terms.get(`${store.locale} ${shopperLocale} ${text}`, () =>
     readTerm(text, { storeLocale: store.locale, shopperLocale }),
   );

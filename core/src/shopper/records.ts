@@ -101,6 +101,7 @@ export const watchedItemSchema = z.object({
       offerId: idSchema,
       at: instantSchema,
       price: moneySchema.optional().describe('Her best price then, where the offer had one.'),
+      endsAt: instantSchema.optional().describe('For a dated offer, the end of its last day.'),
     }),
   ),
 });

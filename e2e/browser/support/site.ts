@@ -1,4 +1,5 @@
 import { addDays, dayIn } from '@grocery/core/catalog/day';
+import { pushLog } from '../../../server/dev/push-log';
 import { createScratchDatabase } from '../../../server/dev/scratch-database';
 import { connect } from '../../../server/src/database/connect';
 import { smtpMailer } from '../../../server/src/mail/smtp-mailer';
@@ -27,6 +28,7 @@ export async function startSite(webAppFolder) {
   const server = await startServer({
     settings: { ...settings, webAppFolder: webAppFolder ?? settings.webAppFolder },
     mailer: smtpMailer(settings),
+    ...(await pushLog(db)),
     clock: () => new Date(),
   });
   const british = { timeZone: 'Europe/London' };

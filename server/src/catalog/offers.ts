@@ -1,3 +1,4 @@
+import { hotspotOfferIds, inPageOrder } from '@grocery/core/browse/flyers';
 import type { Flyer } from '@grocery/core/catalog/flyer';
 import type { PricePeriod } from '@grocery/core/catalog/history';
 import type { Offer } from '@grocery/core/catalog/offer';
@@ -8,8 +9,12 @@ import { offers } from './tables';
 type StoredOffer = Offer & { renewedBy: string | null };
 
 /** The rows come in their final shape, since a store's worth of them is read at a time. */
-export async function readOffers(db: Database | Transaction, where: SQL): Promise<StoredOffer[]> {
-  const { rows } = await db.execute<StoredOffer>(sql`
+export async function readOffers<More = unknown>(
+  db: Database | Transaction,
+  where: SQL,
+  { table = 'offers', more = sql`` } = {},
+): Promise<(StoredOffer & More)[]> {
+  const { rows } = await db.execute(sql`
     select offers.id, offers.store_id as "storeId", flyer_id as "flyerId", offers.name, brand, category,
       to_json(themes) as themes, to_json(keywords) as keywords, to_json(kinds) as kinds,
       price, regular_price as "regularPrice", card_price as "cardPrice",
@@ -20,11 +25,11 @@ export async function readOffers(db: Database | Transaction, where: SQL): Promis
       unit, unit_price as "unitPrice", promotion, prior_low as "priorLow", barcode, image_url as "imageUrl",
       case when valid_to is null then 'other' else 'flyer' end as source,
       valid_from::text as "validFrom", coalesce(valid_to, current_until)::text as "validTo",
-      case when valid_to is null then source_id end as "renewedBy"
-    from offers join sources on sources.id = offers.source_id
+      case when valid_to is null then source_id end as "renewedBy" ${more}
+    from ${sql.identifier(table)} offers join sources on sources.id = offers.source_id
     where ${where}
   `);
-  return rows;
+  return rows as (StoredOffer & More)[];
 }
 
 const atActiveStore = sql`exists (select from stores where id = offers.store_id and active)`;
@@ -35,17 +40,14 @@ export async function findOffer(db: Database, id: string): Promise<Offer | undef
   return offer;
 }
 
-/** In the order of the pages, and then those that no hotspot points to. */
 export async function offersOfFlyer(db: Database, flyer: Flyer): Promise<Offer[]> {
-  const shown = flyer.pages.flatMap(({ hotspots }) => hotspots.map(({ offerId }) => offerId));
+  const shown = hotspotOfferIds(flyer);
   const found = await readOffers(
     db,
     sql`${offers.storeId} = ${flyer.storeId}
       and (${offers.flyerId} = ${flyer.id} or ${offers.id} = any(${sql.param(shown)}))`,
   );
-  const places = new Map(shown.map((id, place) => [id, place]));
-  const placeOf = ({ id }: Offer) => places.get(id) ?? shown.length;
-  return found.sort((a, b) => placeOf(a) - placeOf(b));
+  return inPageOrder(flyer, found);
 }
 
 /** Every known price of an offer's product in its store, oldest first. */

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { migrationsFolder } from '../folders';
 import type { Database } from './connect';
 
@@ -9,6 +10,7 @@ export async function migrate(db: Database): Promise<void> {
   try {
     await client.query("select pg_advisory_lock(hashtext('migrate'))");
     await applyMigrations(drizzle(client), { migrationsFolder });
+    await migrateJobQueue({ pgPool: db.$client });
   } finally {
     // Closing the connection frees the lock, whatever state a failure left it in.
     client.release(true);

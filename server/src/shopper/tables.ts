@@ -3,6 +3,7 @@ import type { BasketItem, ListEntry, WatchedItem } from '@grocery/core/shopper/r
 import {
   boolean,
   date,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -27,15 +28,19 @@ const identity = () => ({
 });
 
 /** A shopper has a row here from her first edit on. */
-export const profiles = pgTable('profiles', {
-  userId: owner().primaryKey(),
-  /** Goes up in each transaction that changes any of her records. */
-  revision: integer().notNull(),
-  storeIds: uuid().array().notNull(),
-  cardStoreIds: uuid().array().notNull(),
-  locale: text(),
-  pushToken: text(),
-});
+export const profiles = pgTable(
+  'profiles',
+  {
+    userId: owner().primaryKey(),
+    /** Goes up in each transaction that changes any of her records. */
+    revision: integer().notNull(),
+    storeIds: uuid().array().notNull(),
+    cardStoreIds: uuid().array().notNull(),
+    locale: text(),
+    pushToken: text(),
+  },
+  ({ pushToken }) => [index('profiles_push_token').on(pushToken)],
+);
 
 export const basketItems = pgTable(
   'basket_items',

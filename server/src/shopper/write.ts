@@ -4,6 +4,7 @@ import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { users } from '../accounts/tables';
 import type { Transaction } from '../database/connect';
+import { takeTokenFromOthers } from '../push/token-owner';
 import { recordColumns, type Shopper } from './read';
 import { profiles, recordTables, watchedItems } from './tables';
 
@@ -56,6 +57,9 @@ export async function writeRecords(
       .set({ watchingSince: now })
       .where(and(eq(watchedItems.userId, userId), sql`${watchedItems.storeIds} = '{}'`));
   }
+  const { pushToken } = records.profile;
+  if (pushToken && pushToken !== stored.profile.pushToken)
+    await takeTokenFromOthers(tx, userId, pushToken);
   return delta;
 }
 
