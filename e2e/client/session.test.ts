@@ -26,6 +26,28 @@ test('the calls of a first launch share one anonymous sign-in', async () => {
   expect(requests.filter((url) => url === '/auth/anonymous')).toHaveLength(1);
 });
 
+test.each([
+  ['its refresh', '/auth/refresh', () => undefined],
+  ["another tab's refresh", '/sync', (tab) => tab.sync()],
+])(
+  'an app that is suspended for hours just after %s stays signed in',
+  async (_, path, meanwhile) => {
+    const phone = await phoneWith(['milk']);
+    const tab = await phone.openTab();
+    await tab.sync();
+    server.clock.advance(2 * 3_600_000);
+    phone.link = only(path, async ({ deliver }) => {
+      const reply = await deliver();
+      await meanwhile(tab);
+      server.clock.advance(2 * 3_600_000);
+      phone.link = links.good;
+      return reply;
+    });
+    await phone.sync();
+    expect([phone.document().expired, phone.syncer.link.get()]).toEqual([false, 'online']);
+  },
+);
+
 describe('signing in to an account that exists', () => {
   test('merges without duplicates, and names what did not fit', async () => {
     const email = anAddress();

@@ -58,16 +58,29 @@ export class Credentials {
     const first = await call(held.accessToken);
     if (!failedAs(first, 'unauthorized')) return first;
 
-    const { clock } = this.services;
-    const renewedAtMs = clock().getTime();
-    const renewed = await this.renew(held, signal);
-    if (!renewed.ok) return renewed;
-    if (renewed.value?.userId !== userId) return first;
-    const second = await call(renewed.value.accessToken);
+    // Tokens that another call has got may be old too, so their refusal would prove nothing.
+    const startOver = () => this.authorised(userId, call, signal);
+    const latest = await this.read();
+    if (!latest.ok) return latest;
+    if (latest.value?.accessToken !== held.accessToken) return startOver();
+
+    const { api, clock } = this.services;
+    const askedAtMs = clock().getTime();
+    const fresh = await api.refresh(held.refreshToken, { signal });
+    if (!fresh.ok && !failedAs(fresh, 'unauthorized')) return fresh;
+    const renewed = fresh.ok
+      ? { ...held, accessToken: fresh.value.accessToken, refreshToken: fresh.value.refreshToken }
+      : null;
+    // The new tokens are stored before their first use, which is what ends the old ones.
+    const kept = await this.replace(held, renewed);
+    if (!kept.ok) return kept;
+    if (!renewed || kept.value?.accessToken !== renewed.accessToken) return startOver();
+
+    const second = await call(renewed.accessToken);
     if (!failedAs(second, 'unauthorized')) return second;
     // If the app was suspended in between, the new token has merely run out too.
-    if (clock().getTime() - renewedAtMs > suspendedMs) return this.authorised(userId, call, signal);
-    const dropped = await this.replace(renewed.value, null);
+    if (clock().getTime() - askedAtMs > suspendedMs) return startOver();
+    const dropped = await this.replace(renewed, null);
     return dropped.ok ? second : dropped;
   }
 
@@ -80,16 +93,6 @@ export class Credentials {
     if (!made.ok) return made;
     const kept = await this.change((held) => held ?? made.value);
     return kept.ok ? succeed(kept.value ?? made.value) : kept;
-  }
-
-  private async renew(old: Held, signal?: AbortSignal): Promise<Result<Held | null>> {
-    const stored = await this.read();
-    if (!stored.ok || stored.value?.accessToken !== old.accessToken) return stored;
-    const fresh = await this.services.api.refresh(old.refreshToken, { signal });
-    if (!fresh.ok) return failedAs(fresh, 'unauthorized') ? this.replace(old, null) : fresh;
-    // The new tokens are stored before their first use, which is what ends the old ones.
-    const { accessToken, refreshToken } = fresh.value;
-    return this.replace(old, { ...old, accessToken, refreshToken });
   }
 
   private replace(old: Held, next: Held | null) {
