@@ -1,0 +1,3 @@
+export function keepShellOffline(): void {
+  // A phone app has its code and illustrations with it.
+}
