@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createHttpApi } from '../../../app/src/api/http';
 import { createShopper } from '../../../app/src/data/shopper/shopper';
+import { manualSignal } from '../../../app/test/support/manual-signal';
 import { memoryStorage } from '../../../app/test/support/memory-storage';
 import { readShopper } from '../../../server/src/shopper/read';
 
@@ -18,17 +19,6 @@ function manualTimers() {
       nowMs += ms;
       for (const timer of [...due]) if (timer.atMs <= nowMs && due.delete(timer)) timer.run();
     },
-  };
-}
-
-function manualSignal() {
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emit: (on) => listeners.forEach((listener) => listener(on)),
   };
 }
 
