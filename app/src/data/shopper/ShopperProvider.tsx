@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../services';
+import { useSelected } from '../use-observable';
 import { createShopper, type Shopper } from './shopper';
 
 const ShopperContext = createContext<Shopper | null>(null);
@@ -13,6 +14,8 @@ export function ShopperProvider({ children }: { children: ReactNode }) {
     void shopper.file.load().then(() => setLoaded(true));
     return shopper.syncer.start();
   }, [shopper]);
+  const userId = useSelected(shopper.file.document, ({ account }) => account?.userId ?? null);
+  useEffect(() => services.monitor.identify(userId), [services, userId]);
   return loaded ? <ShopperContext value={shopper}>{children}</ShopperContext> : null;
 }
 
