@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findRecord, findTwin, replace, withTwins } from './apply';
+import { findTwin, replace, withTwins } from './apply';
 import { nextPosition } from './basket';
 import { limits, type Collection, type RecordOf, type Records } from './records';
 import { joinStores, nameOf, rules } from './rules';
@@ -16,7 +16,7 @@ export const mergeReportSchema = z.object({
 export type MergeReport = z.infer<typeof mergeReportSchema>;
 
 /** Brings an anonymous shopper's records into the account that she signed in to. */
-export function mergeRecords(from: Records, into: Records) {
+export function mergeRecords(from: Records, into: Records, newId: () => string) {
   const report: MergeReport = {
     added: 0,
     joined: 0,
@@ -34,13 +34,14 @@ export function mergeRecords(from: Records, into: Records) {
   };
 
   function bring<Name extends Collection>(name: Name, record: RecordOf[Name]) {
-    const kept = findTwin(records, name, record) ?? findRecord(records, name, record.id);
+    const kept = findTwin(records, name, record);
     if (kept) {
       const joined = withTwins(rules[name].join(kept, record), [...record.twinIds, record.id]);
       records = replace(records, name, kept, joined);
       report.joined++;
     } else if (records[name].length < limits[name]) {
-      records = replace(records, name, undefined, record);
+      const taken = records[name].some(({ id }) => id === record.id);
+      records = replace(records, name, undefined, taken ? { ...record, id: newId() } : record);
       report.added++;
     } else {
       report.leftOut[name].push(nameOf(record));
