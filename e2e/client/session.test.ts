@@ -1,7 +1,4 @@
-import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { sessions, users } from '../../server/src/accounts/tables';
-import { basketItems } from '../../server/src/shopper/tables';
 import { createTestServer } from '../../server/test/support/server';
 import { anAddress, answer, links, only, openPhone, openTwoPhones, termsIn } from './support/phone';
 
@@ -16,6 +13,8 @@ async function phoneWith(terms, email?) {
   return phone;
 }
 
+const rowsOf = async (query, value) => (await server.db.$client.query(query, [value])).rows;
+const endSessions = (userId) => rowsOf('delete from sessions where user_id = $1', userId);
 const numbered = (count) => Array.from({ length: count }, (_, at) => `item ${at}`);
 const allStored = ({ storage, secrets }) => [...storage.values, ...secrets.values].join();
 
@@ -142,7 +141,7 @@ describe('signing out', () => {
 describe('a session that the server has ended', () => {
   async function endedPhone(email?) {
     const phone = await phoneWith(['milk'], email);
-    await server.db.delete(sessions).where(eq(sessions.userId, phone.document().account.userId));
+    await endSessions(phone.document().account.userId);
     phone.basket.add('eggs');
     phone.requests = [];
     await phone.sync();
@@ -182,7 +181,7 @@ describe('a session that the server has ended', () => {
     const phone = await openPhone(server);
     const { userId } = (await phone.session.exportData()).value.account;
     await phone.sync();
-    await server.db.delete(sessions).where(eq(sessions.userId, userId));
+    await endSessions(userId);
     await phone.sync();
     expect(phone.document()).toMatchObject({ account: null, expired: false });
   });
@@ -220,8 +219,8 @@ describe('deleting the account', () => {
     expect((await phone.session.deleteAccount()).ok).toBe(true);
     for (const one of [phone, tab, other]) await one.sync();
 
-    expect(await server.db.$count(users, eq(users.id, userId))).toBe(0);
-    expect(await server.db.$count(basketItems, eq(basketItems.term, 'medlar'))).toBe(0);
+    expect(await rowsOf('select from users where id = $1', userId)).toEqual([]);
+    expect(await rowsOf('select from basket_items where term = $1', 'medlar')).toEqual([]);
     expect(allStored(phone)).not.toMatch(new RegExp(`medlar|${userId}`));
     expect(tab.document()).toMatchObject({ account: null, expired: false, outbox: [] });
   });

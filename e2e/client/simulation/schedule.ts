@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as untilIdle } from 'node:timers/promises';
-import { eq } from 'drizzle-orm';
-import { sessions } from '../../../server/src/accounts/tables';
 import { settableClock } from '../../../server/test/support/server';
 import { links, openTwoPhones } from '../support/phone';
 import { editAtRandom } from './intents';
@@ -31,6 +29,7 @@ export async function runSchedule(server, seed) {
   const underWay = [];
   const late = [];
   const arrivals = [];
+  let failingNumber;
 
   for (const app of apps) {
     app.link = (request) =>
@@ -39,8 +38,9 @@ export async function runSchedule(server, seed) {
   apps.push(await apps[0].openTab());
 
   async function arrive({ body, deliver }) {
-    const reply = await deliver();
     const { deviceId, edits = [] } = JSON.parse(body);
+    if (edits.some(({ number }) => number === failingNumber)) return links.failing();
+    const reply = await deliver();
     if (reply.status === 200 && edits.length > 0) {
       const after = summaryOf(await apps[0].onServer());
       arrivals.push({ deviceId, numbers: edits.map(({ number }) => number), after });
@@ -54,6 +54,10 @@ export async function runSchedule(server, seed) {
     const reply = link(request);
     request.resolve(reply);
     await reply.catch(() => undefined);
+  }
+
+  async function answerAll() {
+    for (await untilIdle(); underWay.length > 0; await untilIdle()) await answerOne(links.good);
   }
 
   const delayed = (request) => {
@@ -78,15 +82,15 @@ export async function runSchedule(server, seed) {
   /** An hour passes. Schedules share the server, so its clock stays as it is. */
   function outliveTokens() {
     clock.advance(3_600_000);
-    return server.db
-      .update(sessions)
-      .set({ accessExpiresAt: new Date(0) })
-      .where(eq(sessions.userId, userId));
+    const expire = "update sessions set access_expires_at = 'epoch' where user_id = $1";
+    return server.db.$client.query(expire, [userId]);
   }
 
   const steps = [
     [12, edit],
-    [7, () => answerOne(links.good)],
+    [6, () => answerOne(links.good)],
+    [2, answerAll],
+    [3, () => (failingNumber = pick(pick(apps).document().outbox)?.number)],
     [8, () => answerOne(pick(faults))],
     [7, () => pick(apps).timers.advance(pick([100, 4000, 15_000]))],
     [2, () => pick(late)?.deliver()],
@@ -102,10 +106,11 @@ export async function runSchedule(server, seed) {
   }
 
   apps[1].diskFull = false;
+  failingNumber = undefined;
   for (const round of ['finish', 'send', 'pull']) {
     if (round === 'pull') for (const request of late) await request.deliver();
     if (round !== 'finish') for (const app of apps) app.timers.advance(15_000);
-    for (await untilIdle(); underWay.length > 0; await untilIdle()) await answerOne(links.good);
+    await answerAll();
   }
   for (const app of apps) app.close();
   return { apps, intents, arrivals };
