@@ -41,6 +41,8 @@ export function useFormats() {
     },
     day: (day: Day) => inStyle('day', day),
     weekday: (day: Day) => inStyle('weekday', day),
+    days: (from: Day, to: Day, style: 'day' | 'weekday' = 'day') =>
+      [...new Set([from, to])].map((day) => inStyle(style, day)).join(' – '),
     date: (instant: string | number) => inStyle('date', instant),
     moment: (instant: string | number) => inStyle('moment', instant),
   };

@@ -11,17 +11,22 @@ import { Illustration } from './Illustration';
 interface Props {
   offer: { imageUrl: string | null; kinds: string[]; category: Category };
   size: number;
+  /** As wide as its parent, and `size` high. */
+  wide?: boolean;
 }
 
 /** The retailer's picture once it has loaded; until then, or without one, an illustration. */
-export function OfferPicture({ offer: { imageUrl, kinds, category }, size }: Props) {
+export function OfferPicture({ offer: { imageUrl, kinds, category }, size, wide }: Props) {
   const { api } = useServices();
   const colours = useColours();
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const loaded = loadedUrl === imageUrl;
   const backgroundColor = loaded ? colours.paper : `${aisleColours[category]}26`;
   return (
-    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.tile, { width: wide ? '100%' : size, height: size, backgroundColor }]}
+    >
       {!loaded && (
         <Illustration icon={iconOf(kinds) ?? categoryIcons[category]} size={size * 0.66} />
       )}

@@ -3,6 +3,7 @@ import type { Candidate } from '@grocery/core/trip/comparison';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../i18n/formats';
 import { Tag } from '../ui/Tag';
+import { promotionWording } from './price-wording';
 
 interface Props {
   offer: Pick<Offer, 'promotion' | 'cardPrice' | 'pricedPer'>;
@@ -10,8 +11,6 @@ interface Props {
   /** Marks the terms that lowered the cost beside it. */
   purchase?: Pick<Candidate, 'usesCard' | 'usesMultibuy'>;
 }
-
-const namesCard = /card|karte|member|mitglied|\bapp\b/i;
 
 /** The terms of an offer's price, as tags for a `<Row wrap>`: promotion, card and sale by weight. */
 export function PromotionTags({
@@ -27,11 +26,7 @@ export function PromotionTags({
       {promotion && (
         <Tag
           tone={purchase?.usesMultibuy ? 'saving' : 'info'}
-          label={
-            promotion.needsCard && !namesCard.test(promotion.text)
-              ? withCard(promotion.text)
-              : promotion.text
-          }
+          label={promotionWording(t, promotion)}
         />
       )}
       {purchase?.usesCard ? (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type Glyph, Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { radius, space, useColours } from './theme';
+import { column, radius, space, useColours } from './theme';
 
 interface Props {
   label: string;
@@ -11,9 +12,10 @@ interface Props {
   /** `radio` for one of several, `checkbox` for a filter that stands alone. */
   role?: 'radio' | 'checkbox';
   aisleColour?: string;
+  glyph?: Glyph;
 }
 
-export function Chip({ label, chosen, onPress, role = 'radio', aisleColour }: Props) {
+export function Chip({ label, chosen, onPress, role = 'radio', aisleColour, glyph }: Props) {
   const colours = useColours();
   const chosenInk = aisleColour ? 'onHeader' : 'onAction';
   return (
@@ -35,6 +37,7 @@ export function Chip({ label, chosen, onPress, role = 'radio', aisleColour }: Pr
             ]}
           />
         )}
+        {glyph && <Icon glyph={glyph} colour={chosen ? chosenInk : 'text'} size={16} />}
         <Text variant="label" colour={chosen ? chosenInk : 'text'} style={styles.label}>
           {label}
         </Text>
@@ -43,8 +46,18 @@ export function Chip({ label, chosen, onPress, role = 'radio', aisleColour }: Pr
   );
 }
 
-/** One line of chips that scrolls sideways. */
+const wrapsFromHeight = 560;
+
+/** One line of chips that scrolls sideways. In a wide window it wraps, as a mouse cannot swipe. */
 export function ChipRow({ label, children }: { label: string; children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+  if (width >= column.maxWidth && height >= wrapsFromHeight) {
+    return (
+      <View role="group" aria-label={label} style={[styles.row, styles.wrapped]}>
+        {children}
+      </View>
+    );
+  }
   return (
     <View role="group" aria-label={label}>
       <ScrollView
@@ -73,4 +86,5 @@ const styles = StyleSheet.create({
   stop: { width: 14, height: 14, borderRadius: radius.pill, borderWidth: 4 },
   label: { flexShrink: 1 },
   row: { gap: space.s, paddingHorizontal: space.l },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
 });

@@ -23,6 +23,8 @@ const light = {
   onBar: '#C4CCDD',
   /** Behind retailers' pictures and logos, which are made for paper. */
   paper: '#FFFFFF',
+  /** Drawn on a flyer's page, which is as bright in the dark. */
+  tick: '#0A6B3A',
   scrim: 'rgba(6, 9, 17, 0.6)',
 };
 
@@ -80,6 +82,15 @@ export const aisleColours: Record<Category, string> = {
   baby: '#0F7660',
   other: '#566078',
 };
+
+/** The steps of the Nutri-Score. */
+export const gradeColours = {
+  a: { fill: '#037A3E', ink: 'onHeader' },
+  b: { fill: '#85BB2F', ink: 'onSaving' },
+  c: { fill: '#FECB02', ink: 'onSaving' },
+  d: { fill: '#EE8100', ink: 'onSaving' },
+  e: { fill: '#CF330C', ink: 'onHeader' },
+} satisfies Record<string, { fill: string; ink: Colour }>;
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const radius = { s: 6, m: 12, l: 20, pill: 999 } as const;

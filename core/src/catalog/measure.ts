@@ -34,3 +34,10 @@ export function formatAmount(amount: Amount, locale: string): string {
   const [symbol, size] = shownUnit(amount, locale);
   return `${format.format(amount.value / size)} ${symbol}`;
 }
+
+/** What a price by weight is for, to follow a slash: "kg", "100 g" or "lb", as the store states it. */
+export function formatPer(amount: Amount, locale: string): string {
+  if (amount.measure === 'kg' && Math.abs(amount.value - poundKg) < 1e-5) return 'lb';
+  const isMetric = Number.isInteger(amount.value * 1000);
+  return formatAmount(amount, isMetric ? locale.replace(/-US$/, '') : locale).replace(/^1 /, '');
+}

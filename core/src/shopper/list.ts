@@ -1,5 +1,6 @@
 import { dayIn } from '../catalog/day';
 import type { Money } from '../catalog/money';
+import { type Standing, standingOn } from '../catalog/standing';
 import { costOf } from '../trip/cost';
 import type { ListEntry } from './records';
 
@@ -11,10 +12,9 @@ export function entryCost(entry: ListEntry, hasCard: boolean): Money | null {
 }
 
 /** Where the entry's offer stands on the day that it is at the store. A plain item is `current`. */
-export function entryStanding(entry: ListEntry, now: Date): 'coming' | 'current' | 'ended' {
+export function entryStanding(entry: ListEntry, now: Date): Standing {
   const today = dayIn(entry.store?.timeZone ?? 'UTC', now);
-  if (entry.validTo !== null && entry.validTo < today) return 'ended';
-  return entry.details && entry.details.validFrom > today ? 'coming' : 'current';
+  return standingOn({ validFrom: entry.details?.validFrom, validTo: entry.validTo }, today);
 }
 
 export interface ListGroup {

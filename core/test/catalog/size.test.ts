@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { amountSchema, formatAmount } from '../../src/catalog/measure';
+import { amountSchema, formatAmount, formatPer } from '../../src/catalog/measure';
 import { readPack, splitPerMeasure } from '../../src/catalog/size';
 import { unitPriceOf } from '../../src/catalog/unit-price';
 
@@ -227,4 +227,13 @@ describe('for any input', () => {
       { seed, numRuns: 5000 },
     );
   });
+});
+
+test.each([
+  [1, 'en-US', 'kg'],
+  [0.1, 'de-DE', '100 g'],
+  [0.453592, 'en-CA', 'lb'],
+  [0.02835, 'en-US', 'oz'],
+])('a price for %s kg is per the measure that the store states, in %s', (value, locale, text) => {
+  expect(formatPer({ value, measure: 'kg' }, locale)).toBe(text);
 });
