@@ -1,5 +1,6 @@
 // Draws assets/drawn: the app's icons from its logo, and an illustration for each kind of product.
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+// It also lists the pictures in assets/products for the bundler.
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { iconNames } from '@grocery/core/matching/kinds';
 import { icons as emoji } from '@iconify-json/fluent-emoji-flat';
 import sharp from 'sharp';
@@ -27,14 +28,28 @@ async function drawIllustration(name: string): Promise<void> {
   await sharp(Buffer.from(svg)).webp({ quality: 85, effort: 2 }).toFile(`${folder}/${name}.webp`);
 }
 
+/** The source of a module that finds pictures by name, since Metro bundles only a literal path. */
+function table(title: string, names: string[], pathOf: (name: string) => string): string {
+  const entries = names.map(
+    (name) => `  ${JSON.stringify(name)}: require(${JSON.stringify(pathOf(name))}),\n`,
+  );
+  return `export const ${title}: Record<string, number> = {\n${entries.join('')}};\n`;
+}
+
 async function main(): Promise<void> {
   const names = [...new Set([...iconNames(), ...Object.values(categoryIcons)])].sort();
   await mkdir(folder, { recursive: true });
   await Promise.all([drawIcons(), ...names.map(drawIllustration)]);
-  const entries = names.map((name) => `  '${name}': require('./${name}.webp'),\n`).join('');
   await writeFile(
     `${folder}/illustrations.ts`,
-    `export const illustrations: Record<string, number> = {\n${entries}};\n`,
+    table('illustrations', names, (name) => `./${name}.webp`),
+  );
+  const fronts = (await readdir('assets/products')).filter((name) =>
+    /\.(webp|png|jpe?g)$/.test(name),
+  );
+  await writeFile(
+    `${folder}/product-pictures.ts`,
+    table('productPictures', fronts, (name) => `../products/${name}`),
   );
 }
 

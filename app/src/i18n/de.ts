@@ -13,3 +13,4 @@ export { watched } from './de/watched';
 export { deals } from './de/deals';
 export { search } from './de/search';
 export { offerDetail } from './de/offer-detail';
+export { flyers } from './de/flyers';

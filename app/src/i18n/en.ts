@@ -13,3 +13,4 @@ export { watched } from './en/watched';
 export { deals } from './en/deals';
 export { search } from './en/search';
 export { offerDetail } from './en/offer-detail';
+export { flyers } from './en/flyers';

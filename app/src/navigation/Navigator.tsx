@@ -46,7 +46,12 @@ export function Navigator() {
             <Stack.Screen name="Comparison" component={ComparisonScreen} />
             <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />
             <Stack.Screen name="Offer" component={OfferScreen} />
-            <Stack.Screen name="Flyer" component={FlyerScreen} />
+            <Stack.Screen
+              name="Flyer"
+              component={FlyerScreen}
+              // On iOS a swipe anywhere would otherwise go back, and not turn the page.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="WatchedMatches" component={WatchedMatchesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -10,7 +10,7 @@ export type Routes = {
   Comparison: { day?: Day } | undefined;
   StoreDetail: { storeId: string; day?: Day };
   Offer: { offerId: string };
-  Flyer: { flyerId: string; offerId?: string };
+  Flyer: { flyerId: string; offerId?: string; page?: string };
   Search: { q?: string } | undefined;
   WatchedMatches: { watchedItemId: string };
   Settings: undefined;

@@ -37,3 +37,13 @@ export function useComparison(day?: Day): Loaded<Comparison> {
   const query = comparisonQuery(useCatalog(), { storeIds, items, cardStoreIds, locale, date: day });
   return loadedAnswer(useQuery({ ...query, placeholderData: keepPreviousData }));
 }
+
+/** One of a term at some stores, today. With no stores there is no data. */
+export function useTermComparison(term: string, storeIds: string[]): Loaded<Comparison> {
+  const { cardStoreIds } = useProfile();
+  const { locale } = useScope();
+  const request = { storeIds, items: [{ term, quantity: 1 }], cardStoreIds, locale };
+  return loadedAnswer(
+    useQuery({ ...comparisonQuery(useCatalog(), request), enabled: storeIds.length > 0 }),
+  );
+}

@@ -16,7 +16,7 @@ import {
 } from './loaded';
 
 const debounceMs = 300;
-const limit = 100;
+export const searchLimit = 100;
 const maxLength = searchQuerySchema.shape.q.maxLength ?? undefined;
 
 /** Each text has its own key, so a late reply can never stand in for a newer one. */
@@ -24,10 +24,11 @@ export function searchQuery(catalog: Catalog, q: string, { storeIds, locale }: S
   const { api, copies, clock } = catalog;
   return catalogQuery(catalog, {
     key: ['search', q, storeIds, locale],
-    server: (token, options) => api.search(token, { q, storeIds, locale, limit }, options),
+    server: (token, options) =>
+      api.search(token, { q, storeIds, locale, limit: searchLimit }, options),
     device: () =>
       copies.ask(storeIds, (indexes) => ({
-        offers: searchOffers(indexes, { query: q, locale, limit, now: clock() }),
+        offers: searchOffers(indexes, { query: q, locale, limit: searchLimit, now: clock() }),
       })),
     offersIn: ({ offers }) => offers,
   });

@@ -1,0 +1,28 @@
+import type { flyers as english } from '../en/flyers';
+
+export const flyers: typeof english = {
+  flyer: 'Prospekt',
+  coming: 'Demnächst',
+  pages_one: '{{count}} Seite',
+  pages_other: '{{count}} Seiten',
+  none: 'Gerade keine Prospekte',
+  noneHint: 'Der nächste Prospekt eines Geschäfts steht hier, sobald er erscheint.',
+  gone: 'Diesen Prospekt gibt es nicht mehr',
+  goneHint: 'Er ist abgelaufen, oder das Geschäft hat ihn ersetzt.',
+  showAll: 'Aktuelle Prospekte zeigen',
+  page: 'Seite {{page}} von {{pages}}',
+  previous: 'Vorige Seite',
+  next: 'Nächste Seite',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  add: '+ Liste',
+  details: 'Details',
+  asList: 'Als Liste zeigen',
+  asPage: 'Als Seite zeigen',
+  unplaced: 'Im Prospekt, ohne Seitenangabe',
+  noOffers: 'Keine Angebote auf dieser Seite',
+  noOffersHint: 'Das Geschäft hat dafür keine Produkte angegeben.',
+  pageFailed: 'Diese Seite ließ sich nicht laden',
+  pageFailedHint: 'Für Seiten, die du noch nicht geöffnet hast, brauchst du eine Verbindung.',
+  offersFailed: 'Die Angebote dieses Prospekts ließen sich nicht laden.',
+};
