@@ -33,7 +33,8 @@ export async function buildApp(services: Services): Promise<Routes> {
   app.setNotFoundHandler((_request, reply) => notFound(reply, 'route'));
   validateWithZod(app);
   await browserHeaders(app, settings);
-  await app.register(compress, { globalDecompression: false });
+  // Up to this size, a trip through the thread pool costs more than the compression itself.
+  await app.register(compress, { globalDecompression: false, syncThreshold: 256 * 1024 });
   await describeRoutes(app);
 
   const limits = createRateLimits(db, settings);

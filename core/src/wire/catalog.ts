@@ -20,7 +20,7 @@ const storeIdsQuerySchema = z
 const dateSchema = daySchema.optional().describe("By default, today in each store's time zone.");
 const limitSchema = z.coerce.number().int().min(1).max(1000);
 
-export const listedStoreSchema = storeSchema.extend({
+const listedStoreSchema = storeSchema.extend({
   revision: z.int().describe("Changes whenever the store's copy does."),
   renewals: renewalsSchema.describe("The last day of each source's shelf prices."),
 });

@@ -14,6 +14,7 @@ import { listStores } from './stores';
 
 export function offerRoutes(app: Routes, { db, clock }: Services, catalog: Catalog): void {
   const preferencesOf = preferencesIn(db);
+  const localeOf = async (userId: string) => (await preferencesOf(userId)).locale;
 
   app.get(
     '/stores',
@@ -33,8 +34,10 @@ export function offerRoutes(app: Routes, { db, clock }: Services, catalog: Catal
       },
     },
     async ({ query, userId }) => {
-      const locale = query.locale ?? (await preferencesOf(userId)).locale;
-      const indexes = await catalog.indexes(query.storeIds);
+      const [locale, indexes] = await Promise.all([
+        query.locale ?? localeOf(userId),
+        catalog.indexes(query.storeIds),
+      ]);
       return offersPage(indexes, { ...query, locale, now: clock(), day: query.date });
     },
   );
@@ -64,10 +67,12 @@ export function offerRoutes(app: Routes, { db, clock }: Services, catalog: Catal
       },
     },
     async ({ query, userId }) => {
-      const locale = query.locale ?? (await preferencesOf(userId)).locale;
+      const [locale, stores] = await Promise.all([
+        query.locale ?? localeOf(userId),
+        catalog.states(query.storeIds),
+      ]);
       const search = { query: query.q, locale, limit: query.limit, now: clock(), day: query.date };
-      const states = await catalog.states(query.storeIds);
-      return { offers: await searchStores(db, catalog, states, search) };
+      return { offers: await searchStores(db, catalog, { ...search, stores }) };
     },
   );
 

@@ -4,6 +4,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { storeCopyVersion } from '@grocery/core/browse/store-copy';
 import type { CopyReply } from '@grocery/core/wire/catalog';
+import pLimit from 'p-limit';
 import { notFound } from '../http/refuse';
 import { idParamsSchema, type Routes } from '../http/routes';
 import type { Catalog } from './catalog';
@@ -11,8 +12,10 @@ import type { LoadedStore } from './index-cache';
 
 const compressors = {
   br: (json: string) =>
-    promisify(brotliCompress)(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }),
-  gzip: (json: string) => promisify(gzip)(json, { level: 9 }),
+    promisify(brotliCompress)(json, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 20 },
+    }),
+  gzip: (json: string) => promisify(gzip)(json),
 };
 type Encoding = keyof typeof compressors;
 
@@ -26,11 +29,14 @@ export function copyRoute(app: Routes, catalog: Catalog): void {
     { tag: string } & Partial<Record<Encoding, Promise<Buffer>>>
   >();
 
+  // Each compression under way holds tens of megabytes.
+  const inTurn = pLimit(2);
+
   function compressOnce(store: LoadedStore, body: CopyReply, encoding: Encoding): Promise<Buffer> {
     const tag = tagOf(body);
     let kept = compressed.get(store);
     if (kept?.tag !== tag) compressed.set(store, (kept = { tag }));
-    return (kept[encoding] ??= compressors[encoding](JSON.stringify(body)));
+    return (kept[encoding] ??= inTurn(() => compressors[encoding](JSON.stringify(body))));
   }
 
   const schema = {

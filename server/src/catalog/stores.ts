@@ -39,7 +39,7 @@ export async function readStoreState(
 }
 
 /** The active ones among some stores, or else all, as they are at one moment. */
-export type StoreStates = (storeIds?: readonly string[]) => Promise<StoreState[]>;
+type StoreStates = (storeIds?: readonly string[]) => Promise<StoreState[]>;
 
 export function storeStatesIn(db: Database): StoreStates {
   const query = db

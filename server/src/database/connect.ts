@@ -14,13 +14,17 @@ const naming = { casing: 'snake_case' } as const;
 // The query that meets a broken connection reports it; unheard, the event would end the process.
 const ignore = (): void => undefined;
 
-/** With `silenceMs`, a connection that says nothing for so long is taken for dead and replaced. */
+/** With `silenceMs`, both ends give up a connection that says nothing for so long, and its locks. */
 export function connect(url: string, { silenceMs = 0 } = {}): Database {
+  // PostgreSQL would spend far longer compiling a search than running it.
+  const sessionSettings = `set jit = off; set idle_in_transaction_session_timeout = ${silenceMs}`;
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     types,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its types do not say so.
+    onConnect: (client) => client.query(sessionSettings),
     stream() {
       const socket = new Socket();
       return socket.setTimeout(silenceMs, () => socket.destroy());

@@ -138,15 +138,13 @@ test("a history holds the product's past and standing prices, and none for rows 
   const shelf = anOffer('Coffee', 169, { productId, validFrom: '2027-03-01', validTo: null });
   const nameless = anOffer('Tea', 99);
   const store = await addStore(db, [sale, shelf, nameless]);
-  await db
-    .insert(pastPrices)
-    .values({
-      productId,
-      sourceId: store.id,
-      price: 129,
-      validFrom: '2027-02-01',
-      validTo: '2027-02-28',
-    });
+  await db.insert(pastPrices).values({
+    productId,
+    sourceId: store.id,
+    price: 129,
+    validFrom: '2027-02-01',
+    validTo: '2027-02-28',
+  });
 
   expect((await shopper.get(`/offers/${sale.id}/history`)).body.periods).toEqual([
     { from: '2027-02-01', to: '2027-02-28', price: 129 },

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestServer } from '../support/server';
+import { addStore } from '../support/shelves';
 
 async function startSentryMock() {
   const reports = [];
@@ -25,6 +26,8 @@ test('logs and error reports hold her id, and none of her words, addresses or to
     logStream: { write: (line) => lines.push(line) },
     mailer: { send: ({ to }) => Promise.reject(new Error(`550 no such user\n    at ${to}`)) },
   });
+  onTestFinished(server.close);
+  await addStore(server.db);
   const shopper = await server.signIn();
   const headers = { 'x-forwarded-for': '192.0.2.77', 'user-agent': marker, referer: marker };
   const calls = [
@@ -46,7 +49,8 @@ test('logs and error reports hold her id, and none of her words, addresses or to
   await callAll();
   await server.db.execute('alter table offers rename to gone');
   await callAll();
-  await server.close();
+  const failures = lines.filter((line) => JSON.parse(line).msg === 'failure');
+  await expect.poll(() => sentry.reports.length, { timeout: 30_000 }).toBe(failures.length);
 
   const [log, reports] = [lines.join(''), sentry.reports.join('')];
   for (const kept of [log, reports]) {

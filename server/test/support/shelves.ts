@@ -36,16 +36,14 @@ export async function addStore(db, offers = [], { currentUntil = '2027-03-23', .
   const store = aStore(fields);
   store.name = fields.name ?? `Store ${store.id}`;
   await db.insert(stores).values({ ...store, classifierVersion: '' });
-  await db
-    .insert(sources)
-    .values({
-      id: store.id,
-      storeId: store.id,
-      name: 'shelf',
-      importedAt: new Date(),
-      changedAt: new Date(),
-      currentUntil,
-    });
+  await db.insert(sources).values({
+    id: store.id,
+    storeId: store.id,
+    name: 'shelf',
+    importedAt: new Date(),
+    changedAt: new Date(),
+    currentUntil,
+  });
   await stock(db, store.id, offers);
   return store;
 }
