@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -25,6 +25,14 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   const [swiping, setSwiping] = useState(false);
   const width = useSharedValue(0);
   const shift = useSharedValue(0);
+
+  // A browser takes the end of a swipe with the mouse for a click on what it began on.
+  useEffect(() => {
+    if (!swiping || Platform.OS !== 'web') return;
+    const swallow = (event: Event) => event.stopPropagation();
+    document.addEventListener('click', swallow, true);
+    return () => document.removeEventListener('click', swallow, true);
+  }, [swiping]);
 
   const settle = (deletes: boolean) => {
     if (deletes) onDelete();

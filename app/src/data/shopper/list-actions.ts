@@ -23,10 +23,10 @@ export function listActions(editor: Editor) {
   });
 
   // What is still ticked from the last trip is wanted again, which "Already in list" would hide.
-  const wanting = (entry: NewEntry, index = 0): Edit => {
+  const wanting = (entry: NewEntry, index = 0, replaces = false): Edit => {
     const record = draft(entry, index);
     const twin = findTwin(editor.records, 'list', { ...record, twinIds: [] });
-    return twin?.bought
+    return twin && (twin.bought || replaces)
       ? { type: 'change', in: 'list', id: twin.id, changes: record }
       : { type: 'add', in: 'list', record };
   };
@@ -35,7 +35,11 @@ export function listActions(editor: Editor) {
 
   return {
     save: (entry: NewEntry) => editor.one({ type: 'add', in: 'list', record: draft(entry) }),
-    saveMany: (entries: readonly NewEntry[]) => editor.many(entries.map(wanting)),
+    saveMany: (entries: readonly NewEntry[]) =>
+      editor.many(entries.map((entry, index) => wanting(entry, index))),
+    /** What is listed already takes the trip's quantity and price, so that the totals agree. */
+    saveTrip: (entries: readonly NewEntry[]) =>
+      editor.many(entries.map((entry, index) => wanting(entry, index, true))),
     addPlain: (name: string, store?: ListStore | null, quantity?: number) =>
       editor.one(wanting({ name, store, quantity })),
     setBought: (id: string, bought: boolean) => change(id, { bought }),

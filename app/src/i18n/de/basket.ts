@@ -1,0 +1,25 @@
+import type { basket as english } from '../en/basket';
+
+export const basket: typeof english = {
+  field: 'In den Korb legen',
+  example: 'Milch, Brot, Kaffee',
+  empty: 'Was kaufst du meistens?',
+  emptyHint: 'Schreib es auf oder wähle unten. Dann siehst du, welches Geschäft sich lohnt.',
+  usual: 'Alltägliches',
+  compare: 'Vergleichen',
+  added_one: '{{count}} Artikel hinzugefügt',
+  added_other: '{{count}} Artikel hinzugefügt',
+  removed: '„{{term}}“ entfernt',
+  clear: 'Korb leeren',
+  cleared: 'Korb geleert',
+  yourStores: 'Deine Geschäfte',
+  change: 'Ändern',
+  edit: '{{term}} bearbeiten',
+  drag: 'Ziehen, um {{term}} zu verschieben',
+  name: 'Name',
+  place: 'Position {{place}} von {{total}}',
+  moveUp: 'Nach oben',
+  moveDown: 'Nach unten',
+  done: 'Fertig',
+  remove: 'Entfernen',
+};
