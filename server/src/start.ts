@@ -4,6 +4,7 @@ import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
+import { reclassifyStores } from './import/reclassify';
 import type { Mailer } from './mail/mailer';
 import { startMonitor, type Monitor } from './monitoring/monitor';
 import type { PushSender } from './push/sender';
@@ -59,10 +60,20 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   parts.moreRoutes?.(app);
   const stopWorker = await startWatchWorker(settings.databaseUrl, { clock, pushSender, monitor });
 
+  const closing = new AbortController();
+  const reclassifying = reclassifyStores(db, closing.signal).catch((error: unknown) =>
+    monitor.report(error, { during: 'reclassify' }),
+  );
+
   async function close() {
+    closing.abort();
     // Fastify ends only the connections that are idle now, and would wait a minute for the others.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    await Promise.all([app.close().finally(() => clearInterval(sweep)), stopWorker()]);
+    await Promise.all([
+      app.close().finally(() => clearInterval(sweep)),
+      stopWorker(),
+      reclassifying,
+    ]);
     await db.$client.end();
     await monitor.close();
   }

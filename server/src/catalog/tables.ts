@@ -35,7 +35,7 @@ export const stores = pgTable(
     timeZone: text().notNull(),
     branches: jsonb().$type<Place[]>().notNull().default([]),
     active: boolean().notNull().default(true),
-    /** Goes up in each transaction that changes one of the store's offers. */
+    /** Goes up in each transaction that changes the store's offers or flyers. */
     revision: integer().notNull().default(0),
     /** The classifier that gave the store's offers their kinds. */
     classifierVersion: text().notNull(),
@@ -45,8 +45,8 @@ export const stores = pgTable(
 
 /** A source as it was before the last import that changed it. Its offers are in `replacedOffers`. */
 export interface UndoPoint {
-  /** The store's revision that the import made. Null if it changed only flyers. */
-  revision: number | null;
+  /** The store's revision that the import made. */
+  revision: number;
   /** Null if the import made the source. */
   source: {
     importedAt: string;

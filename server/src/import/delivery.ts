@@ -38,8 +38,9 @@ async function survey(table: Table, named: string | undefined) {
     throw new Refused('missing-store', `${table.name} has no store column. Give --store NAME.`);
   }
   const found = await surveyTable(table);
-  const isOneStore =
-    new Set([...found.stores.keys()].filter(Boolean).map((text) => text.toLowerCase())).size <= 1;
+  // Bare numbers are branches.
+  const names = [...found.stores.keys()].filter((text) => /\D/.test(text));
+  const isOneStore = new Set(names.map((name) => name.toLowerCase())).size <= 1;
   const stores: SurveyedTable['stores'] = new Map();
   for (const [text, clues] of found.stores) {
     const name = named && (isOneStore || !text) ? named : nameSchema.safeParse(text).data;
@@ -66,7 +67,7 @@ async function readFile(
 
   const tables: SurveyedTable[] = [];
   if ('feed' in parsed) {
-    const feedStores = readFeed(parsed.feed, path, name);
+    const feedStores = readFeed(parsed.feed, path, name, options);
     for (const store of feedStores) {
       for (const { sheet, flyer } of feedSheets(store, name)) {
         const table = await findTable(sheet, { given: {}, remembered: {} });
@@ -91,6 +92,15 @@ async function readFile(
     tables.some(({ table }) => !(field in table.mapping)),
   );
   const notes = [
+    ...tables
+      .filter(
+        ({ stores }) =>
+          options.store && [...stores.values()].some((store) => store.name !== options.store),
+      )
+      .map(
+        ({ table }) =>
+          `${table.name} names several stores, so --store holds only for rows that name none.`,
+      ),
     ...leftOut.map(({ message }) => `Left out: ${message}`),
     ...lost.map(([field, column]) => `${name}: "${column}" is no longer read as ${field}.`),
   ];

@@ -18,7 +18,7 @@ import type { Run } from './run';
 import { Sources } from './sources';
 import { describeStore } from './stores/describe';
 import { openStores } from './stores/open';
-import { announceChange, inTransaction } from './transaction';
+import { inTransaction } from './transaction';
 
 async function publish(run: Run, delivery: Delivery): Promise<void> {
   const { tx, options, report, onProgress } = run;
@@ -50,9 +50,11 @@ async function publish(run: Run, delivery: Delivery): Promise<void> {
   for (const [key, store] of stores) {
     const described = delivery.feedStores.filter(({ name }) => name.toLowerCase() === key);
     for (const description of described) await describeStore(tx, store.id, description);
-    if (described.length > 0 || plans.some(({ source }) => source.store === store)) {
-      await announceChange(tx, store.id);
-    } else if (store.isNew) {
+    if (
+      store.isNew &&
+      described.length === 0 &&
+      !plans.some(({ source }) => source.store.id === store.id)
+    ) {
       // Such as "Total" in the store column of a last line.
       await tx.delete(storesTable).where(eq(storesTable.id, store.id));
       report.stores = report.stores.filter(({ id }) => id !== store.id);

@@ -21,6 +21,8 @@ export const importOptionsSchema = z
     encoding: z.string().refine((name): boolean => iconv.encodingExists(name), {
       error: 'name an encoding such as windows-1252',
     }),
+    /** Whether bare figures are minor units. */
+    cents: z.boolean(),
     dryRun: z.boolean(),
     /** Publishes a feed that would be held back as empty or shrunk. */
     confirm: z.boolean(),

@@ -5,7 +5,7 @@ import { stores } from '../catalog/tables';
 import type { Database } from '../database/connect';
 import { lexiconColumns } from './rows/kinds';
 import { lockStore, tryLockStore, type StoreRow } from './stores/lock';
-import { announceChange, inTransaction, type Session } from './transaction';
+import { inTransaction, type Session } from './transaction';
 
 type Described = Parameters<typeof lexiconColumns>[0] & Record<string, unknown> & { id: string };
 
@@ -43,7 +43,6 @@ export async function reclassifyStore(tx: Session, store: StoreRow): Promise<Sto
     revision: store.revision + Number(hasChanged),
   };
   await tx.update(stores).set(after).where(eq(stores.id, store.id));
-  if (hasChanged) await announceChange(tx, store.id);
   return { ...store, ...after };
 }
 

@@ -6,6 +6,7 @@ type RefusalCode =
   | 'missing-column'
   | 'missing-store'
   | 'wrong-currency'
+  | 'ambiguous'
   | 'bad-feed'
   | 'bad-picture'
   | 'outside-folder'

@@ -11,8 +11,10 @@ export interface Source {
   reading?: { encoding: string | null; mapping: Record<string, string> };
 }
 
+export const shelfSource = 'shelf';
+
 export function sourceName({ source }: ImportOptions, isDated: boolean): string {
-  return source ?? (isDated ? 'flyer' : 'shelf');
+  return source ?? (isDated ? 'flyer' : shelfSource);
 }
 
 /** The sources that an import has something to say for. */
@@ -22,7 +24,10 @@ export class Sources {
   constructor(private readonly options: ImportOptions) {}
 
   of(store: OpenStore, isDated: boolean): Source {
-    const name = sourceName(this.options, isDated);
+    return this.add({ store, name: sourceName(this.options, isDated) });
+  }
+
+  add({ store, name }: Pick<Source, 'store' | 'name'>): Source {
     const key = `${store.searchKey} ${name}`;
     const source = this.byName.get(key) ?? { id: idIn(store.id, 'source', name), name, store };
     this.byName.set(key, source);

@@ -25,11 +25,6 @@ export async function inTransaction<T>(
   }
 }
 
-/** Tells every server instance, once the transaction commits. */
-export async function announceChange(tx: Session, storeId: string): Promise<void> {
-  await tx.execute(sql`select pg_notify('catalog_changed', ${storeId})`);
-}
-
 /** For `column = ${anyOf(ids)}`. */
 export function anyOf(ids: readonly string[]): SQL {
   return sql`any(${sql.param(ids)}::uuid[])`;

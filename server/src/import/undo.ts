@@ -7,7 +7,7 @@ import { refreshPriorLows } from './publish/history';
 import { redoKinds } from './reclassify';
 import { orRefusal, Refused } from './refusal';
 import { lockKnownStore } from './stores/lock';
-import { announceChange, inTransaction, type Session } from './transaction';
+import { inTransaction, type Session } from './transaction';
 
 type SourceRow = typeof sources.$inferSelect;
 
@@ -31,7 +31,7 @@ async function restoreOffers(tx: Session, { id, storeId }: SourceRow, revision: 
 }
 
 async function restore(tx: Session, row: SourceRow, { revision, flyers, source }: UndoPoint) {
-  if (revision !== null) await restoreOffers(tx, row, revision);
+  await restoreOffers(tx, row, revision);
   await tx
     .delete(replacedOffers)
     .where(and(eq(replacedOffers.storeId, row.storeId), eq(replacedOffers.sourceId, row.id)));
@@ -67,17 +67,14 @@ async function undo(tx: Session, storeName: string, sourceName?: string): Promis
 
   await tx.execute(sql`create temporary table changes (product_id uuid) on commit drop`);
   for (const source of last) if (source.undo) await restore(tx, source, source.undo);
-  if (last.some((source) => source.undo?.revision)) {
-    await tx.execute(sql`analyze changes`);
-    await refreshPriorLows(tx);
-    // The offers that came back may have their kinds from an earlier release.
-    await redoKinds(tx, store);
-    await tx
-      .update(stores)
-      .set({ revision: store.revision + 1 })
-      .where(eq(stores.id, store.id));
-  }
-  await announceChange(tx, store.id);
+  await tx.execute(sql`analyze changes`);
+  await refreshPriorLows(tx);
+  // The offers that came back may have their kinds from an earlier release.
+  await redoKinds(tx, store);
+  await tx
+    .update(stores)
+    .set({ revision: store.revision + 1 })
+    .where(eq(stores.id, store.id));
   return last.map(({ name, changedAt }) => ({ source: name, importedAt: changedAt }));
 }
 

@@ -40,6 +40,8 @@ export function importCommand(clock: Clock): Command {
     .option('--valid-to <day>', "the last day, in place of the file's")
     .option('--map <field=column>', 'the column that holds a field; repeatable', addMapping)
     .option('--encoding <name>', 'for text that is not UTF-8, such as windows-1252')
+    .option('--cents', 'read 199 as 1.99')
+    .option('--no-cents', 'read 199 as 199.00, even where most prices look like that')
     .option('--dry-run', 'show what would happen, and publish nothing')
     .option('--confirm', 'publish a feed that is empty or has shrunk sharply')
     .option('--skipped <file>', 'write every skipped row to a CSV file', fromCallersFolder)

@@ -47,8 +47,9 @@ export function isCurrency(code: string): boolean {
 
 /** The currencies that a sign or code may stand for, the likeliest first. None for another word. */
 export function currenciesOf(sign: string): readonly string[] {
-  const code = sign.toUpperCase();
-  return signs.get(sign.toLowerCase()) ?? (codes.has(code) ? [code] : []);
+  return (
+    signs.get(sign) ?? signs.get(sign.toLowerCase()) ?? [sign.toUpperCase()].filter(isCurrency)
+  );
 }
 
 /** As in "85p" and "99¢". */

@@ -20,13 +20,18 @@ const shape = new RegExp(
   String.raw`^(?:([A-Z]{3}) )?(?:(${sign})(?:(?<=\p{L})\.)? ?)?([.,]?\d(?:[\d.,'’ ]*\d)?)([.,][-–—]{1,2})?(?: ?(${sign})\.?)?$`,
   'u',
 );
-const plain = /^\d+(?:[.,]\d+)?$/;
+const scientific = /^\d(?:[.,]\d+)?e[+-]0?\d$/i;
+const plain = /^([£$€])?(\d+(?:[.,]\d+)?)$/;
 
 /** Parts a price into its figure and its currency signs. Null for anything else. */
 export function splitPrice(text: string): { figure: string; signs: string[] } | null {
-  if (plain.test(text)) return { figure: text, signs: [] };
+  const [, usualSign, usualFigure] = plain.exec(text) ?? [];
+  if (usualFigure) return { figure: usualFigure, signs: usualSign ? [usualSign] : [] };
   if (text.length > 60) return null;
-  const [, code, before, figure, dash, after] = shape.exec(text.replace(label, '')) ?? [];
+  if (scientific.test(text))
+    return { figure: Number(text.replace(',', '.')).toFixed(4), signs: [] };
+  const [, code, before, figure, dash, after] =
+    shape.exec(text.normalize('NFKC').replace(label, '')) ?? [];
   const signs = [code, before, after].filter((found) => found !== undefined);
   if (!figure || signs.some((found) => currenciesOf(found).length === 0)) return null;
   return { figure: dash ? `${figure}${dash.charAt(0)}00` : figure, signs };

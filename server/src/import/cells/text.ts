@@ -1,9 +1,11 @@
-const untidy = /[^!-~ ]|^ | $| {2}/;
+import { stripVTControlCharacters } from 'node:util';
+
+const untidy = /[^!-~ ¡-ſ€’–]|^ | $| {2}/;
 
 /** One line of text, with single spaces and nothing that is invisible or that PostgreSQL refuses. */
 export function tidy(text: string): string {
   if (!untidy.test(text)) return text;
-  return text
+  return stripVTControlCharacters(text)
     .replace(/[\u200b\ufeff\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -17,14 +17,14 @@ export function headerKey(header: string): string {
     .replace(/[^a-z\d]/g, '');
 }
 
-const of = '(?:products?|produkt|item|article|artikel|art|offer|deal|prod|sku)';
+const of = '(?:products?|produkt|item|article|artikel|art|prod|sku)';
+const ofPack = `(?:${of}|variant|variants0)`;
 const price = '(?:prices?|pricing|preis)';
 const figure = '(?:amount|value|numeric|num|text|raw|str|string|formatted|brutto|gross)?';
 /** "Sale price", and `price.sale` as nested records have it. */
 const priced = (words: string) =>
-  `${of}?(?:${price}?(?:${words})s?${price}|${price}(?:${words}))${figure}`;
-const period =
-  '(?:valid|validity|offer|promo|promotion|sale|deal|flyer|price|gultig|aktions?|angebots?)';
+  `${ofPack}?(?:${price}?(?:${words})s?${price}|${price}(?:${words}))${figure}`;
+const period = '(?:valid|validity|offer|promo|promotion|sale|deal|flyer|gultig|aktions?|angebots?)';
 
 /** Whole headers for each field, the most telling first: English, German, then Croatian. */
 const headers: Record<Field, string[]> = {
@@ -33,14 +33,17 @@ const headers: Record<Field, string[]> = {
     'handler|supermarkt|markt|geschaft|laden|kette',
   ],
   id: [
-    `${of}?id`,
+    `${of}id`,
     `\\w*sku|${of}(?:code|number|no|nr|num|nummer)|stockcode|sifra(?:proizvoda|artikla)?`,
+    'id|offerid',
   ],
   name: [
     `${of}(?:name|title|titel|bezeichnung)`,
-    'names?|title|titel|bezeichnung|(?:display|full)name|naziv(?:proizvoda|artikla)?',
+    'names?|bezeichnung|naziv(?:proizvoda|artikla)?',
+    'title|titel|(?:display|full)name',
     `${of}(?:description|desc|text|beschreibung)`,
     'product|produkt|item|article|artikel|ware',
+    '(?:offer|deal)(?:name|title)',
     'description|beschreibung',
   ],
   brand: [`${of}?(?:brands?|marken?)(?:name)?|marka(?:proizvoda)?`, 'manufacturer|hersteller'],
@@ -57,7 +60,7 @@ const headers: Record<Field, string[]> = {
     priced(
       'current|now|final|selling|actual|new|shelf|verkauf|aktueller|neuer|neu|end|einzel|brutto|vk',
     ),
-    `${of}?${price}${price}?${figure}|(?:formatted|display|raw)price`,
+    `${ofPack}?${price}${price}?${figure}|(?:formatted|display|raw)price`,
     'retailprice|now|vk|vkbrutto|mpc|maloprodajnacijena|cijena',
   ],
   sale_price: [
@@ -97,15 +100,15 @@ const headers: Record<Field, string[]> = {
     `${of}?(?:barcodes?|(?:ean|gtin|upc)(?:8|12|13|14|code|nummer|nr)?|eangtin|gtinean|strichcode|barkod)`,
   ],
   image: [
-    `(?:${of}|main)?(?:images?|img|picture|photo|bild|foto)(?:url|link|src)?`,
+    `(?:${of}|main)?(?:images?0?|img|picture|photo|bild|foto)(?:url|link|src)?`,
     'thumbnail(?:url)?',
   ],
   valid_from: [
-    `${period}(?:from|start|starts|von|vom|ab|beginn)(?:date)?`,
+    `(?:price)?${period}(?:from|start|starts|von|vom|ab|beginn)(?:date)?|pricestartdate`,
     'start(?:date|datum|s|sat)?|date(?:from|start)|from(?:date)?|von|beginn',
   ],
   valid_to: [
-    `(?:price)?${period}(?:to|until|till|through|thru|end|ends|bis|ende)(?:date)?`,
+    `(?:price)?${period}(?:to|until|till|through|thru|end|ends|bis|ende)(?:date)?|priceenddate`,
     'end(?:date|datum|s|sat|e)?|date(?:to|end)|to(?:date)?|until|expires|bis',
   ],
   dates: [`${period}(?:dates|period|zeitraum)|dates|validity|gultigkeit|zeitraum`],

@@ -1,3 +1,4 @@
+import { splitPrice } from '../cells/price';
 import { cellText, tidy } from '../cells/text';
 import { headerReach, type Cell, type Line, type Sheet } from '../files/sheet';
 import { limits, overLimit } from '../limits';
@@ -5,18 +6,22 @@ import { Refused } from '../refusal';
 import { fields, priceFields, type Field } from './fields';
 import { findColumns, hasPrice, isOfferHeader, type FoundColumns, type Mappings } from './find';
 
-/** A sheet whose columns are known. */
-export interface Table extends FoundColumns {
-  name: string;
+export interface Layout extends FoundColumns {
   header: string[];
   /** How many cells a sound row has at most. */
   width: number;
-  rows: () => AsyncIterable<Row[]>;
+}
+
+/** A sheet whose columns are known. */
+export interface Table extends Layout {
+  name: string;
+  /** The lines below the header that hold anything. */
+  lines: () => AsyncIterable<Line[]>;
 }
 
 export class Row {
   constructor(
-    readonly table: Table,
+    readonly table: Layout,
     readonly line: Line,
   ) {}
 
@@ -24,15 +29,20 @@ export class Row {
   cell(field: Field): Cell {
     const place = this.table.columns[field];
     const cell = place === undefined ? '' : (this.line.cells[place] ?? '');
-    return typeof cell === 'number' ? cell : cellText(cell);
+    return cell === '' || typeof cell === 'number' ? cell : cellText(cell);
   }
 
   text(field: Field): string {
     return String(this.cell(field));
   }
+
+  /** The cell and its header, for a message. */
+  quote(field: Field): string {
+    return `${headerOf(this.table, field)} "${this.text(field).slice(0, 80)}"`;
+  }
 }
 
-export function headerOf(table: Table, field: Field): string {
+export function headerOf(table: Layout, field: Field): string {
   return table.header[table.columns[field] ?? -1] ?? '';
 }
 
@@ -74,7 +84,12 @@ export async function findTable(sheet: Sheet, mappings: Mappings): Promise<Table
     lines.toSorted((a, b) => filled(b) - filled(a))[0];
   if (!top) return null;
 
-  const header = namesIn(top);
+  // Columns may be mapped by number in a file whose first line is already an offer.
+  const { price = -1 } = findColumns(namesIn(top), mappings).columns;
+  const isHeadless =
+    splitPrice(namesIn(top)[price] ?? '') !== null &&
+    /^\d+$/.test({ ...mappings.remembered, ...mappings.given }.name ?? '');
+  const header = namesIn(top).map((name, at) => (isHeadless ? String(at + 1) : name));
   const fault = faultOf(header, mappings);
   if (fault) {
     const names = header.filter(Boolean).join(', ').slice(0, 1000);
@@ -84,17 +99,18 @@ export async function findTable(sheet: Sheet, mappings: Mappings): Promise<Table
   const widths = lines.slice(lines.indexOf(top) + 1).map(({ cells }) => cells.length);
   // Files that were joined, or printed by the page, repeat their header.
   const isRow = ({ number, cells }: Line) =>
-    number > top.number && cells.some(isFilled) && top.cells.some((name, at) => name !== cells[at]);
-  const table: Table = {
+    number >= top.number &&
+    cells.some(isFilled) &&
+    (isHeadless || top.cells.some((name, at) => name !== cells[at]));
+  return {
     ...findColumns(header, mappings),
     name: sheet.name,
     header,
     width: Math.max(header.length, Math.min(...widths)),
-    async *rows() {
+    async *lines() {
       for await (const batch of sheet.read()) {
-        yield batch.filter(isRow).map((line) => new Row(table, line));
+        yield batch.filter(isRow);
       }
     },
   };
-  return table;
 }

@@ -6,9 +6,25 @@ import type { ImportOptions } from '../options';
 import { Refused } from '../refusal';
 import { feedSchema, type FeedFlyer, type FeedStore } from './schema';
 
-export function readFeed(document: Tree, path: string, name: string): FeedStore[] {
+export function readFeed(
+  document: Tree,
+  path: string,
+  name: string,
+  { validFrom, validTo }: ImportOptions,
+): FeedStore[] {
   const { data, error } = feedSchema.safeParse(document);
-  if (data) return data.stores.map((store) => ({ ...store, folder: dirname(path) }));
+  const redated = (flyer: FeedFlyer) => ({
+    ...flyer,
+    valid_from: validFrom ?? flyer.valid_from,
+    valid_to: validTo ?? flyer.valid_to,
+  });
+  if (data) {
+    return data.stores.map((store) => ({
+      ...store,
+      flyers: store.flyers.map(redated),
+      folder: dirname(path),
+    }));
+  }
   const faults = error.issues
     .slice(0, 3)
     .map((issue) => `${z.core.toDotPath(issue.path)}: ${issue.message}`);

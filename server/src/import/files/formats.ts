@@ -31,7 +31,8 @@ export async function parseFile(
   if (/^utf-?8$/i.test(encoding) && (!isUtf8(bytes) || start.slice(0, 2).includes('\0'))) {
     throw wrongEncoding(name, bytes);
   }
-  if (/^\s*\{.*\}[ \t]*[\r\n]\s*\{/.test(start) || /\.(?:jsonl|ndjson)$/i.test(name)) {
+  const linesStart = /\.(?:jsonl|ndjson)$/i.test(name) ? /^\s*\{./ : /^\s*\{.*\}[ \t]*[\r\n]\s*\{/;
+  if (linesStart.test(start)) {
     return { sheets: [await readJsonLines(file)] };
   }
   const isXml = /^\s*</.test(start);
@@ -41,6 +42,6 @@ export async function parseFile(
 
   if (bytes.length > limits.documentBytes) throw overLimit(name, limits.documentBytes, 'bytes');
   const document = isXml ? parseXml(file) : parseJson(iconv.decode(bytes, encoding), name);
-  if (isTree(document) && typeof document.feed === 'number') return { feed: document };
+  if (isTree(document) && 'feed' in document && 'stores' in document) return { feed: document };
   return { sheets: [findRecords(document, name, isHeader)] };
 }

@@ -1,3 +1,4 @@
+import { Memo } from '@grocery/core/memo';
 import { limits, overLimit } from '../limits';
 import { inBatches, type Cell, type IsHeader, type Line, type Sheet } from './sheet';
 
@@ -27,8 +28,8 @@ export function flatten(record: unknown, file: string): Flat {
   function visit(value: unknown, path: string, depth: number): void {
     checkDepth(depth, file);
     if (Array.isArray(value)) {
-      if (value.every(isCell)) flat.set(path, value.join(' | '));
-      else visit(value[0], path, depth + 1);
+      if (!value.every(isCell)) visit(value[0], `${path}.0`, depth + 1);
+      else if (value.length > 0) flat.set(path, value.join(' | '));
     } else if (isTree(value)) {
       for (const key in value)
         visit(value[key], path && key ? `${path}.${key}` : path + key, depth + 1);
@@ -81,13 +82,19 @@ function sharedValues(wrapper: Tree): Tree {
 export function findRecords(document: unknown, file: string, isHeader: IsHeader): Sheet {
   const offers: Tree[][] = [];
   let longestOther: Tree[] = [];
+  const verdicts = new Memo<string, boolean>(1000);
+  function isOffer(tree: Tree): boolean {
+    const names = Object.keys(tree).filter((name) => isCell(tree[name]) || name === 'price');
+    return names.length <= limits.columns && verdicts.get(names.join(), () => isHeader(names));
+  }
+
   function visit(value: unknown, shared: Tree, depth: number): void {
     checkDepth(depth, file);
     if (isTree(value)) {
       const below = { ...shared, ...sharedValues(value) };
       const children = Object.values(value);
       // Records may be keyed by their ids, and XML cannot mark a list of one.
-      const alone = children.filter(isTree).filter((child) => isHeader(Object.keys(child)));
+      const alone = children.filter(isTree).filter(isOffer);
       if (alone.length > 0) visit(alone, below, depth);
       const taken = new Set<unknown>(alone);
       for (const child of children) if (!taken.has(child)) visit(child, below, depth + 1);
@@ -102,6 +109,6 @@ export function findRecords(document: unknown, file: string, isHeader: IsHeader)
       }
     }
   }
-  visit(isTree(document) && isHeader(Object.keys(document)) ? [document] : document, {}, 0);
+  visit(isTree(document) && isOffer(document) ? [document] : document, {}, 0);
   return recordSheet(file, offers.length > 0 ? offers.flat() : longestOther);
 }

@@ -13,7 +13,7 @@ interface CanvasFactory {
   create: (
     width: number,
     height: number,
-  ) => { canvas: { toBuffer: (type: 'image/png') => Buffer } };
+  ) => { canvas: RenderOptions['canvas'] & { toBuffer: (type: 'image/png') => Buffer } };
 }
 
 async function render(document: PDFDocumentProxy, page: PDFPageProxy): Promise<Buffer> {
@@ -23,7 +23,7 @@ async function render(document: PDFDocumentProxy, page: PDFPageProxy): Promise<B
   const pixels = (length: number) => Math.max(1, Math.round(length));
   const factory = document.canvasFactory as CanvasFactory;
   const { canvas } = factory.create(pixels(viewport.width), pixels(viewport.height));
-  await page.render({ canvas, viewport } satisfies RenderOptions).promise;
+  await page.render({ canvas, viewport }).promise;
   page.cleanup();
   return canvas.toBuffer('image/png');
 }

@@ -9,6 +9,8 @@ import { saveFlyers } from './flyers';
 import { recordEndedPrices, refreshPriorLows } from './history';
 import { allColumns, carriedColumns, columnList, statedColumns } from './columns';
 
+const manyOffers = 5000;
+
 const revisionOf = ({ source }: Plan) => source.store.revision + 1;
 
 async function writeOffers({ tx, now }: Run, plans: Plan[]): Promise<void> {
@@ -47,13 +49,20 @@ async function writeOffers({ tx, now }: Run, plans: Plan[]): Promise<void> {
   await tx.execute(sql`
     insert into offers (${written}, changed_revision, changed_at)
     select ${values}, t.revision, ${now} from ${staged} where c.change = 'added'`);
+
+  if (plans.reduce((sum, { counts }) => sum + counts.added, 0) < manyOffers) return;
+  // Searches would be slow, and badly planned, until autovacuum came round.
+  await tx.execute(sql`select gin_clean_pending_list('offers_search')`);
+  await tx.execute(
+    sql`analyze (skip_locked) offers (id, store_id, source_id, product_id, valid_from, valid_to, search)`,
+  );
 }
 
 async function writeSource({ tx, now }: Run, plan: Plan): Promise<void> {
   const { id, name, store, reading } = plan.source;
   const [before] = await tx.select().from(sources).where(eq(sources.id, id));
   const undo: UndoPoint = {
-    revision: plan.changesOffers ? revisionOf(plan) : null,
+    revision: revisionOf(plan),
     flyers: plan.flyersBefore,
     source: before
       ? {
@@ -76,10 +85,10 @@ async function writeSource({ tx, now }: Run, plan: Plan): Promise<void> {
     .values({ id, name, storeId: store.id, ...change })
     .onConflictDoUpdate({
       target: sources.id,
-      set: plan.changesOffers || plan.flyersAfter ? change : renewal,
+      set: plan.hasChanges ? change : renewal,
     });
   if (plan.flyersAfter) await saveFlyers(tx, id, plan.flyersAfter);
-  if (plan.changesOffers) {
+  if (plan.hasChanges) {
     await tx
       .update(stores)
       .set({ revision: revisionOf(plan) })
@@ -89,7 +98,7 @@ async function writeSource({ tx, now }: Run, plan: Plan): Promise<void> {
 
 /** Carries out the plans. An offer that has not changed is not written. */
 export async function apply(run: Run, plans: Plan[]): Promise<void> {
-  const changing = plans.filter(({ changesOffers }) => changesOffers);
+  const changing = plans.filter(({ hasChanges }) => hasChanges);
   if (changing.length > 0) await writeOffers(run, changing);
   for (const plan of plans) await writeSource(run, plan);
   run.onProgress('Publishing', 3, 4);

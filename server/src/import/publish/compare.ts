@@ -3,7 +3,7 @@ import type { Day } from '@grocery/core/catalog/day';
 import type { Flyer } from '@grocery/core/catalog/flyer';
 import { sql } from 'drizzle-orm';
 import type { SourceReport } from '../report';
-import type { Source } from '../sources';
+import { shelfSource, type Source } from '../sources';
 import { anyOf, type Session } from '../transaction';
 import { carriedColumns, columnList, statedColumns } from './columns';
 import { replacedPeriods } from './coverage';
@@ -13,7 +13,7 @@ import { loadFlyers, replacedFlyers, withoutHotspotsOf } from './flyers';
 export interface Plan {
   source: Source;
   counts: SourceReport;
-  changesOffers: boolean;
+  hasChanges: boolean;
   flyersBefore: Flyer[];
   /** Null where they stay as they are. */
   flyersAfter: Flyer[] | null;
@@ -41,16 +41,15 @@ async function countPeriods(tx: Session, sources: Source[]): Promise<Period[]> {
   return rows;
 }
 
-function periodsToReplace(periods: Period[], hasFlyers: boolean): Period[] {
+function periodsToReplace(source: Source, periods: Period[], hasFlyers: boolean): Period[] {
   const isEmptied = !hasFlyers && periods.every(({ incoming }) => incoming === 0);
-  if (isEmptied) return periods;
+  const undated = periods.filter(({ validTo, incoming }) => !validTo && incoming > 0);
+  // A shelf list is whole, so a sale that it no longer names is over.
+  if (isEmptied || (source.name === shelfSource && undated.length > 0)) return periods;
   const dated = periods.flatMap(({ validFrom, validTo, ...rest }) =>
     validFrom && validTo ? [{ ...rest, validFrom, validTo }] : [],
   );
-  return [
-    ...periods.filter(({ validTo, incoming }) => !validTo && incoming > 0),
-    ...replacedPeriods(dated),
-  ];
+  return [...undated, ...replacedPeriods(dated)];
 }
 
 /** Fills the temporary table `changes` with each offer that is added, changed or withdrawn. */
@@ -133,7 +132,9 @@ export async function compare(
   await findChanges(
     tx,
     sources,
-    sides.flatMap(({ periods, incoming }) => periodsToReplace(periods, incoming.length > 0)),
+    sides.flatMap(({ source, periods, incoming }) =>
+      periodsToReplace(source, periods, incoming.length > 0),
+    ),
     sides.flatMap(({ before, incoming }) => replacedFlyers(before, incoming).map(({ id }) => id)),
   );
   const { rows } = await tx.execute<{ id: string; change: string; count: number }>(
@@ -149,11 +150,12 @@ export async function compare(
       .map(({ validTo }) => validTo ?? source.store.today)
       .sort()
       .at(-1);
+    const after = await flyersAfter(tx, before, incoming);
     plans.push({
       source,
-      changesOffers: own.length > 0,
+      hasChanges: own.length > 0 || after !== null,
       flyersBefore: before,
-      flyersAfter: await flyersAfter(tx, before, incoming),
+      flyersAfter: after,
       counts: {
         store: source.store.name,
         source: source.name,

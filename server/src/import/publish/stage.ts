@@ -1,29 +1,28 @@
+import { availableParallelism } from 'node:os';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { from as copyFrom } from 'pg-copy-streams';
+import { Piscina } from 'piscina';
 import { fields } from '../columns/fields';
-import { headerOf, type Row } from '../columns/table';
+import { headerOf } from '../columns/table';
 import type { SurveyedTable } from '../delivery';
 import type { PlacedFlyers } from '../feed/flyers';
-import { webAddress } from '../pictures/address';
+import type { Line } from '../files/sheet';
 import { saveOfferPictures } from '../pictures/offers';
 import type { FileReport } from '../report';
-import { readRow } from '../rows/offer';
-import { Skip } from '../rows/skip';
-import { styleOf, type RowStyle } from '../rows/style';
+import { refuseIfLikeCents } from '../rows/style';
 import type { Run } from '../run';
 import type { Sources } from '../sources';
 import type { OpenStores } from '../stores/open';
-import { fileColumns, stagedRow, stagingColumns } from './staged-row';
+import { fileColumns, stagingColumns } from './staged-row';
+import { createStager, sampleSize, type StagedBatch, type StagingJob } from './stager';
 
 interface Targets {
   stores: OpenStores;
   sources: Sources;
   flyers: PlacedFlyers;
 }
-
-const sampleSize = 5;
-const noStore = new Skip('no-store', 'it names no store');
 
 function fileReport({ table, survey }: SurveyedTable): FileReport {
   const used = new Set(Object.values(table.columns));
@@ -37,48 +36,65 @@ function fileReport({ table, survey }: SurveyedTable): FileReport {
   };
 }
 
-/** Gives the function that turns one of a table's rows into staged text, or reports it as skipped. */
-async function prepare(run: Run, surveyed: SurveyedTable, targets: Targets) {
-  const { table, survey, flyer, folder, encoding } = surveyed;
-  const readers = new Map<string, { style: RowStyle; pictures: Map<string, string> }>();
+async function prepareJob(
+  run: Run,
+  surveyed: SurveyedTable,
+  targets: Targets,
+): Promise<StagingJob> {
+  const { table, survey, flyer, folder } = surveyed;
+  const { options } = run;
+  const stores: StagingJob['stores'] = new Map();
   for (const [text, { name, clues }] of surveyed.stores) {
     const store = targets.stores.get(name.toLowerCase());
     if (!store) continue;
-    const pictures = await saveOfferPictures(run, store.id, folder, clues.picturePaths);
-    readers.set(text, { style: styleOf(table, survey, store), pictures });
-  }
-
-  const report = fileReport(surveyed);
-  const tableNumber = run.report.files.push(report) - 1;
-  const reading = { encoding, mapping: table.mapping };
-  const flyerId = (flyer && targets.flyers.get(flyer)?.id) ?? null;
-  const rules = {
-    override: run.options,
-    fallback: { validFrom: flyer?.valid_from, validTo: flyer?.valid_to },
-    needsPrice: !flyer,
-  };
-
-  function skip(line: number, { code, reason }: Skip): string {
-    run.report.skipped.push({ file: table.name, line, code, reason });
-    return '';
-  }
-
-  return (row: Row): string => {
-    const line = row.line.number;
-    const reader = readers.get(row.text('store'));
-    if (!reader) return skip(line, noStore);
-    const { store } = reader.style;
-    const staged = readRow(row, reader.style, rules).map((offer) => {
-      if (offer instanceof Skip) return skip(line, offer);
-      if (report.sample.length < sampleSize)
-        report.sample.push({ ...offer, line, store: store.name });
-      const source = targets.sources.of(store, offer.validTo !== null);
-      source.reading = reading;
-      const imageUrl = webAddress(offer.image) ?? reader.pictures.get(offer.image) ?? null;
-      return stagedRow(offer, { source, flyerId, imageUrl, tableNumber, line });
+    if (options.cents === undefined) refuseIfLikeCents(table, survey, store.currency);
+    stores.set(text, {
+      store,
+      pictures: await saveOfferPictures(run, store.id, folder, clues.picturePaths),
     });
-    return staged.join('');
+  }
+  const { header, columns, mapping, width } = table;
+  const fallback = { validFrom: flyer?.valid_from, validTo: flyer?.valid_to };
+  return {
+    layout: { header, columns, mapping, width },
+    survey: { marks: survey.marks, orders: survey.orders },
+    stores,
+    options,
+    rules: { override: options, fallback, needsPrice: !flyer },
+    flyerId: (flyer && targets.flyers.get(flyer)?.id) ?? null,
+    tableNumber: run.report.files.length,
   };
+}
+
+/** Each thread builds its own lexicon, which costs as much as reading a small table. */
+const rowsWorthThreads = 50_000;
+const maxThreads = 3;
+
+async function* stagedBatches(
+  { table, survey }: SurveyedTable,
+  job: StagingJob,
+): AsyncGenerator<StagedBatch> {
+  if (survey.rows < rowsWorthThreads) {
+    const stage = createStager(job);
+    // The file is in memory, so nothing else would give the socket its turn.
+    for await (const lines of table.lines()) yield await setImmediate(stage(lines));
+    return;
+  }
+  const threads = Math.min(maxThreads, availableParallelism());
+  const pool = new Piscina<Line[], StagedBatch>({
+    filename: new URL('./stager-thread.js', import.meta.url).href,
+    workerData: job,
+    minThreads: threads,
+    maxThreads: threads,
+    concurrentTasksPerWorker: 2,
+  });
+  try {
+    yield* Readable.from(table.lines()).map((lines: Line[]) => pool.run(lines), {
+      concurrency: threads * 4,
+    });
+  } finally {
+    await pool.destroy();
+  }
 }
 
 /** Streams every row into the temporary table `incoming`. */
@@ -96,20 +112,22 @@ export async function stageOffers(
 
   const total = tables.reduce((sum, { survey }) => sum + survey.rows, 0);
   let done = 0;
+  async function* copyText(surveyed: SurveyedTable, job: StagingJob) {
+    const report = fileReport(surveyed);
+    const reading = { encoding: surveyed.encoding, mapping: job.layout.mapping };
+    run.report.files.push(report);
+    for await (const batch of stagedBatches(surveyed, job)) {
+      report.sample.push(...batch.sample.slice(0, sampleSize - report.sample.length));
+      for (const row of batch.skipped) run.report.skipped.push({ file: report.file, ...row });
+      for (const source of batch.sources) targets.sources.add(source).reading = reading;
+      run.onProgress('Reading offers', (done += batch.rows), total);
+      if (batch.text) yield batch.text;
+    }
+  }
+
   for (const surveyed of tables) {
-    const toText = await prepare(run, surveyed, targets);
-    await pipeline(
-      async function* () {
-        for await (const rows of surveyed.table.rows()) {
-          const text = rows.map(toText).join('');
-          if (text) yield text;
-          run.onProgress('Reading offers', (done += rows.length), total);
-          // The file is in memory, so nothing else would give the socket its turn.
-          await setImmediate();
-        }
-      },
-      client.query(copyFrom('copy incoming from stdin')),
-    );
+    const job = await prepareJob(run, surveyed, targets);
+    await pipeline(copyText(surveyed, job), client.query(copyFrom('copy incoming from stdin')));
   }
   await client.query(
     'analyze incoming (id, store_id, source_id, product_id, valid_from, valid_to)',

@@ -10,6 +10,8 @@ import type { RowStyle } from './style';
 export interface StatedDays {
   validFrom: Day | null;
   validTo: Day | null;
+  /** False for a shelf list's rows, though a sale or a coming price among them has a last day. */
+  isDated: boolean;
 }
 
 export interface DayRules {
@@ -29,7 +31,7 @@ function readEnd(row: Row, range: Field, end: 'first' | 'last', style: RowStyle)
     text = end === 'first' ? first : last;
   }
   const day = style.day(text, end);
-  return day instanceof Skip ? day.at(row, field) : day;
+  return day instanceof Skip ? day.at(row.quote(field)) : day;
 }
 
 export function readDays(
@@ -49,7 +51,7 @@ export function readDays(
   }
   // As a shelf price, it would push out today's before its own day came.
   if (validFrom && !validTo && validFrom > style.store.today) {
-    return { validFrom, validTo: addDays(validFrom, shelfPriceLifeDays - 1) };
+    return { validFrom, validTo: addDays(validFrom, shelfPriceLifeDays - 1), isDated: false };
   }
-  return { validFrom, validTo };
+  return { validFrom, validTo, isDated: validTo !== null && range === 'dates' };
 }

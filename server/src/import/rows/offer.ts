@@ -31,6 +31,8 @@ export interface RowRules extends DayRules {
 const unavailable =
   /^(?:out[ _]?of[ _]?stock|sold[ _]?out|discontinued|unavailable|not available|ausverkauft|nicht (?:verfügbar|lieferbar|vorrätig|auf lager)|false|no|nein|0)$/i;
 
+const sumLine = /^(?:(?:grand |sub)?totals?|(?:gesamt|zwischen)?summe|gesamt):?$/i;
+
 function faultOf(row: Row, name: string): Skip | null {
   const { cells } = row.line;
   const { header, width } = row.table;
@@ -44,10 +46,12 @@ function faultOf(row: Row, name: string): Skip | null {
     );
   }
   if (!name) return new Skip('no-name', 'it has no name');
+  if (sumLine.test(name) && !row.cell('brand') && !row.cell('id')) {
+    return new Skip('bad-row', 'it is the sum of other rows');
+  }
   if (name.length > limits.nameLength) {
     return new Skip('bad-row', `is over the limit of ${limits.nameLength} characters`).at(
-      row,
-      'name',
+      row.quote('name'),
     );
   }
   return unavailable.test(row.text('availability'))
@@ -88,6 +92,7 @@ function readOffer(
     isSizeStated: pack.isSizeStated,
     validFrom: days.validFrom,
     validTo: days.validTo,
+    isDated: days.isDated,
     category: orNull(row.text('category')),
     themes: readList(row.text('themes').toLowerCase()),
     keywords: readList(row.text('keywords')),

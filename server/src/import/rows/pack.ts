@@ -2,6 +2,7 @@ import type { Amount } from '@grocery/core/catalog/measure';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { readPack, splitPerMeasure } from '@grocery/core/catalog/size';
 import { readSize } from '@grocery/core/catalog/size-text';
+import { readMeasure } from '../cells/measure';
 import { readFigure, readExactPrice } from '../cells/price';
 import type { Row } from '../columns/table';
 import type { Prices } from './prices';
@@ -10,12 +11,22 @@ import type { RowStyle } from './style';
 
 const short = (text: string) => (text.length > 200 ? '' : text);
 
+const usualMeasure = /^(?:per |pro |je |\/)?(?:1 ?)?(?:kg|l|litre|liter|lb|oz|100 ?(?:g|ml))$/i;
+
+/** A "kg" that only goes with a unit price, or with the size in the name, is not "sold by weight". */
+function isMereMeasure(row: Row, unit: string, name: string, { store }: RowStyle): boolean {
+  if (!usualMeasure.test(unit)) return false;
+  return (
+    row.text('unit_price') !== '' ||
+    (!('size' in row.table.columns) && readSize(name, store.locale) !== null)
+  );
+}
+
 /** The size as one text, where a file spreads it over a number and a unit. */
 function sizeTextOf(row: Row, name: string, style: RowStyle): string {
   const size = short(row.text('size'));
   const unit = short(row.text('unit'));
-  // Beside a unit price, a bare "kg" is that price's measure and does not mean "sold by weight".
-  if (!size) return row.cell('unit_price') ? '' : unit;
+  if (!size) return isMereMeasure(row, unit, name, style) ? '' : unit;
   if (!/^[\d.,]+$/.test(size)) return size.replace(/^[.,]/, '0$&');
   if (/\d/.test(unit)) return unit;
 
@@ -46,8 +57,9 @@ function unitPriceIn(row: Row, style: RowStyle): { price: number; per: Amount } 
   const text = short(cell ? String(cell) : row.text('size'));
   if (!text) return null;
   const parts = splitPerMeasure(text, locale);
-  const unit = splitPerMeasure(`1/${short(row.text('unit'))}`, locale)?.per;
-  const per = parts?.per ?? column.per ?? (unit?.measure === 'piece' ? null : unit);
+  const unit = row.text('unit');
+  const per =
+    parts?.per ?? column.per ?? (usualMeasure.test(unit) ? readMeasure(unit, locale) : null);
   const price = readExactPrice(parts?.priceText ?? cell, column);
   return per && !(price instanceof Skip) ? { price, per } : null;
 }

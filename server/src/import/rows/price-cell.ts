@@ -48,7 +48,7 @@ export function readPriceCell(row: Row, field: Field, style: RowStyle): PriceCel
   const isWording = field === 'promotion';
   if (!text || (isWording && flag.test(text))) return emptyCell;
   if (text.length > limits.nameLength) {
-    return isWording ? emptyCell : new Skip('bad-price', 'is not a price').at(row, field);
+    return isWording ? emptyCell : new Skip('bad-price', 'is not a price').at(row.quote(field));
   }
 
   const { currency } = style.store;
@@ -59,5 +59,5 @@ export function readPriceCell(row: Row, field: Field, style: RowStyle): PriceCel
   if (promotion && (isWording || promotion.rule || dealWording.test(text))) {
     return { ...emptyCell, promotion };
   }
-  return read.at(row, field);
+  return read.at(row.quote(field));
 }

@@ -1,8 +1,9 @@
+import type { Money } from '@grocery/core/catalog/money';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { singlePrice } from '@grocery/core/catalog/promotion';
 import { readPromotion } from '@grocery/core/catalog/promotion-wording';
-import { splitPerMeasure } from '@grocery/core/catalog/size';
-import { checkSign } from '../cells/price';
+import { readMeasure } from '../cells/measure';
+import { checkSign, readPrice } from '../cells/price';
 import type { Field } from '../columns/fields';
 import type { Row } from '../columns/table';
 import { readMultibuy } from './multibuy';
@@ -15,34 +16,37 @@ export type Prices = Pick<
   'price' | 'regularPrice' | 'cardPrice' | 'pricedPer' | 'promotion'
 >;
 
-function readCells(row: Row, style: RowStyle, withSale: boolean) {
-  const faults: Skip[] = [];
-  function read(field: Field, isNeeded: boolean): PriceCell {
-    const cell = readPriceCell(row, field, style);
-    if (!(cell instanceof Skip)) return cell;
-    // A remark where a side price belongs does not put the price itself in doubt.
-    if (isNeeded || cell.code !== 'bad-price') faults.push(cell);
-    return emptyCell;
-  }
-  const sale = withSale ? read('sale_price', /\d/.test(row.text('sale_price'))) : emptyCell;
-  const listed = read('price', true);
-  const cells = {
-    sale,
-    listed,
-    regular: read('regular_price', listed === emptyCell && sale === emptyCell),
-    card: read('card_price', false),
-    total: read('multibuy_price', false),
-    wording: read('promotion', true),
-  };
-  return faults[0] ?? cells;
+/** A remark where a side price belongs does not put the price itself in doubt. */
+function forgiving(cell: PriceCell | Skip): PriceCell | Skip {
+  return cell instanceof Skip && cell.code === 'bad-price' ? emptyCell : cell;
 }
 
-function measureAfterPrice(row: Row, locale: string) {
-  const text = row
-    .text('price_per')
-    .slice(0, 40)
-    .replace(/^(?:\/|per|pro|je) ?/i, '');
-  return text ? splitPerMeasure(`1/${text}`, locale)?.per : null;
+function readCells(row: Row, style: RowStyle, withSale: boolean) {
+  const listed = readPriceCell(row, 'price', style);
+  if (listed instanceof Skip) return listed;
+  const hasSale = withSale && /\d/.test(row.text('sale_price'));
+  const sale = hasSale ? readPriceCell(row, 'sale_price', style) : emptyCell;
+  if (sale instanceof Skip) return sale;
+  const stated = readPriceCell(row, 'regular_price', style);
+  const regular = listed === emptyCell && sale === emptyCell ? stated : forgiving(stated);
+  if (regular instanceof Skip) return regular;
+  const card = forgiving(readPriceCell(row, 'card_price', style));
+  if (card instanceof Skip) return card;
+  const total = forgiving(readPriceCell(row, 'multibuy_price', style));
+  if (total instanceof Skip) return total;
+  const wording = readPriceCell(row, 'promotion', style);
+  return wording instanceof Skip ? wording : { listed, sale, regular, card, total, wording };
+}
+
+const cardWords = String.raw`(?:with |mit )?(?:\S*(?:card|karte)|nectar|member|app)(?: price|[ -]?preis)?:?`;
+const priceWithCard = new RegExp(`^(.+?) ${cardWords}$|^${cardWords} (.+)$`, 'i');
+
+/** As in "£1.50 Clubcard Price". */
+function cardPriceIn(row: Row, field: Field, style: RowStyle): Money | null {
+  const [, before, after] = priceWithCard.exec(row.text(field).slice(0, 60)) ?? [];
+  const figure = before ?? after;
+  const price = figure ? readPrice(figure, style.column(field)) : null;
+  return price instanceof Skip ? null : price;
 }
 
 /** What a row costs. Without `withSale`, what it costs outside the days of its sale price. */
@@ -50,12 +54,15 @@ export function readPrices(row: Row, style: RowStyle, withSale: boolean): Prices
   const { currency, locale } = style.store;
   const sign = row.text('currency');
   const cells =
-    (sign ? checkSign(sign, currency)?.at(row, 'currency') : null) ??
+    (sign ? checkSign(sign, currency)?.at(row.quote('currency')) : null) ??
     readCells(row, style, withSale);
   if (cells instanceof Skip) return cells;
   const { sale, listed, regular, card, total, wording } = cells;
 
-  const isSaleFirst = !row.table.mapping.price || 'sale_price' in row.table.mapping;
+  // A "sale price" above the price is a multibuy's total, or stale. An operator's own choice stands.
+  const { mapping } = row.table;
+  const isSaleFirst =
+    (sale.price ?? 0) < (listed.price ?? 0) && (!mapping.price || 'sale_price' in mapping);
   const candidates = isSaleFirst ? [sale, listed] : [listed, sale];
   const paid = [...candidates, wording, regular].find(({ price }) => price !== null) ?? emptyCell;
   const multibuy = readMultibuy(row, { price: paid.price, total: total.price }, style);
@@ -78,11 +85,13 @@ export function readPrices(row: Row, style: RowStyle, withSale: boolean): Prices
       (!cell.per || cell.per.value === paid.per?.value || cell.per.measure === 'piece') &&
       (cell.price ?? 0) > (price ?? Infinity),
   );
+  const cardPrice =
+    card.price ?? cardPriceIn(row, 'card_price', style) ?? cardPriceIn(row, 'promotion', style);
   return {
     price,
     regularPrice: was?.price ?? null,
-    cardPrice: card.price !== null && card.price < (price ?? Infinity) ? card.price : null,
-    pricedPer: paid.per ?? measureAfterPrice(row, locale) ?? null,
+    cardPrice: cardPrice && cardPrice < (price ?? Infinity) ? cardPrice : null,
+    pricedPer: paid.per ?? readMeasure(row.text('price_per'), locale),
     promotion,
   };
 }

@@ -1,6 +1,3 @@
-import type { Field } from '../columns/fields';
-import { headerOf, type Row } from '../columns/table';
-
 export type SkipCode =
   | 'bad-row'
   | 'no-store'
@@ -21,9 +18,8 @@ export class Skip {
     readonly reason: string,
   ) {}
 
-  /** The same fault, with the column and the cell named before it. */
-  at(row: Row, field: Field): Skip {
-    const cell = row.text(field).slice(0, 80);
-    return new Skip(this.code, `${headerOf(row.table, field)} "${cell}" ${this.reason}`);
+  /** The same fault, with the cell named before it. */
+  at(cell: string): Skip {
+    return new Skip(this.code, `${cell} ${this.reason}`);
   }
 }

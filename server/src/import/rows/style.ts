@@ -1,12 +1,13 @@
 import type { Day } from '@grocery/core/catalog/day';
 import type { Amount } from '@grocery/core/catalog/measure';
-import { splitPerMeasure } from '@grocery/core/catalog/size';
 import { Memo } from '@grocery/core/memo';
 import { signIn } from '../cells/currency';
 import { readDay, type DayOrder } from '../cells/day';
+import { readMeasure } from '../cells/measure';
 import type { DecimalMark, PriceStyle } from '../cells/price';
 import { fields, type Field } from '../columns/fields';
-import { headerOf, type Table } from '../columns/table';
+import { headerOf, type Layout, type Table } from '../columns/table';
+import { Refused } from '../refusal';
 import type { OpenStore } from '../stores/open';
 import type { Skip } from './skip';
 import type { Survey } from './survey';
@@ -40,13 +41,32 @@ function ordersOf(locale: string): DayOrder[] {
   return first?.type === 'month' ? ['month-first'] : [];
 }
 
-function measureIn(header: string, locale: string): Amount | null {
-  const [, measure] =
-    /(?:per|pro|je|\/|^)[ _]?(kg|kilo|lb|lit(?:re|er)|l\b|100 ?(?:g|ml))/i.exec(header) ?? [];
-  return measure ? (splitPerMeasure(`1/${measure}`, locale)?.per ?? null) : null;
+const measureInHeader = /(?:per|pro|je|\/|^)[ _]?(kg|kilo|lb|lit(?:re|er)|l\b|100 ?(?:g|ml))/i;
+const pricedWithDecimals = ['EUR', 'GBP', 'USD', 'CAD', 'AUD', 'NZD', 'CHF'];
+const minorInHeader = /(?<![a-z])(?:cents?|pence)\b/i;
+
+const saysMinor = (header: string) =>
+  minorInHeader.test(header.replace(/([a-z])([A-Z])|_/g, '$1 $2'));
+
+export function refuseIfLikeCents(
+  table: Table,
+  { prices, likeCents }: Survey,
+  currency: string,
+): void {
+  if (likeCents < 10 || likeCents < prices * 0.3 || !pricedWithDecimals.includes(currency)) return;
+  if (saysMinor(headerOf(table, 'price'))) return;
+  throw new Refused(
+    'ambiguous',
+    `The prices in ${table.name} are whole numbers such as 199. Give --cents if that means 1.99, or else --no-cents.`,
+  );
 }
 
-export function styleOf(table: Table, survey: Survey, store: OpenStore): RowStyle {
+export function styleOf(
+  table: Layout,
+  survey: Pick<Survey, 'marks' | 'orders'>,
+  store: OpenStore,
+  cents?: boolean,
+): RowStyle {
   // A locale that was only guessed must not turn 1.299 into a thousand euros.
   const locales = store.isLocaleGuessed ? [] : [store.locale];
   const order = settle([...survey.orders], locales.flatMap(ordersOf));
@@ -58,9 +78,9 @@ export function styleOf(table: Table, survey: Survey, store: OpenStore): RowStyl
     return {
       currency: store.currency,
       decimalMark: settle(ownMarks, allMarks, locales.flatMap(marksOf)),
-      isMinor: /(?<![a-z])(?:cents?|pence)\b/i.test(header.replace(/([a-z])([A-Z])|_/g, '$1 $2')),
+      isMinor: cents ?? saysMinor(header),
       sign: signIn(header),
-      per: measureIn(header, store.locale),
+      per: readMeasure(measureInHeader.exec(header)?.[1] ?? '', store.locale),
     };
   }
 

@@ -2,7 +2,7 @@ import { signIn } from '../cells/currency';
 import { orderShownBy, splitRange, type DayOrder } from '../cells/day';
 import { markShownBy, splitPrice, type DecimalMark } from '../cells/price';
 import { dayFields, priceFields, type Field } from '../columns/fields';
-import { headerOf, type Row, type Table } from '../columns/table';
+import { headerOf, Row, type Table } from '../columns/table';
 import { limits, overLimit } from '../limits';
 import { isPicturePath } from '../pictures/address';
 
@@ -19,17 +19,23 @@ export interface StoreClues {
 /** What must be known of a whole table before any one row can be read. */
 export interface Survey {
   rows: number;
+  prices: number;
+  /** How many of the prices are bare whole numbers like 99 or 249. */
+  likeCents: number;
   marks: Map<Field, Set<DecimalMark>>;
   orders: Set<DayOrder>;
   /** By the text of the store column, which is empty where there is none. */
   stores: Map<string, StoreClues>;
 }
 
-function surveyPrices(row: Row, { marks }: Survey, { signs }: StoreClues): void {
+function surveyPrices(row: Row, survey: Survey, { signs }: StoreClues): void {
   let sign: string | undefined = row.text('currency');
-  for (const [field, shown] of marks) {
+  for (const [field, shown] of survey.marks) {
     const cell = row.cell(field);
-    if (!cell || typeof cell === 'number') continue;
+    if (!cell) continue;
+    survey.prices++;
+    if (/^\d+9$/.test(String(cell))) survey.likeCents++;
+    if (typeof cell === 'number') continue;
     const parts = splitPrice(cell);
     const mark = parts && markShownBy(parts.figure);
     if (mark) shown.add(mark);
@@ -43,8 +49,7 @@ function surveyPrices(row: Row, { marks }: Survey, { signs }: StoreClues): void 
   if (sign) signs.set(sign, (signs.get(sign) ?? 0) + 1);
 }
 
-function cluesFor(row: Row, { stores }: Survey): StoreClues {
-  const name = row.text('store');
+function cluesFor(name: string, { stores }: Survey): StoreClues {
   const clues = stores.get(name) ?? {
     signs: new Map<string, number>(),
     someNames: [],
@@ -52,27 +57,30 @@ function cluesFor(row: Row, { stores }: Survey): StoreClues {
     hasDated: false,
     hasUndated: false,
   };
-  if (stores.set(name, clues).size > limits.stores) {
-    throw overLimit(row.table.name, limits.stores, 'stores');
-  }
+  stores.set(name, clues);
   return clues;
 }
 
 export async function surveyTable(table: Table): Promise<Survey> {
   const survey: Survey = {
     rows: 0,
+    prices: 0,
+    likeCents: 0,
     marks: new Map(priceFields.map((field) => [field, new Set()])),
     orders: new Set(),
     stores: new Map(),
   };
+  const dayColumns = dayFields.filter((field) => field in table.columns);
   const dates = new Set<string>();
-  for await (const rows of table.rows()) {
-    survey.rows += rows.length;
+  for await (const lines of table.lines()) {
+    survey.rows += lines.length;
     if (survey.rows > limits.rows) throw overLimit(table.name, limits.rows, 'rows');
-    for (const row of rows) {
-      const clues = cluesFor(row, survey);
+    for (const line of lines) {
+      const row = new Row(table, line);
+      const clues = cluesFor(row.text('store'), survey);
+      if (survey.stores.size > limits.stores) throw overLimit(table.name, limits.stores, 'stores');
       surveyPrices(row, survey, clues);
-      for (const field of dayFields) if (dates.size < 10_000) dates.add(row.text(field));
+      for (const field of dayColumns) if (dates.size < 10_000) dates.add(row.text(field));
       if (clues.someNames.length < 200) clues.someNames.push(row.text('name').slice(0, 100));
       if (row.cell('valid_to') || row.cell('dates')) clues.hasDated = true;
       else clues.hasUndated = true;

@@ -7,7 +7,7 @@ import type { Database } from '../../database/connect';
 import { checkOptions } from '../options';
 import { redoKinds } from '../reclassify';
 import { orRefusal, Refused } from '../refusal';
-import { announceChange, inTransaction, type Session } from '../transaction';
+import { inTransaction, type Session } from '../transaction';
 import { describeStore } from './describe';
 import { lockKnownStore, lockStore, type StoreRow } from './lock';
 import { nameSchema, storeSettingsSchema } from './settings';
@@ -49,7 +49,7 @@ async function edit(tx: Session, name: string, given: StoreEdit): Promise<StoreR
     .set({ ...changes, revision: before.revision + Number(hasNewKinds) })
     .where(eq(stores.id, before.id));
   await describeStore(tx, before.id, { logo, branches: branch, folder: null });
-  await announceChange(tx, before.id);
+
   return lockKnownStore(tx, changes.name ?? name);
 }
 
