@@ -1,43 +1,13 @@
 import { readFile } from 'node:fs/promises';
+import { askForCode, enterCode, signIn, storedOnDevice } from './support/account';
+import { addToList, entry } from './support/list';
 import { button, chooseStores, expectAccessible, openTab } from './support/steps';
 import { expect, test } from './support/test';
 
-const address = 'shopper@example.com';
-const entry = (page, name) => page.getByRole('checkbox', { name });
 const listed = async (site) =>
   (await site.rows('select snapshot_name from list_entries order by 1')).map(
     (row) => row.snapshot_name,
   );
-
-async function addToList(page, name) {
-  await openTab(page, 'List');
-  await page.getByRole('textbox', { name: 'Add to the list' }).fill(name);
-  await button(page, 'Add').click();
-  await expect(entry(page, name)).toBeVisible();
-}
-
-async function askForCode(page) {
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(address);
-  await button(page, 'Send code').click();
-  await expect(page.getByText(`We sent a code to ${address}`)).toBeVisible();
-}
-
-async function enterCode(page, code) {
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
-  await button(page, 'Sign in').click();
-}
-
-async function signIn(page, site) {
-  await button(page, 'Settings').click();
-  await button(page, 'Sign in with e-mail').click();
-  await askForCode(page);
-  await enterCode(page, site.mails.at(-1).code);
-  await expect(page.getByRole('tablist')).toBeVisible();
-}
-
-async function storedOnDevice(page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
-}
 
 test.beforeEach(async ({ page, site }) => {
   await site.publishOffers([{ name: 'Whole Milk 1 l', price: '1.09' }]);

@@ -13,6 +13,8 @@ export interface Push {
   /** Null while none can be had, as without a network. */
   token: () => Promise<string | null>;
   onTokenChange: (listener: () => void) => Stop;
+  /** Tells of a push that comes while the app is on screen. */
+  onArrive: (listener: () => void) => Stop;
   /** Tells once of each tapped push, the one that started the app included. */
   onOpen: (listener: (data: PushData) => void) => Stop;
 }

@@ -7,5 +7,6 @@ export const unsupportedPush: Push = {
   openSettings: () => Promise.resolve(),
   token: () => Promise.resolve(null),
   onTokenChange: () => () => undefined,
+  onArrive: () => () => undefined,
   onOpen: () => () => undefined,
 };

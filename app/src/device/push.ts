@@ -37,6 +37,10 @@ export function createPush(): Push {
     },
     openSettings: () => Linking.openSettings(),
     ...tokens(projectId),
+    onArrive(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(listener);
+      return () => subscription.remove();
+    },
     onOpen,
   };
 }
@@ -86,10 +90,14 @@ function tokens(projectId: string): Pick<Push, 'token' | 'onTokenChange'> {
 }
 
 const onOpen: Push['onOpen'] = (listener) => {
+  let openedId: string | undefined;
   const open = (response: Notifications.NotificationResponse | null) => {
-    if (!response) return;
+    const request = response?.notification.request;
+    // The tap that started the app can come both ways.
+    if (!request || request.identifier === openedId) return;
+    openedId = request.identifier;
     Notifications.clearLastNotificationResponse();
-    const { data } = pushDataSchema.safeParse(response.notification.request.content.data);
+    const { data } = pushDataSchema.safeParse(request.content.data);
     if (data) listener(data);
   };
   const subscription = Notifications.addNotificationResponseReceivedListener(open);

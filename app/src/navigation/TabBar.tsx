@@ -10,6 +10,7 @@ import { type Glyph, Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
+import { NewsMark } from '../watch/NewsMark';
 import type { TabRoutes } from './routes';
 
 const glyphs: Record<keyof TabRoutes, Glyph> = {
@@ -67,6 +68,7 @@ export function TabBar({
             >
               {t(`common.tabs.${name}`)}
             </Text>
+            {name === 'Watched' && <NewsMark style={atSide ? undefined : styles.mark} />}
           </Tap>
         );
       })}
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   bottomTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
   side: { width: 208, gap: space.s },
   sideTab: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingHorizontal: space.l },
+  mark: { position: 'absolute', top: 2, right: '50%', marginRight: -30 },
   pill: {
     width: 52,
     height: 30,

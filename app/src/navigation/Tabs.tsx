@@ -5,6 +5,7 @@ import { DealsScreen } from '../screens/deals/DealsScreen';
 import { FlyersScreen } from '../screens/flyers/FlyersScreen';
 import { ListScreen } from '../screens/list/ListScreen';
 import { WatchedScreen } from '../screens/watched/WatchedScreen';
+import { useOpenTappedPushes } from '../watch/open-tapped-pushes';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const sideBarFromWidth = 960;
 
 export function Tabs() {
+  useOpenTappedPushes();
   const atSide = useWindowDimensions().width >= sideBarFromWidth;
   return (
     <Tab.Navigator

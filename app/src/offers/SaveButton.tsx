@@ -21,10 +21,22 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'kind' | 'small' | '
   label?: string;
   /** A round button with no words, for a row. */
   round?: boolean;
+  /** Shows a message only for a refusal, where one would hide what she is looking at. */
+  quiet?: boolean;
 }
 
 /** Saves an offer to the list, and is checked from then on. A second tap says "Already in list". */
-export function SaveButton({ offer, quantity, weighed, label, round, kind, small, style }: Props) {
+export function SaveButton({
+  offer,
+  quantity,
+  weighed,
+  label,
+  round,
+  quiet,
+  kind,
+  small,
+  style,
+}: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const openTab = useOpenTab();
@@ -35,6 +47,7 @@ export function SaveButton({ offer, quantity, weighed, label, round, kind, small
   const save = () => {
     if (!store) return;
     const refusal = list.save({ offer, store, quantity, weighed });
+    if (quiet && !refusal) return;
     toast({
       text: refusal ? refusalText(t, refusal) : t('offers.savedToast'),
       action: { label: t('offers.openList'), onPress: () => openTab('List') },

@@ -1,5 +1,4 @@
 import { maxTermLength } from '@grocery/core/shopper/fields';
-import { limits } from '@grocery/core/shopper/records';
 import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -7,6 +6,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStartWatching } from '../data/push/start-watching';
 import { useWatchedItem } from '../data/shopper/hooks';
+import { refusalText } from '../i18n/refusal-text';
 import { Button } from '../ui/Button';
 import { useToast } from '../ui/Toast';
 
@@ -31,10 +31,8 @@ export function WatchButton({ term: text, named, kind = 'tinted', ...look }: Pro
     return <Button {...look} kind="done" glyph={Check} label={label} onPress={open} />;
   }
   const watch = () => {
-    const full = startWatching(term)?.code === 'limit';
-    toast({
-      text: full ? t('watched.full', { limit: limits.watched }) : t('watched.added', { term }),
-    });
+    const refusal = startWatching(term);
+    toast({ text: refusal ? refusalText(t, refusal) : t('watched.added', { term }) });
   };
   const label = named ? t('watched.watchTerm', { term }) : t('watched.watchThis');
   return <Button {...look} kind={kind} glyph={BellPlus} label={label} onPress={watch} />;

@@ -25,6 +25,7 @@ export function memoryPush({
       tokenListener = listener;
       return () => (tokenListener = undefined);
     },
+    onArrive: () => () => undefined,
     onOpen: (listener) => {
       openListener = listener;
       if (tapped) listener(tapped);

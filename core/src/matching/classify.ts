@@ -2,12 +2,12 @@ import { categories, type Category } from '../catalog/category';
 import { languages } from './languages/language';
 import { aisles } from './lexicon/aisles';
 import { departments, type Department } from './lexicon/departments';
-import { nameOf } from './lexicon/names';
 import { storedKind } from './lexicon/stored';
 import { isFood, kindById } from './lexicon/tree';
+import { nameOf, vocabularyOf } from './lexicon/vocabulary';
 import { alternativesOf } from './reading/alternatives';
 import { departmentOf, holds } from './reading/department';
-import { dictionaryOf, type Dictionary } from './reading/dictionary';
+import { shelfDictionaryOf, type Dictionary } from './reading/dictionary';
 import { readPieces, readWords, type Piece } from './reading/pieces';
 import { readProduct, type Reading } from './reading/product';
 
@@ -28,7 +28,9 @@ const capitalBrand = /^[^a-zß-ÿ]{5,} (?=[A-Z][a-z]{2})/;
 /** A name's pieces, with its brand in front, and the brand's own words marked as naming nothing. */
 function piecesOf({ name, brand }: Product, dictionary: Dictionary): Piece[] {
   const words = readWords(name, dictionary);
-  const brandWords = readWords(brand ?? capitalBrand.exec(name)?.[0] ?? '', dictionary);
+  const brandText = brand ?? capitalBrand.exec(name)?.[0];
+  if (!brandText) return readPieces(words, dictionary);
+  const brandWords = readWords(brandText, dictionary);
   const isInName = brandWords.every(({ text }) => words.some((word) => word.text === text));
   const pieces = readPieces(isInName ? words : [...brandWords, ...words], dictionary);
   const rest = pieces.findIndex(
@@ -92,7 +94,8 @@ export function classify(
   product: Product,
   locale: string,
 ): { kinds: string[]; category: Category; themes: string[] } {
-  const dictionary = dictionaryOf(locale);
+  const vocabulary = vocabularyOf(locale);
+  const dictionary = vocabulary && shelfDictionaryOf(vocabulary);
   const pieces = dictionary ? piecesOf(product, dictionary) : [];
   const shelf = product.category ? departmentOf(product.category) : null;
   const departmentFor = (own: readonly Piece[]) =>

@@ -44,7 +44,7 @@ export function preferNamed<T extends Pick<Offer, 'name' | 'brand'>>(
   return named.length > 0 ? named : offers;
 }
 
-export function namesProduct(term: Term, offer: Pick<Offer, 'name' | 'brand'>): boolean {
+function namesProduct(term: Term, offer: Pick<Offer, 'name' | 'brand'>): boolean {
   const brand = wordsOf(offer.brand ?? '');
   const words = wordsOf(offer.name).filter((word) => !brand.includes(word));
   const sizeAt = words.findIndex((word, at) => at > 0 && isNumber(word));

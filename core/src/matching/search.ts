@@ -1,6 +1,6 @@
-import type { Offer } from '../catalog/offer';
 import { Memo } from '../memo';
-import { matches, writtenWords, type OfferText } from './match';
+import { vocabularyOf } from './lexicon/vocabulary';
+import { writtenWords, type OfferText } from './match';
 import { splitCompound } from './reading/compound';
 import { dictionaryOf } from './reading/dictionary';
 import { suggestTerms } from './suggest';
@@ -37,9 +37,9 @@ function spellings(word: string): string[] {
 }
 
 function compoundParts(word: string): string[] {
-  const german = word.length > 5 ? dictionaryOf('de') : null;
-  const parts = (german && splitCompound(foldUmlauts(word), german)) ?? [];
-  return parts.flatMap(({ text }) => [text, ...compoundParts(text)]);
+  const german = word.length > 5 ? vocabularyOf('de') : null;
+  const parts = (german && splitCompound(foldUmlauts(word), dictionaryOf(german))) ?? [];
+  return parts.flatMap((part) => [part, ...compoundParts(part)]);
 }
 
 /** What an offer is found by: letters and digits only, and a superset of its `offerWords` that are. */
@@ -67,13 +67,4 @@ export function queryThing(text: string, locales: Parameters<typeof readTerm>[1]
   if (typed.kind && !typed.corrected) return typed;
   const [completion] = suggestTerms(text, locales.storeLocale, 1);
   return completion ? readTerm(completion.term, locales) : null;
-}
-
-/** Moves the offers that are the thing itself to the front, keeping the order otherwise. */
-export function thingFirst<T extends OfferText & Pick<Offer, 'kinds'>>(
-  thing: Term | null,
-  offers: readonly T[],
-): T[] {
-  const first = new Set(offers.filter((offer) => thing && matches(thing, offer)));
-  return [...first, ...offers.filter((offer) => !first.has(offer))];
 }

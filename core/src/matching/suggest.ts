@@ -1,36 +1,38 @@
-import { allNames, nameOf, vocabularyOf, type Vocabulary } from './lexicon/names';
+import { Memo } from '../memo';
+import { listOf } from './languages/language';
+import { aisles } from './lexicon/aisles';
+import { isUsedIn, readNames } from './lexicon/names';
 import { kindById } from './lexicon/tree';
-import { foldUmlauts, wordsOf } from './text';
+import { nameOf, vocabularyOf, type Vocabulary } from './lexicon/vocabulary';
+import { foldUmlauts, normalise } from './text';
 
-interface Suggestion {
-  term: string;
-  id: string;
-  /** The term's words as typed letters are compared with them, each after a space. */
-  spelled: string;
-}
+/** Each word after a space, so that one search finds the start of any. */
+const spell = (text: string) =>
+  foldUmlauts(` ${normalise(text)}`)
+    .replaceAll("'", '')
+    .replaceAll('-', ' ');
 
-const spell = (text: string) => foldUmlauts(` ${wordsOf(text).join(' ')}`);
-
-const suggestions = new Map<Vocabulary, Suggestion[]>();
-
-/** Every name that is used in the country: everyday things, then usual names, then the rest. */
-function rankNames(vocabulary: Vocabulary): Suggestion[] {
+/** The names that are used in a country: everyday things, then usual names, then the rest, the shortest first. */
+function rankNames(vocabulary: Vocabulary) {
   const { language, region } = vocabulary;
-  const local = allNames(language).filter(
-    ({ regions }) => regions.length === 0 || regions.includes(region),
-  );
-  const everyday = language.everyday.split(', ').flatMap((text) => {
-    const name = nameOf(text, vocabulary);
-    return name ? [{ ...name, text }] : [];
-  });
-  const isUsual = (at: number) => local[at - 1]?.id !== local[at]?.id;
-  const byLength = (a: { text: string }, b: { text: string }) => a.text.length - b.text.length;
-  return [
-    ...everyday,
-    ...local.filter((_, at) => isUsual(at)).sort(byLength),
-    ...local.filter((name, at) => !isUsual(at) && name.strength !== 'weak').sort(byLength),
-  ].map(({ text, id }) => ({ term: text, id, spelled: spell(text) }));
+  const everyday = listOf(language.everyday).map((text) => ({
+    text,
+    id: nameOf(text, vocabulary)?.id ?? '',
+  }));
+  const byRank: (typeof everyday)[] = [everyday];
+  for (const [id, entry] of aisles.flatMap(({ kinds }) => Object.entries(kinds))) {
+    readNames(entry[language.code], id)
+      .filter((name) => isUsedIn(name, region))
+      .forEach((name, at) => {
+        if (at === 0 || name.strength !== 'weak')
+          (byRank[name.text.length + (at === 0 ? 0 : 50)] ??= []).push(name);
+      });
+  }
+  const names = byRank.flat();
+  return { names, spellings: spell(names.map(({ text }) => text).join(', ')).split(',') };
 }
+
+const rankings = new Memo<Vocabulary, ReturnType<typeof rankNames>>(Infinity);
 
 /** Terms that start with what was typed, then those with a later word that does. One for each kind. */
 export function suggestTerms(
@@ -38,19 +40,17 @@ export function suggestTerms(
   locale: string,
   limit: number,
 ): { term: string; icon: string }[] {
-  const vocabulary = vocabularyOf(locale);
   const typed = spell(prefix);
-  if (!vocabulary || typed === ' ') return [];
-  const ranked = suggestions.get(vocabulary) ?? rankNames(vocabulary);
-  suggestions.set(vocabulary, ranked);
+  const vocabulary = typed === ' ' ? null : vocabularyOf(locale);
+  if (!vocabulary) return [];
+  const { names, spellings } = rankings.get(vocabulary, rankNames);
 
   const found = new Map<string, string>();
-  const starts = (spelled: string) => spelled.startsWith(typed);
-  const holds = (spelled: string) => spelled.includes(typed);
-  for (const fits of [starts, holds]) {
-    for (const { term, id, spelled } of ranked) {
-      if (found.size >= limit) break;
-      if (fits(spelled) && !found.has(id)) found.set(id, term);
+  for (const mustStart of [true, false]) {
+    for (let at = 0; at < names.length && found.size < limit; at++) {
+      const place = spellings[at]?.indexOf(typed) ?? -1;
+      const name = (mustStart ? place === 0 : place > 0) ? names[at] : undefined;
+      if (name && !found.has(name.id)) found.set(name.id, name.text);
     }
   }
   return [...found].map(([id, term]) => ({ term, icon: kindById(id)?.icon ?? '' }));

@@ -1,12 +1,12 @@
 import type { Amount } from '../catalog/measure';
 import { Memo } from '../memo';
-import { nameOf, vocabularyOf } from './lexicon/names';
 import { storedKind } from './lexicon/stored';
 import { kindById, varietyIds, type Kind } from './lexicon/tree';
+import { nameOf, vocabularyOf } from './lexicon/vocabulary';
 import { splitAmount } from './terms/amount';
 import type { Qualifier } from './terms/qualifiers';
 import { mendTypo } from './terms/typo';
-import { readWish, type Wish } from './terms/wish';
+import { readWish, unknownWords, type Wish } from './terms/wish';
 import { stem, wordsOf } from './text';
 
 /** What a shopper's words ask for. */
@@ -92,7 +92,7 @@ export function readTerm(
   const rest = split?.rest ?? tidy;
 
   const typed = bestWish(rest, locales);
-  const unread = typed?.unread ?? wordsOf(rest);
+  const unread = typed?.unread ?? (vocabulary ? unknownWords(rest, vocabulary) : []);
   const corrected = unread.length > 0 ? mend(rest, unread, locales) : null;
   const wish = corrected ? bestWish(corrected, locales) : typed;
   return wish

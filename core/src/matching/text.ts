@@ -22,24 +22,21 @@ function unaccented(text: string): string {
 }
 
 // A number parts from its unit ("6x500g"), but a word keeps its digits ("b12").
-const tokenPattern =
-  /\d+(?:[.,]\d+)?(?: ?%)?|x(?=\d)|\p{L}[\p{L}\p{M}\d]*| [-–—]|[-–—] |[-,;:|/()&+]/gu;
-const numberPattern = /^\d/;
+const tokenPattern = /\d+(?:[.,]\d+)?(?: ?%)?|x(?=\d)|\p{L}[\p{L}\p{M}\d]*|[-,;:|/()&+]/gu;
 
-/** The words, numbers and dividing marks of a text. A dash that stands apart comes as `|`. */
+/** The words, numbers and dividing marks of a text. */
 export function tokenise(text: string): string[] {
   const tokens =
     unaccented(text)
       .replace(/['’`´]/g, '')
       .match(tokenPattern) ?? [];
-  return tokens.map((token) => {
-    if (isNumber(token)) return token.replace(',', '.').replace(' ', '');
-    return token.length === 2 && token.includes(' ') ? '|' : token;
-  });
+  return tokens.map((token) =>
+    isNumber(token) ? token.replace(',', '.').replace(' ', '') : token,
+  );
 }
 
 export function isNumber(token: string): boolean {
-  return numberPattern.test(token);
+  return token >= '0' && token < ':';
 }
 
 export function isMark(token: string): boolean {
@@ -52,7 +49,7 @@ export function wordsOf(text: string): string[] {
 
 /** Makes "kaese" the same as "käse", which has lost its dots by now. */
 export function foldUmlauts(word: string): string {
-  return word.replace(/([aou])e+/g, '$1');
+  return /[aou]e/.test(word) ? word.replace(/([aou])e+/g, '$1') : word;
 }
 
 /** A word without what may be a plural's ending, in English or German. */

@@ -1,9 +1,22 @@
-import type { Money } from '../catalog/money';
+import { formatPer } from '../catalog/measure';
+import { formatMoney, type Money } from '../catalog/money';
 import { costOf, pricingOf, type Pricing } from '../trip/cost';
 
 /** What she pays for one pack, or for the stated measure of goods sold by weight. */
 export function herPrice(offer: Pricing, hasCard: boolean): Money | null {
   return costOf(pricingOf(offer, offer.pricedPer), 1, hasCard);
+}
+
+/** "£3.99" or "£19.90/kg". */
+export function herPriceText(
+  offer: Pricing,
+  hasCard: boolean,
+  currency: string,
+  locale: string,
+): string | null {
+  const price = herPrice(offer, hasCard);
+  const per = offer.pricedPer ? `/${formatPer(offer.pricedPer, locale)}` : '';
+  return price === null ? null : formatMoney(price, currency, locale) + per;
 }
 
 /** A pack's share of the cost when she buys as many as the promotion asks for. */

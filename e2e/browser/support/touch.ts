@@ -26,3 +26,16 @@ export async function touch(page, fingers, { holdMs = 0 } = {}) {
   await send('touchEnd', []);
   await session.detach();
 }
+
+/** Sends both taps without waiting between them, so that a busy machine cannot pull them apart. */
+export async function doubleTap(page, point) {
+  const session = await page.context().newCDPSession(page);
+  const tap = [
+    { type: 'touchStart', touchPoints: [point] },
+    { type: 'touchEnd', touchPoints: [] },
+  ];
+  await Promise.all(
+    [...tap, ...tap].map((event) => session.send('Input.dispatchTouchEvent', event)),
+  );
+  await session.detach();
+}

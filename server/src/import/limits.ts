@@ -9,6 +9,7 @@ export const limits = {
   unpackedBytes: 300 * megabyte,
   rowBytes: megabyte,
   rows: 5_000_000,
+  workbookCells: 30_000_000,
   columns: 2000,
   stores: 1000,
   nesting: 32,

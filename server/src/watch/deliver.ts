@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { inBatchTransaction } from './batch-transaction';
 import { claimBatch } from './claim';
 import { recordOutcomes } from './outcomes';
 import type { WatchParts } from './parts';
@@ -6,7 +7,9 @@ import type { WatchParts } from './parts';
 /** Says whether to go on. While the service fails everything, the rest keep their tries for later. */
 async function deliverBatch(parts: WatchParts): Promise<boolean> {
   const { db, clock, pushSender, signal } = parts;
-  const claimed = signal?.aborted ? null : await db.transaction((tx) => claimBatch(tx, clock()));
+  const claimed = signal?.aborted
+    ? null
+    : await inBatchTransaction(db, (tx) => claimBatch(tx, clock()));
   if (!claimed) return false;
   if (claimed.length === 0) return true;
 

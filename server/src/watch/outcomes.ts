@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { PushOutcome } from '../push/sender';
 import { lockShoppers, markChanged } from '../shopper/write';
+import { inBatchTransaction } from './batch-transaction';
 import { maxAttempts, type Claimed } from './claim';
 import type { WatchParts } from './parts';
 import { later, minuteMs } from './store-time';
@@ -26,7 +27,7 @@ export async function recordOutcomes(
   const outcomes = sql`json_to_recordset(${JSON.stringify(rows)})
     as o(id uuid, user_id uuid, token text, type text, ticket text)`;
 
-  await db.transaction(async (tx) => {
+  await inBatchTransaction(db, async (tx) => {
     await lockShoppers(
       tx,
       results.map(({ userId }) => userId),

@@ -35,14 +35,12 @@ function storiesOf(hits: readonly Hit[], at: string) {
   return [...stories].map(([found, watches]) => {
     const hasCard = watches.some((watch) => watch.hasCard);
     return {
-      news: found
-        .slice(0, maxNews)
-        .map(({ offer, endsAt }) => ({
-          offerId: offer.id,
-          at,
-          endsAt,
-          price: herBestPrice(offer, hasCard) ?? undefined,
-        })),
+      news: found.slice(0, maxNews).map(({ offer, endsAt }) => ({
+        offerId: offer.id,
+        at,
+        endsAt,
+        price: herBestPrice(offer, hasCard) ?? undefined,
+      })),
       found: found.length,
       urgent: found.some(({ isImported }) => isImported),
       watches: watches.map(({ userId, id, sinceMs }) => ({

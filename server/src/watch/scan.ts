@@ -2,6 +2,7 @@ import { dayIn } from '@grocery/core/catalog/day';
 import { Memo } from '@grocery/core/memo';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
+import { inBatchTransaction } from './batch-transaction';
 import { readNewsFinder, type NewsFinder } from './news-finder';
 import type { WatchParts } from './parts';
 import { recordNews } from './record-news';
@@ -77,7 +78,7 @@ export async function scanStores({ db, clock, monitor, signal }: WatchParts): Pr
         .onConflictDoNothing();
       let more = true;
       while (more && !signal?.aborted)
-        more = await db.transaction((tx) => scanPage(tx, store, goal, finders, clock()));
+        more = await inBatchTransaction(db, (tx) => scanPage(tx, store, goal, finders, clock()));
     } catch (error) {
       // One store's fault must not keep the others' news back. The next run tries it again.
       monitor.report(error, { during: 'watch scan' });

@@ -1,7 +1,5 @@
-import { formatAmount } from '@grocery/core/catalog/measure';
-import { formatMoney } from '@grocery/core/catalog/money';
 import type { Offer } from '@grocery/core/catalog/offer';
-import { herPrice } from '@grocery/core/watch/price';
+import { herPrice, herPriceText } from '@grocery/core/watch/price';
 import type { WatchedStore } from './stores';
 
 const languages = {
@@ -39,15 +37,12 @@ export function wordPush({ term, count, offer, store, locale, hasCard }: Subject
   const words = languages[language];
   const figures = store.locale.startsWith(language) ? store.locale : language;
 
-  const price = herPrice(offer, hasCard);
-  const per = offer.pricedPer
-    ? `/${formatAmount(offer.pricedPer, store.locale).replace(/^1 /, '')}`
-    : '';
-  const card = price === herPrice(offer, false) ? '' : ` ${words.withCard}`;
+  const price = herPriceText(offer, hasCard, store.currency, figures);
+  const card = herPrice(offer, hasCard) === herPrice(offer, false) ? '' : ` ${words.withCard}`;
   const { promotion } = offer;
   const parts = [
     `${shorten(offer.name)} ${words.at} ${shorten(store.name)}`,
-    price !== null && formatMoney(price, store.currency, figures) + per + card,
+    price && price + card,
     promotion && (hasCard || !promotion.needsCard) && shorten(promotion.text),
     count > 1 && words.more(count - 1),
   ];

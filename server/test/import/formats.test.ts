@@ -67,6 +67,7 @@ test.each(
       pages: [{ name: 'Front' }],
       offers: records,
     }),
+    'JSON as lists': JSON.stringify([header.split(','), ...records.map(Object.values)]),
     'JSON keyed by id': JSON.stringify({ data: { ...records } }),
     'JSON in groups, with nested prices and days said once': JSON.stringify({
       ...thisWeek,
@@ -133,6 +134,22 @@ test('columns that only resemble a field are left alone', async () => {
     'flyer_id,category name,store_id,cost price,price_from,name,price\n1,Tea,2,0.50,0.60,Tea,1.00',
   );
   expect(files[0].columns).toEqual({ name: 'name', price: 'price', category: 'category name' });
+});
+
+test("rows below a list of stores take their store's name", async () => {
+  const stores = ['North', 'South'].map((name) => ({ name, offers: [{ name: 'Tea', price: 1 }] }));
+  const report = await load(JSON.stringify({ stores }), { store: undefined });
+  expect(report.sources).toMatchObject([{ store: 'North' }, { store: 'South' }]);
+});
+
+test("a shop export's sale price that has ended is not the shelf price", async () => {
+  await load(
+    'Name,Date sale price starts,Date sale price ends,Sale price,Regular price\nTea,2027-02-01,2027-02-07,3,4',
+  );
+  expect(await offers()).toMatchObject([
+    { price: 300, validTo: '2027-02-07' },
+    { price: 400, validTo: null },
+  ]);
 });
 
 const merchant = (items) =>

@@ -35,6 +35,10 @@ function swollenWorkbook() {
 
 test.each([
   ['300 MB', swollenWorkbook()],
+  [
+    '30,000,000 cells',
+    zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<c r="XFD1048576"><v>1</v></c>') }),
+  ],
   ['32 levels', '['.repeat(5000) + ']'.repeat(5000)],
   ['32 levels', '<a>'.repeat(5000)],
   ['1 MB', `name,price\n${'x'.repeat(2 ** 21)},1.00`],

@@ -99,6 +99,13 @@ test.each([
   ],
   [{ price: '3.00', promo_price: '5.00' }, { price: 300 }],
   [{ price_cents: '199' }, { price: 199 }],
+  [{ price: '$3.99 Save $1' }, { price: 399 }],
+  [{ price: '$5.99 with card' }, { price: null, cardPrice: 599 }],
+  [{ card_price: '$5.99/lb' }, { price: null, cardPrice: 599, ...perPound }],
+  [
+    { retail_price: '4.00', package_price: '3.25' },
+    { price: 325, regularPrice: 400 },
+  ],
   [
     { price: '1.99', regular_price: '2.49', card_price: '1.49' },
     { price: 199, regularPrice: 249, cardPrice: 149 },
@@ -213,7 +220,7 @@ test('whatever the cells hold, each row is published or reported', async () => {
     fc.string({ unit: 'binary' }),
   );
   const column = fc.constantFrom(
-    ...fields.filter((field) => field !== 'store' && field !== 'sale_dates'),
+    ...fields.filter((field) => field !== 'store' && !/^sale_(dates|price_)/.test(field)),
   );
   const rows = fc
     .sample(fc.dictionary(column, junk, { maxKeys: 4 }), { seed: 3, numRuns: 3000 })

@@ -3,7 +3,7 @@ import { startMonitor } from '../../src/monitoring/monitor';
 import { readSettings } from '../../src/settings';
 import { createTestDatabase } from './database';
 
-export function testSettings(databaseUrl, env = {}) {
+function testSettings(databaseUrl, env = {}) {
   return readSettings({
     DATABASE_URL: databaseUrl,
     SECRET_KEY: 'a key that only tests use',

@@ -22,9 +22,9 @@ function ShoppersCatalog({ children }: { children: ReactNode }) {
     return () => {
       stop();
       // The screens below let go of their queries after this clean-up.
-      queueMicrotask(() => catalog.client.removeQueries({ type: 'inactive' }));
+      services.timers.after(0, () => catalog.client.removeQueries({ type: 'inactive' }));
     };
-  }, [catalog]);
+  }, [catalog, services]);
   return (
     <CatalogContext value={catalog}>
       <QueryClientProvider client={catalog.client}>{children}</QueryClientProvider>

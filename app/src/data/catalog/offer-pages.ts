@@ -46,7 +46,8 @@ export function offerPagesQuery({ api, copies, clock, link, seen }: Catalog, req
 
 function usePages(request: Request): Pages {
   const query = useInfiniteQuery(offerPagesQuery(useCatalog(), request));
-  const pages = query.data?.pages;
+  const { data, isRefetching } = query;
+  const pages = data?.pages;
   const offers = useMemo(() => {
     // An import between two pages can bring an offer again, at its new price.
     const all = pages?.flatMap(({ value }) => value.offers);
@@ -57,7 +58,10 @@ function usePages(request: Request): Pages {
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      if (!query.hasNextPage) return;
+      // During a refetch the first call only waits for it to end.
+      const next = () => query.fetchNextPage({ cancelRefetch: false });
+      void (isRefetching ? next().then(next) : next());
     },
   };
 }

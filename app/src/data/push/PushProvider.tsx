@@ -1,7 +1,16 @@
-import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PushPermission } from '../../device/push-port';
 import { useServices } from '../../services';
+import { useShopper } from '../shopper/ShopperProvider';
 import { useTokenInProfile } from './token-in-profile';
 
 interface Permission {
@@ -23,27 +32,33 @@ export function PushProvider({ children }: { children: ReactNode }) {
   const channelName = t('watched.channel');
   useEffect(() => void push.nameChannel(channelName), [push, channelName]);
 
+  const read = useCallback(
+    () =>
+      push.permission().then((next) =>
+        // Android may ask twice, so after her first "no" it still reads as unasked.
+        setStatus((old) => (old === 'denied' && next === 'unasked' ? old : next)),
+      ),
+    [push],
+  );
   useEffect(() => {
-    // Android may ask twice, so after her first "no" it still reads as unasked.
-    const read = async () => {
-      const next = await push.permission();
-      setStatus((old) => (old === 'denied' && next === 'unasked' ? old : next));
-    };
     void read();
     return foreground.subscribe((onScreen) => {
       if (onScreen) void read();
     });
-  }, [push, foreground]);
+  }, [read, foreground]);
 
   useTokenInProfile(status === 'granted');
+
+  const { syncer } = useShopper();
+  useEffect(() => push.onArrive(() => void syncer.sync()), [push, syncer]);
 
   const permission = useMemo(
     () => ({
       status,
       ask: () => void push.ask().then(setStatus),
-      openSettings: () => void push.openSettings(),
+      openSettings: () => void push.openSettings().then(read),
     }),
-    [push, status],
+    [push, read, status],
   );
   return <PermissionContext value={permission}>{children}</PermissionContext>;
 }

@@ -14,6 +14,3 @@ export function useSession() {
 }
 
 export const useSessionActions = () => useShopper().session;
-
-/** For any call of the `Api`: `authorised((token) => api.stores(token, { signal }))`. */
-export const useAuthorised = () => useShopper().session.authorised;

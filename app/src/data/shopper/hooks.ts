@@ -44,8 +44,6 @@ export function useSyncStatus() {
   return { link: useObservable(syncer.link), storage: useObservable(file.trouble), retry };
 }
 
-export const useUnsentCount = () => useObservable(useShopper().store.unsentCount);
-
 /** Edits that the phone accepted and the server then refused. They stay until dismissed. */
 export function useLateRefusals(): { refusals: readonly Refusal[]; dismiss: () => void } {
   const { file, dismissRefusals } = useShopper();

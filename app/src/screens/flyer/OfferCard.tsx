@@ -67,7 +67,7 @@ export function OfferCard({ offer, currency, today, onClose }: Props) {
           label={t('flyers.details')}
           onPress={() => openOffer(offer.id)}
         />
-        <SaveButton small offer={offer} label={t('flyers.add')} style={styles.fill} />
+        <SaveButton small quiet offer={offer} label={t('flyers.add')} style={styles.fill} />
       </Row>
     </View>
   );

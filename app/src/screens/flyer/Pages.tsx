@@ -1,5 +1,6 @@
 import type { FlyerPage } from '@grocery/core/catalog/flyer';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -21,6 +22,7 @@ interface Props {
 
 /** The current page, with its two neighbours loaded and waiting at either side. */
 export function Pages({ pages, reading, currency }: Props) {
+  const { t } = useTranslation();
   const colours = useColours();
   const [frame, setFrame] = useState<Frame>();
   const position = useSharedValue(reading.index);
@@ -39,6 +41,8 @@ export function Pages({ pages, reading, currency }: Props) {
 
   return (
     <View
+      role="group"
+      aria-label={t('flyers.flyer')}
       onLayout={measure}
       style={[styles.pages, styles.clipped, { backgroundColor: colours.panel }]}
     >

@@ -27,6 +27,8 @@ interface Props {
 }
 
 const doubleTapScale = 2.5;
+/** A pinch that ends below this was meant to show the whole page. */
+const leastZoom = 1.15;
 
 export function ZoomablePage({ page, index, reading, currency, frame, position }: Props) {
   const { api } = useServices();
@@ -60,7 +62,7 @@ export function ZoomablePage({ page, index, reading, currency, frame, position }
         position,
         liftedAtMs,
         onTurn: turnTo,
-        onPinched: (reached) => zoomTo({ scale: reached }),
+        onPinched: (reached) => zoomTo({ scale: reached < leastZoom ? 1 : reached }),
         onDoubleTap: (focus) => zoomTo({ scale: live.scale.get() > 1 ? 1 : doubleTapScale, focus }),
         onTap: (point) => choose(hotspotAt(fit, placementNow(live), hotspots, point)?.offerId),
       }),

@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import {
   clamp,
   makeMutable,
@@ -22,6 +22,8 @@ const secondTapWithinMs = 250;
 const turningDistance = 90;
 const momentSeconds = 0.15;
 const pressFollowsLiftMs = 500;
+/** In a browser, a key on a hotspot also arrives as a tap, at no true place. */
+const byKey = PointerType.KEY;
 
 interface Parts {
   fit: Fit;
@@ -85,18 +87,24 @@ function drag({ fit, live, index, lastIndex, position, liftedAtMs, onTurn }: Par
       live.x.set(withDecay({ velocity: velocityX, clamp: limits.x }));
       live.y.set(withDecay({ velocity: velocityY, clamp: limits.y }));
     })
-    .onFinalize(() => {
+    .onFinalize(({ pointerType }) => {
       'worklet';
-      liftedAtMs.set(Date.now());
+      if (pointerType !== byKey) liftedAtMs.set(Date.now());
     });
 }
 
 function pinch({ fit, live, onPinched }: Parts) {
+  // A pinch has a focal point of its own, but in a browser that is measured from the window.
+  const focus = makeMutable({ x: fit.frame.width / 2, y: fit.frame.visibleHeight / 2 });
   return Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    .onTouchesMove(({ allTouches: [one, other] }) => {
+      'worklet';
+      if (one && other) focus.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
       'worklet';
       const from = placementNow(live);
-      place(live, zoomedAbout(fit, from, from.scale * scaleChange, { x: focalX, y: focalY }));
+      place(live, zoomedAbout(fit, from, from.scale * scaleChange, focus.get()));
     })
     .onEnd(() => {
       'worklet';
@@ -108,9 +116,9 @@ function taps(count: number, onDone: (point: Point) => void) {
   return Gesture.Tap()
     .numberOfTaps(count)
     .maxDelay(secondTapWithinMs)
-    .onEnd(({ x, y }, done) => {
+    .onEnd(({ x, y, pointerType }, done) => {
       'worklet';
-      if (done) scheduleOnRN(onDone, { x, y });
+      if (done && pointerType !== byKey) scheduleOnRN(onDone, { x, y });
     });
 }
 

@@ -11,7 +11,6 @@ import { useServices } from '../../services';
 import { StoreMark } from '../../stores/StoreMark';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { Tag } from '../../ui/Tag';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { radius, space, useColours } from '../../ui/theme';
@@ -33,14 +32,11 @@ export function FlyerTile({ flyer, store }: { flyer: Flyer; store: Store }) {
             alt=""
             accessibilityLabel=""
             source={api.pictureUrl(cover)}
-            contentPosition="top"
+            contentPosition="top left"
             onError={() => setFailedUrl(cover)}
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={styles.pages}>
-          <Tag label={t('flyers.pages', { count: flyer.pages.length })} />
-        </View>
       </View>
       <Row style={styles.store}>
         <StoreMark store={store} size={24} />
@@ -53,7 +49,12 @@ export function FlyerTile({ flyer, store }: { flyer: Flyer; store: Store }) {
           {flyer.title}
         </Text>
       ) : null}
-      <Text variant="detail">{formats.days(flyer.validFrom, flyer.validTo)}</Text>
+      <Row wrap>
+        <Text variant="detail" colour="text" style={styles.days}>
+          {formats.days(flyer.validFrom, flyer.validTo)}
+        </Text>
+        <Text variant="detail">{t('flyers.pages', { count: flyer.pages.length })}</Text>
+      </Row>
     </Tap>
   );
 }
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pages: { position: 'absolute', right: space.s, bottom: space.s },
   store: { marginTop: space.s, marginBottom: space.xs },
   name: { flex: 1 },
+  days: { flexShrink: 1 },
 });

@@ -14,8 +14,12 @@ export interface Language {
   link: (word: string) => string;
   /** Whether nouns are run together, with the one that names the thing last. */
   compounds: boolean;
+  /** The countries whose shops write names backwards: "Oil Olive Extra Virgin". */
+  backwards: readonly string[];
   /** A word without the ending that its place in a phrase gives it. */
   base: (word: string) => string;
+  /** A name with an adjective, as a shopping list has it. */
+  qualify: (name: string, adjective: string) => string;
   /** How an adjective that no list holds is recognised. */
   adjective: RegExp;
   /** The words for each cue, the usual one first. `=thins` counts only as it is spelled. */

@@ -54,7 +54,7 @@ export const departments: readonly DepartmentEntry[] = [
     also: ['fruit', 'vegetables', 'meat', 'fish', 'bakery', 'frozen'],
     keeps: 'tinned',
     overrides: true,
-    makers: `Napolina, Mutti, Cirio, Princes, John West, Del Monte, Green Giant, Hunt's, Ro-Tel, Libby's,
+    makers: `Napolina, Mutti, Cirio, Princes, John West,  Green Giant, Hunt's, Ro-Tel, Libby's,
       Happy Harvest, StarKist, Bumble Bee, Chicken of the Sea, Clover Leaf, Gold Seal, Aylmer, Unico, SPC,
       Ardmona, Edgell, Annalisa, Sirena, Goulburn Valley, Golden Circle, Heinz, Campbell's, Baxters,
       Batchelors, Progresso, Bonduelle, Kühne, Hengstenberg, Oro di Parma, Spreewaldhof, Saupiquet,
@@ -103,7 +103,8 @@ export const departments: readonly DepartmentEntry[] = [
     main: ['dairy'],
     also: ['pantry', 'drinks', 'bakery', 'coffee'],
     keeps: 'fresh',
-    makers: 'Müller, Danone, Ehrmann, Zott, NÖM, Yeo Valley, Dairy Farmers, Landliebe, Schärdinger',
+    makers: `Danone, Benecol, Yeo Valley, Dairy Farmers, Ehrmann, Zott, Schärdinger, NÖM, Tirol Milch,
+      SalzburgMilch, Kärntnermilch, Gmundner Milch, Schwarzwaldmilch, Sachsenmilch`,
   },
   {
     words: 'bakery, bread, cake, baked goods, Brot, Backwaren, Bäckerei, Gebäck',
@@ -160,7 +161,7 @@ export const departments: readonly DepartmentEntry[] = [
     also: ['fruit', 'vegetables', 'meat', 'fish', 'dairy', 'bakery', 'snacks', 'coffee', 'drinks'],
     keeps: 'ambient',
     makers: `Knorr, Maggi, Colman's, Old El Paso, Blue Dragon, Sharwood's, Patak's, Kellogg's, Quaker,
-      Uncle Tobys, Betty Crocker, Hartley's, Bonne Maman, Smucker's, Schwartau, Zentis, Darbo, Kölln, Ruf, Ambrosia, Mirácoli`,
+      Uncle Tobys, Betty Crocker, Hartley's, Bonne Maman, Smucker's, Schwartau, Zentis, Darbo, Kölln, Ruf, Mirácoli, Recheis, Birkel`,
   },
   {
     words: 'household, cleaning, laundry, Haushalt, Reinigung, Putzen, Waschen, Waschmittel',
@@ -177,6 +178,7 @@ export const departments: readonly DepartmentEntry[] = [
     makers: `Nivea, Garnier, L'Oréal, Neutrogena, Palmolive, Balea, Kneipp, Weleda, Lavera, Schwarzkopf,
       Syoss, Gliss, OGX, Suave, Lacura, Burt's Bees, Oral-B`,
   },
+  { words: 'tobacco, Tabak, Genussmittel, flower, Blumen', main: [], also: ['other'], keeps: null },
   {
     words:
       'toy, electronic, electrical, clothing, stationery, homeware, garden, Freizeit, Spielwaren, Elektro, Garten, Textil',

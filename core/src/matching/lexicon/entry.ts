@@ -1,13 +1,17 @@
 import type { Category, Theme } from '../../catalog/category';
 
-/** How a food is kept. `tinned` covers jars and cartons too. */
-export type Form = 'fresh' | 'frozen' | 'tinned' | 'dried' | 'pickled' | 'cooked';
+/**
+ * How a food is kept. `tinned` covers jars and cartons too. Each outweighs those after it:
+ * frozen cooked chicken is not raw.
+ */
+export const forms = ['pickled', 'dried', 'tinned', 'cooked', 'frozen', 'fresh'] as const;
+export type Form = (typeof forms)[number];
 
 /**
  * How readily a kind is named in other products' names. Of two kinds in one name, the one later in
- * this list is the product: lemon chicken is chicken, and chicken soup is soup.
+ * this list is the product: lemon chicken is chicken, chicken soup is soup, and soup mix is a kit.
  */
-export const roles = ['flavour', 'ingredient', 'product'] as const;
+export const roles = ['flavour', 'ingredient', 'product', 'kit'] as const;
 export type Role = (typeof roles)[number];
 
 type Usual = `${number} ${'g' | 'kg' | 'ml' | 'l' | 'piece'}`;

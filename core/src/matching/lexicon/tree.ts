@@ -45,6 +45,17 @@ export function isKin(kind: Kind, other: Kind): boolean {
   return kind.lineage.some((id) => other.lineage.includes(id) && !kindById(id)?.entry.umbrella);
 }
 
+/** Whether other products are made from it. */
+export function isRaw({ role }: Kind): boolean {
+  return role === 'flavour' || role === 'ingredient';
+}
+
+/** Whether a vegan one would be an imitation. */
+export function isAnimal({ category, themes, lineage }: Kind): boolean {
+  const isFromAnimals = category === 'meat' || category === 'fish' || category === 'dairy';
+  return isFromAnimals && !themes.includes('plant-based') && !lineage.includes('margarine');
+}
+
 const nonFood: readonly Category[] = ['household', 'drugstore', 'pets', 'baby', 'other'];
 
 /** Food for pets and babies does not count. */

@@ -1,6 +1,7 @@
-import type { Word } from './dictionary';
-import { headOf, isMention, isPlural, rankOf, type Mention, type Phrase } from './head';
+import { headOf, rankOf } from './head';
+import { isMention, isPlural, type Mention, type Phrase } from './phrase';
 import { readPieces, type Piece } from './pieces';
+import type { Word } from './word';
 
 interface Part {
   words: Word[];
@@ -54,6 +55,9 @@ function sharedEnd(part: Part, lender: Part | undefined, phrase: Phrase): readon
   const noun = lender?.head;
   if (!noun || part.isClosed || noun.name.strength === 'brand') return [];
   const { head } = part;
+  // "Apfel- oder Orangensaft"
+  if (part.words[part.words.length - 1]?.bound)
+    return (phrase.dictionary.partsOf(noun.last) ?? [noun.last]).slice(-1);
   if (head?.name.strength === 'strong' && (isPlural(head) || rankOf(head.kind) > rankOf(noun.kind)))
     return [];
   const ends = noun.words.map((_, at) => noun.words.slice(at));
@@ -65,6 +69,7 @@ function sharedEnd(part: Part, lender: Part | undefined, phrase: Phrase): readon
     hasFlavour &&
     head.kind.plain &&
     rankOf(head.kind) < rankOf(noun.kind) &&
+    noun.last.sense.kind &&
     (isFlavour(head) || noun.words.length === 1)
     ? [noun.last]
     : [];

@@ -1,9 +1,9 @@
-import type { Dictionary, Word } from './dictionary';
+import type { Sense } from './word';
 
 const longestWord = 40;
 
 // Little words end too many others by chance.
-const partCues = new Set([
+const partCues = new Set<Sense['cue']>([
   'descriptor',
   'dish',
   'accessory',
@@ -21,23 +21,33 @@ const partCues = new Set([
   'cooked',
 ]);
 
-function canBePart({ sense: { name, cue }, text }: Word): boolean {
-  return name ? name.strength !== 'brand' : partCues.has(cue ?? '') && text.length > 2;
+interface Senses {
+  senseOfWord: (text: string) => Sense | undefined;
 }
 
-/** Parts "Bioerdbeerjoghurt" into bio, erdbeer and joghurt, taking the longest known ending first. */
-export function splitCompound(text: string, dictionary: Pick<Dictionary, 'wordOf'>): Word[] | null {
-  if (text.length > longestWord) return null;
+function partSense(text: string, senses: Senses): Sense | undefined {
+  const sense = senses.senseOfWord(text);
+  const isPart = sense?.name
+    ? sense.name.strength !== 'brand'
+    : text.length > 2 && partCues.has(sense?.cue ?? null);
+  return isPart ? sense : undefined;
+}
+
+/** Parts "bioerdbeerjoghurt" into bio, erdbeer and joghurt, taking the longest known ending first. */
+export function splitCompound(text: string, senses: Senses, depth = 4): string[] | null {
+  if (text.length > longestWord || depth === 0) return null;
   for (let at = 2; at < text.length - 1; at++) {
-    const head = dictionary.wordOf(text.slice(at));
-    if (!canBePart(head)) continue;
-    const whole = dictionary.wordOf(text.slice(0, at));
-    const start = (canBePart(whole) ? null : splitCompound(whole.text, dictionary)) ?? [whole];
+    const end = text.slice(at);
+    const sense = partSense(end, senses);
+    if (!sense) continue;
+    const whole = text.slice(0, at);
+    const start = (partSense(whole, senses) ? null : splitCompound(whole, senses, depth - 1)) ?? [
+      whole,
+    ];
     // A short ending counts only after a known word: "Sparpreis" is no rice.
-    const isSure = at > 2 && head.text.length > (head.sense.name && head.text !== 'reis' ? 3 : 4);
-    if (isSure || start.slice(-1).every(canBePart)) {
-      return [...start.map((word) => ({ ...word, bound: true })), head];
-    }
+    const isSure = at > 2 && end.length > (sense.name && end !== 'reis' ? 3 : 4);
+    const before = partSense(start[start.length - 1] ?? '', senses);
+    if (isSure || (before && before.kind?.category !== 'other')) return [...start, end];
   }
   return null;
 }

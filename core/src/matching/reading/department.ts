@@ -31,15 +31,12 @@ function readLevel(text: string): Department | null {
   const all = narrow.length > 0 ? narrow : joined;
   const [first] = all;
   if (!first) return null;
-  const isAmbient = all.every(({ keeps }) => keeps !== 'fresh' && keeps !== 'frozen');
+  const ways = new Set(all.flatMap(({ keeps, main }) => (keeps || main.length > 0 ? [keeps] : [])));
+  const isCold = ways.has('fresh') || ways.has('frozen');
   return {
     main: all.flatMap(({ main }) => main),
     also: all.flatMap(({ also }) => also),
-    keeps: all.every(({ keeps }) => keeps === first.keeps)
-      ? first.keeps
-      : isAmbient
-        ? 'ambient'
-        : null,
+    keeps: ways.size < 2 ? first.keeps : isCold ? null : 'ambient',
   };
 }
 
@@ -62,6 +59,7 @@ export function departmentOf(category: string): Department | null {
   });
 }
 
-export function holds({ main, also }: Department, category: Category): boolean {
-  return main.includes(category) || also.includes(category);
+/** With no department, anything may be there. */
+export function holds(department: Department | null, category: Category): boolean {
+  return !department || department.main.includes(category) || department.also.includes(category);
 }

@@ -1,126 +1,127 @@
-import type { Amount } from '../../catalog/measure';
 import { readUnit } from '../../catalog/unit';
 import { Memo } from '../../memo';
-import type { Cue } from '../languages/cue';
-import { listOf, type Language } from '../languages/language';
-import { departments, type Department } from '../lexicon/departments';
-import { isJoiner, keyOf, vocabularyOf, type Name, type Vocabulary } from '../lexicon/names';
-import { kindById, type Kind } from '../lexicon/tree';
-import { isMark, isNumber, normalise } from '../text';
+import type { Language } from '../languages/language';
+import type { LazyTable } from '../lexicon/lazy-table';
+import { isJoiner } from '../lexicon/names';
+import { kindById } from '../lexicon/tree';
+import { vocabularyOf, type Vocabulary } from '../lexicon/vocabulary';
+import { foldUmlauts, isMark, isNumber, tokenise } from '../text';
 import { splitCompound } from './compound';
+import { cueTableOf } from './cue-table';
+import { unknown, type Sense, type Word } from './word';
 
-/** What a word or phrase means. At most one of `name`, `cue` and `maker` is set. */
-export interface Sense {
-  name: Name | null;
-  kind: Kind | null;
-  cue: Cue | 'break' | 'number' | 'size' | null;
-  maker: Department | null;
-}
+/** Shelves everywhere carry English, but too many of its short words are false friends. */
+const shortestBorrowed = 7;
 
-export const unknown: Sense = { name: null, kind: null, cue: null, maker: null };
+const longestWritten = 60;
 
-/** A token, or a part of a compound, with all that can be known of it alone. */
-export interface Word {
-  text: string;
-  link: string;
-  singular: string;
-  base: string;
-  sense: Sense;
-  unit: Amount | null;
-  /** It only qualifies the next word, to which it is joined. */
-  bound: boolean;
-}
+const descriptor: Sense = { ...unknown, cue: 'descriptor' };
+const noSequels: ReadonlySet<string> = new Set();
 
-const cuesByLanguage = new Memo<Language, Map<string, Sense>>(Infinity);
-
-function compileCues(language: Language): Map<string, Sense> {
-  const senses = new Map<string, Sense>();
-  for (const maker of departments) {
-    const sense = { ...unknown, maker };
-    for (const text of maker.makers ? listOf(maker.makers) : [])
-      senses.set(keyOf(text, language), sense);
-  }
-  for (const [cue, list] of Object.entries(language.cues) as [Cue, string][]) {
-    const sense = { ...unknown, cue };
-    for (const text of listOf(list)) {
-      // German nouns have capitals, so a word without one takes an adjective's endings.
-      const key = /^[a-zäöüß]{4,}$/.test(text)
-        ? `~${language.base(normalise(text))}`
-        : keyOf(text, language, text[0] === '=');
-      if (!senses.has(key)) senses.set(key, sense);
-    }
-  }
-  return senses;
+function signSense(token: string): Sense | undefined {
+  if (isNumber(token)) return { ...unknown, cue: 'number' };
+  return isMark(token) ? { ...unknown, cue: '&+/'.includes(token) ? 'and' : 'break' } : undefined;
 }
 
 /** Everything that can be looked up in one country's language: names, cues and makers. */
 export class Dictionary {
   readonly language: Language;
-  private readonly cues: Map<string, Sense>;
-  private readonly words = new Memo<string, readonly Word[]>(100_000);
+  private readonly cues: LazyTable<Sense>;
+  private readonly written = new Memo<string, readonly Word[]>(100_000);
 
-  constructor(readonly vocabulary: Vocabulary) {
+  constructor(
+    readonly vocabulary: Vocabulary,
+    private readonly english: Vocabulary | null,
+  ) {
     this.language = vocabulary.language;
-    this.cues = cuesByLanguage.get(this.language, compileCues);
+    this.cues = cueTableOf(this.language);
   }
 
-  senseOf(key: string): Sense | undefined {
-    const name = this.vocabulary.names.get(key);
-    return name ? { name, kind: kindById(name.id), cue: null, maker: null } : this.cues.get(key);
+  /** The sense of a word, or of words run together. */
+  senseOf(exact: string, loose: string): Sense | undefined {
+    const names = this.vocabulary.names.pageOf(loose);
+    let name = names?.get(`=${exact}`) ?? names?.get(loose);
+    if (!name) {
+      const cues = this.cues.pageOf(loose);
+      const cue = cues?.get(`=${exact}`) ?? cues?.get(loose);
+      if (cue || !this.english || exact.length < shortestBorrowed) return cue;
+      name = this.english.names.get(this.english.language.singular(exact));
+      if (name?.strength !== 'strong' || name.regions.length > 0) return undefined;
+    }
+    return { name, kind: kindById(name.id), cue: null, maker: null };
   }
 
-  /** One word, or the parts of a compound that is not known whole. */
-  read(token: string): readonly Word[] {
-    return this.words.get(token, this.split);
+  senseOfWord(text: string): Sense | undefined {
+    const sense = this.senseOf(foldUmlauts(text), this.language.singular(text));
+    if (sense) return sense;
+    const base = this.language.base(text);
+    return this.cues.get(base, '~') ?? (base.length === 3 ? this.cues.get(base) : undefined);
   }
 
-  private readonly split = (token: string): readonly Word[] => {
-    const word = this.wordOf(token);
-    if (word.sense !== unknown) return [word];
-    const parts = this.language.compounds ? splitCompound(word.link, this) : null;
-    if (parts) return parts;
-    return [
-      this.language.adjective.test(token)
-        ? { ...word, sense: { ...unknown, cue: 'descriptor' } }
-        : word,
-    ];
-  };
+  /** The words of a text with no spaces. A lone dash is a break, and a compound that is not known whole gives its parts. */
+  read(written: string): readonly Word[] {
+    return this.written.get(written, this.split);
+  }
 
-  wordOf(text: string): Word {
+  private readonly split = (written: string): readonly Word[] =>
+    tokenise(/^[-–—]$/.test(written) ? '|' : written.slice(0, longestWritten)).flatMap((token) => {
+      const word = this.wordOf(token);
+      if (word.sense !== unknown) return word;
+      return (
+        this.partsOf(word) ??
+        (this.language.adjective.test(token) ? { ...word, sense: descriptor } : word)
+      );
+    });
+
+  /** Null where the word is no compound. */
+  partsOf({ link }: Word): Word[] | null {
+    const parts = this.language.compounds ? splitCompound(link, this) : null;
+    return (
+      parts && parts.map((part, at) => this.wordOf(part, at < parts.length - 1 ? 'closed' : null))
+    );
+  }
+
+  private wordOf(text: string, bound: Word['bound'] = null): Word {
     const { language } = this;
-    const singular = language.singular(text);
-    const base = language.base(text);
-    const sense =
-      signSense(text) ??
-      this.senseOf(`=${text}`) ??
-      this.senseOf(singular) ??
-      this.cues.get(`~${base}`) ??
-      (base.length === 3 ? this.cues.get(base) : undefined);
     const unit = readUnit(text, `${language.code}-${this.vocabulary.region}`);
+    const link = isJoiner(text) ? '' : language.link(text);
     return {
       text,
-      link: isJoiner(text) ? '' : language.link(text),
-      singular,
-      base,
-      sense: sense ?? (unit ? { ...unknown, cue: 'descriptor' } : unknown),
+      exact: foldUmlauts(text),
+      link,
+      singular: language.singular(text),
+      base: language.base(text),
+      sense: signSense(text) ?? this.senseOfWord(text) ?? (unit ? descriptor : unknown),
       unit,
-      bound: false,
+      bound,
+      start: link.slice(0, 2),
+      sequels: link.length < 3 ? null : this.sequelsOf(link),
     };
+  }
+
+  private sequelsOf(link: string): ReadonlySet<string> {
+    const sequels = new Set<string>();
+    for (const table of [this.vocabulary.names, this.cues, this.english?.names]) {
+      for (const key of table?.pageOf(link)?.keys() ?? []) {
+        const end = key.indexOf(link) + link.length;
+        if (end >= link.length && end < key.length)
+          sequels.add(key.slice(end, end + 2)).add(key.charAt(end));
+      }
+    }
+    return sequels.size > 0 ? sequels : noSequels;
   }
 }
 
-function signSense(token: string): Sense | undefined {
-  if (isNumber(token)) return { ...unknown, cue: 'number' };
-  if (isMark(token)) return { ...unknown, cue: '&+/'.includes(token) ? 'and' : 'break' };
+const forTerms = new Memo<Vocabulary, Dictionary>(Infinity);
+const forProducts = new Memo<Vocabulary, Dictionary>(Infinity);
+
+/** The words of a language alone, as terms and searches use it. */
+export function dictionaryOf(vocabulary: Vocabulary): Dictionary {
+  return forTerms.get(vocabulary, () => new Dictionary(vocabulary, null));
 }
 
-const byVocabulary = new Memo<Vocabulary, Dictionary>(Infinity);
-const byLocale = new Memo<string, Dictionary | null>(1000);
-
-/** Null where there is no lexicon for the locale's language. */
-export function dictionaryOf(locale: string): Dictionary | null {
-  return byLocale.get(locale, () => {
-    const vocabulary = vocabularyOf(locale);
-    return vocabulary && byVocabulary.get(vocabulary, () => new Dictionary(vocabulary));
-  });
+/** A language with the English that product names mix into it. */
+export function shelfDictionaryOf(vocabulary: Vocabulary): Dictionary {
+  if (vocabulary.language.code === 'en') return dictionaryOf(vocabulary);
+  return forProducts.get(vocabulary, () => new Dictionary(vocabulary, vocabularyOf('en')));
 }

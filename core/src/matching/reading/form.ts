@@ -1,19 +1,6 @@
-import type { Amount } from '../../catalog/measure';
-import type { Form } from '../lexicon/entry';
-import type { Kind } from '../lexicon/tree';
-import type { Phrase } from './head';
+import { forms, type Form } from '../lexicon/entry';
+import { isOwnShelf, says, statedSize, type Named } from './phrase';
 import type { Piece } from './pieces';
-
-/** The size of one pack, as the name states it. */
-export function statedSize(pieces: readonly Piece[]): Amount | null {
-  return (
-    pieces.find(({ cue, last }) => cue === 'size' && last.unit?.measure !== 'piece')?.last.unit ??
-    null
-  );
-}
-
-/** Each outweighs those after it: frozen cooked chicken is not raw. */
-export const forms: readonly Form[] = ['pickled', 'dried', 'tinned', 'cooked', 'frozen', 'fresh'];
 
 export function statedForm(pieces: readonly Piece[]): Form | undefined {
   return forms.find((form) =>
@@ -28,15 +15,15 @@ export function isPackingLiquid({ clause, kind }: Piece): boolean {
   return clause === 'in' && kind !== null && liquids.some((id) => kind.lineage.includes(id));
 }
 
+/** Fresh food is not sold by the millilitre, nor in the weights of standard tins. */
+const tinSizes = /ml$|^(?:14\.5|15|15\.25|15\.5|29) oz$|^(?:41[015]|42[05]|44[05]|82[05]) g$/;
 const spiceJarKg = 0.1;
 const slicedMeatKg = 0.19;
 
 /** How a perishable food is kept: by the name's own words, or else its shelf, or else its size. */
 export function formOf(
-  kind: Kind,
   usual: readonly Form[],
-  unused: readonly Piece[],
-  { pieces, department }: Phrase,
+  { kind, unused, pieces, department }: Named,
 ): Form | undefined {
   // Dry goods are roasted and ground, and are something else only when they are sold cold.
   if (usual.length === 1 && usual[0] === 'dried') {
@@ -51,12 +38,12 @@ export function formOf(
   if (pieces.some(isPackingLiquid)) return 'tinned';
 
   const size = statedSize(pieces);
-  const kg =
-    size?.measure === 'kg' && !pieces.some(({ cue }) => cue === 'loose') ? size.value : Infinity;
+  const kg = size?.measure === 'kg' && !says(pieces, 'loose') ? size.value : Infinity;
   const made = stated ? null : pieces.find(({ maker }) => maker)?.maker?.keeps;
-  const isOwnShelf = department?.keeps === 'fresh' && department.main.includes(kind.category);
   const keeps =
-    department?.keeps === 'frozen' || isOwnShelf ? department.keeps : (made ?? department?.keeps);
+    department?.keeps === 'frozen' || isOwnShelf(kind, department)
+      ? department?.keeps
+      : (made ?? department?.keeps);
   if (keeps === 'ambient') {
     const own = usual.find((form) => form === 'tinned' || form === 'dried' || form === 'pickled');
     return own ?? (kind.category === 'fruit' || kg <= spiceJarKg ? 'dried' : 'tinned');
@@ -64,9 +51,12 @@ export function formOf(
   if (keeps && keeps !== 'fresh') return keeps;
   // No raw bird is sold in so small a pack.
   if (kind.lineage.includes('poultry') && kg <= slicedMeatKg) return 'cooked';
+  const isProduce = kind.category === 'fruit' || kind.category === 'vegetables';
   if (
-    kind.usual.measure !== 'l' &&
-    pieces.some(({ cue, last }) => cue === 'size' && last.text.endsWith('ml'))
+    isProduce &&
+    !keeps &&
+    !stated &&
+    pieces.some(({ cue, last }) => cue === 'size' && tinSizes.test(last.text))
   )
     return 'tinned';
   return (keeps ?? stated) && usual.includes('fresh') ? 'fresh' : usual[0];

@@ -1,69 +1,115 @@
 import type { Department } from '../lexicon/departments';
 import { roles } from '../lexicon/entry';
-import type { Name } from '../lexicon/names';
-import { isA, isFood, isKin, type Kind } from '../lexicon/tree';
+import { nameOf } from '../lexicon/vocabulary';
+import { isA, isFood, isKin, isRaw, type Kind } from '../lexicon/tree';
 import { holds } from './department';
-import type { Dictionary } from './dictionary';
+import { isMention, isOwnShelf, isPlural, type Mention, type Phrase } from './phrase';
 import type { Piece } from './pieces';
-
-/** The name of one product, and what is known around it. */
-export interface Phrase {
-  pieces: readonly Piece[];
-  department: Department | null;
-  dictionary: Dictionary;
-}
-
-/** A piece that names a kind. */
-export type Mention = Piece & { name: Name; kind: Kind };
-
-export function isMention(piece: Piece): piece is Mention {
-  return piece.kind !== null;
-}
-
-export function isPlural({ last }: Piece): boolean {
-  return /[sn]$/.test(last.text) && !last.singular.endsWith(last.text.slice(-2));
-}
 
 const product = roles.indexOf('product');
 
 /** Shampoo and cat food may be named after any food, so they outrank it, except on a food shelf. */
 export function rankOf({ role, category }: Kind, department: Department | null = null): number {
   if (isFood(category) || role !== 'product') return roles.indexOf(role);
-  return category === 'other' || (department && !holds(department, category))
-    ? product
-    : product + 1;
+  return category === 'other' || !holds(department, category) ? product : roles.length;
+}
+
+/** In English the noun comes last, unless a comma, a dash or a size has ended the name. */
+function winsEnglishTie(earlier: Mention, later: Mention): boolean {
+  // A closing word for the aisle adds nothing: "Tortilla Chips Cheese Crisps", "Yogurt Dessert".
+  const isVaguer =
+    earlier.words.length > later.words.length &&
+    earlier.kind.entry.parent === (later.kind.entry.parent ?? '');
+  const isAisle =
+    later.kind.entry.umbrella &&
+    later.kind.category === earlier.kind.category &&
+    later.kind.category === 'dairy';
+  return earlier.segment === later.segment && !isAisle && !(isVaguer && later.at > earlier.at + 1);
+}
+
+/** Whether the later mention is the earlier one's variety, put after it: "Sugar Icing". */
+function isBackwards(
+  earlier: Mention,
+  later: Mention,
+  { pieces, dictionary: { language, vocabulary } }: Phrase,
+): boolean {
+  const between = pieces.slice(earlier.at + 1, later.at);
+  if (!language.backwards.includes(vocabulary.region) || between[0]?.cue === 'and') return false;
+  if (
+    earlier.words.length > 1 &&
+    !isRaw(earlier.kind) &&
+    later.words.length === 1 &&
+    isFood(later.kind.category)
+  ) {
+    if (between.length > 0 || pieces[later.at + 1]?.cue === 'and') return true;
+  }
+  const textOf = (list: readonly Piece[]) =>
+    list.flatMap(({ words }) => words.map(({ text }) => text)).join(' ');
+  return (
+    [[later], [...between, later]].some((start) =>
+      nameOf(textOf([...start, earlier]), vocabulary),
+    ) &&
+    (between.length < 2 || !isRaw(earlier.kind))
+  );
+}
+
+/** In German the noun comes first, unless the two are a compound that was written apart. */
+function winsGermanTie(earlier: Mention, later: Mention): boolean {
+  const isFirstPart = isRaw(earlier.kind)
+    ? !later.kind.plain
+    : earlier.kind.category === 'dairy' &&
+      later.kind.category === 'pantry' &&
+      later.last.text.length > 6;
+  return later.at === earlier.at + 1 && (earlier.kind.plain || isFirstPart);
 }
 
 /** Whether the later of two mentions names the product. */
-function takesOver(earlier: Mention, later: Mention, { department, dictionary }: Phrase): boolean {
-  if (isA(earlier.kind, later.kind)) return earlier.kind === later.kind;
+function takesOver(earlier: Mention, later: Mention, phrase: Phrase): boolean {
+  const { department, pieces } = phrase;
+  const { compounds } = phrase.dictionary.language;
+  if (isA(earlier.kind, later.kind))
+    return earlier.kind === later.kind && earlier.segment === later.segment;
   if (isA(later.kind, earlier.kind)) return true;
   const isNext = later.at === earlier.at + 1;
-  if (isNext && earlier.last.bound && later.kind.role !== 'flavour') return true;
+  if (earlier.last.bound) {
+    const joints = pieces.slice(earlier.at, later.at).map(({ last, cue }) => last.bound ?? cue);
+    if (joints.every((joint) => joint === 'closed')) return true;
+    if (
+      later.kind.role !== 'flavour' &&
+      joints.every((joint) => joint === 'closed' || joint === 'hyphen' || joint === 'and')
+    )
+      return true;
+  }
 
-  const areGoods = [earlier, later].every(
-    ({ kind }) => !isFood(kind.category) && kind.role === 'product',
-  );
+  if (isBackwards(earlier, later, phrase)) return false;
+
+  const [earlierFits, laterFits] = [
+    holds(department, earlier.kind.category),
+    holds(department, later.kind.category),
+  ];
+  // Food is named after anything: "Teddy Bear Ham", "Mirror Lake Gin".
+  if (!isFood(earlier.kind.category) && laterFits && !earlierFits) return true;
+  const areGoods = [earlier, later].every(({ kind }) => !isFood(kind.category) && !isRaw(kind));
   const lead = areGoods ? 0 : rankOf(later.kind, department) - rankOf(earlier.kind, department);
-  const fits = (mention: Mention) =>
-    department !== null && holds(department, mention.kind.category);
-  // Sweets and wines are named after anything: "Teddy Bear Ham", "Mirror Lake Gin".
-  if (!isFood(earlier.kind.category) && fits(later) && !fits(earlier)) return true;
-  // A flavour is singular. "Chocolate Raisins" are raisins.
-  if (lead < 0)
-    return (
+  if (lead < 0) {
+    // A flavour is singular, so "Chocolate Raisins" are raisins and "Curry Chicken Thighs" are thighs.
+    const isDressed =
+      earlier.kind.role === 'ingredient' ||
+      (later.kind.role === 'ingredient' && isFood(earlier.kind.category));
+    return isNext && isDressed && isPlural(later) && !compounds;
+  }
+  // As a flavour, "Schokolade" would be "Schoko" or "Schokoladen".
+  if (lead > 0)
+    return !(
+      compounds &&
       isNext &&
-      earlier.kind.role === 'ingredient' &&
-      isPlural(later) &&
-      !dictionary.language.compounds
+      lead === 1 &&
+      !earlier.kind.plain &&
+      earlier.last.text.endsWith('e') &&
+      later.kind.category === 'dairy'
     );
-  if (lead > 0) return true;
-  if (fits(earlier) !== fits(later) && (isFood(later.kind.category) || !isNext)) return fits(later);
-  // A closing word for the aisle adds nothing: "Tortilla Chips Cheese Crisps".
-  if (earlier.words.length > later.words.length && isKin(earlier.kind, later.kind)) return false;
-  return dictionary.language.compounds
-    ? isNext && (earlier.kind.plain || !later.kind.plain)
-    : earlier.segment === later.segment;
+  if (earlierFits !== laterFits && (isFood(later.kind.category) || !isNext)) return laterFits;
+  return compounds ? winsGermanTie(earlier, later) : winsEnglishTie(earlier, later);
 }
 
 function best(mentions: readonly Mention[], phrase: Phrase): Mention | null {
@@ -72,74 +118,82 @@ function best(mentions: readonly Mention[], phrase: Phrase): Mention | null {
   return head;
 }
 
-/** Brands such as Dawn and Mars are plain words too, so one counts only near the start. */
-function brandOf(mentions: readonly Mention[], { department }: Phrase): Mention | null {
+/** The brand that stands for a product. Short ones are plain words too (Dawn, Mars), except at the start. */
+export function brandOf({ pieces, department }: Phrase): Mention | null {
   let brand: Mention | null = null;
-  for (const mention of mentions) {
+  for (const piece of pieces) {
+    if (piece.name?.strength !== 'brand' || !isMention(piece)) continue;
+    const { clause, kind, at, name } = piece;
+    if ((clause !== 'main' && clause !== 'brand') || !holds(department, kind.category)) continue;
+    if (at > (isFood(kind.category) ? 2 : 0) && name.text.length < 8 && clause === 'main') continue;
     if (
-      mention.name.strength !== 'brand' ||
-      (mention.clause !== 'main' && mention.clause !== 'brand')
+      !brand ||
+      isA(kind, brand.kind) ||
+      rankOf(kind) > rankOf(brand.kind) ||
+      (at === brand.at + 1 && kind.category === brand.kind.category && !isA(brand.kind, kind))
     )
-      continue;
-    if (mention.at > 2 && mention.words.length === 1 && mention.name.text.length < 7) continue;
-    if (department && !holds(department, mention.kind.category)) continue;
-    if (!brand || isA(mention.kind, brand.kind) || rankOf(mention.kind) > rankOf(brand.kind))
-      brand = mention;
+      brand = piece;
   }
   return brand;
 }
 
 /** "Fanta Orange" is Fanta, but "Kerrygold Cheddar" is not butter. */
-function brandWins({ kind: brand }: Mention, named: Mention, { department }: Phrase): boolean {
+function brandWins(brand: Kind, named: Mention, { department }: Phrase): boolean {
   const { kind, name } = named;
-  const isProduce = department?.main.includes(kind.category);
   if (isA(kind, brand)) return false;
   if (isA(brand, kind)) return true;
-  if (!isFood(brand.category) && isFood(kind.category)) return rankOf(brand) > rankOf(kind);
-  if (name.strength === 'weak')
-    return brand.category !== kind.category && rankOf(brand) >= rankOf(kind);
-  if (kind.role === 'flavour' && kind.forms && isPlural(named) && isProduce) return false;
-  if (kind.role === 'product') return brand.category === 'frozen' && kind.category !== 'frozen';
+  if (isKin(brand, kind) || (kind.role === 'flavour' && isOwnShelf(kind, department))) return false;
+  if (isFood(kind.category) && !holds(department, kind.category)) return true;
   const lead = rankOf(brand) - rankOf(kind);
-  return (
-    lead > 0 ||
-    (lead === 0 && kind.plain && kind.role !== 'flavour' && brand.category !== kind.category)
-  );
+  if (!isFood(kind.category) && !isRaw(kind))
+    return name.strength === 'weak' && brand.category !== kind.category && lead >= 0;
+  // Only snacks, ices and the like come in flavours such as jam or ketchup.
+  if (
+    isRaw(kind) &&
+    !kind.plain &&
+    (brand.category === 'drinks' || brand.category === 'bakery') &&
+    kind.category === 'pantry'
+  )
+    return false;
+  if (lead !== 0 || brand.category === kind.category) return lead > 0;
+  // Ice creams take the names of whole desserts.
+  return name.strength === 'weak' || (isRaw(kind) ? kind.plain : brand.category === 'frozen');
 }
 
 /** The mention that names the product, and not its flavour, its ingredients or its use. */
 export function headOf(phrase: Phrase): Mention | null {
-  const mentions = phrase.pieces.filter(isMention);
-  const candidates = mentions.filter(
-    ({ clause, kind }) =>
-      clause === 'main' ||
-      ((clause === 'with' || clause === 'in' || clause === 'for') &&
-        rankOf(kind, phrase.department) > product &&
-        !mentions.some(
-          (other) =>
-            other.clause === 'main' &&
-            other.name.strength === 'strong' &&
-            !isFood(other.kind.category),
-        )),
+  const { pieces, department } = phrase;
+  const mentions = pieces.filter(isMention);
+  const said = mentions.filter(
+    ({ clause, kind }) => clause === 'main' || (clause === 'for' && kind.category === 'pets'),
+  );
+  const isGoodsShelf = department !== null && !department.main.every(isFood);
+  const held = isGoodsShelf ? said.filter(({ kind }) => !isFood(kind.category)) : [];
+  const main = held.length > 0 ? held : said;
+  const strong = main.filter(({ name }) => name.strength === 'strong');
+  // "Tuna in Jelly Cat Food"
+  const late = mentions.filter(
+    ({ clause, kind, name }) =>
+      clause !== 'main' &&
+      clause !== 'brand' &&
+      clause !== 'absent' &&
+      name.strength === 'strong' &&
+      rankOf(kind, department) === roles.length,
   );
   const named =
     best(
-      candidates.filter(({ name }) => name.strength === 'strong'),
+      strong.every(({ kind }) => isFood(kind.category)) ? [...strong, ...late] : strong,
       phrase,
     ) ??
     best(
-      candidates.filter(
-        ({ name, kind }) =>
+      main.filter(
+        ({ name, kind, at }) =>
           name.strength === 'weak' &&
-          (!phrase.department || holds(phrase.department, kind.category)),
+          holds(department, kind.category) &&
+          (at > 0 || pieces.length < 6),
       ),
       phrase,
     );
-  const brand = brandOf(mentions, phrase);
-  const fits =
-    named &&
-    (!phrase.department ||
-      holds(phrase.department, named.kind.category) ||
-      !isFood(named.kind.category));
-  return brand && (!fits || brandWins(brand, named, phrase)) ? brand : named;
+  const brand = brandOf(phrase);
+  return brand && (!named || brandWins(brand.kind, named, phrase)) ? brand : named;
 }

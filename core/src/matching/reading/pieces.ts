@@ -1,7 +1,9 @@
-import { times } from '../../catalog/unit';
+import type { Amount } from '../../catalog/measure';
 import { isJoiner } from '../lexicon/names';
+import { isRaw } from '../lexicon/tree';
 import { tokenise } from '../text';
-import { unknown, type Dictionary, type Sense, type Word } from './dictionary';
+import type { Dictionary } from './dictionary';
+import { unknown, type Sense, type Word } from './word';
 
 /** Where in a name a piece stands. Only `main` can name the product. */
 type Clause = 'main' | 'with' | 'in' | 'for' | 'absent' | 'taste' | 'brand';
@@ -21,27 +23,37 @@ const longestName = 60;
 
 const size: Sense = { ...unknown, cue: 'size' };
 
+function sizeWord(figure: string, unitText: string, { value, measure }: Amount): Word {
+  const text = `${figure} ${unitText}`;
+  const unit = { value: value * Number(figure), measure };
+  return {
+    text,
+    exact: figure,
+    link: figure,
+    singular: figure,
+    base: figure,
+    sense: size,
+    unit,
+    bound: null,
+    start: figure,
+    sequels: null,
+  };
+}
+
 /** A hyphen binds a word to the next, and a number and its unit become one word. */
 export function readWords(text: string, dictionary: Dictionary): Word[] {
   const words: Word[] = [];
-  for (const token of tokenise(text)) {
-    const at = words.length - 1;
-    const previous = at < 0 ? undefined : words[at];
-    const read = token === '-' ? [] : dictionary.read(token);
-    const unit = read.length === 1 && previous?.sense.cue === 'number' ? read[0]?.unit : null;
-    if (previous && unit) {
-      words[at] = {
-        ...previous,
-        text: `${previous.text} ${token}`,
-        sense: size,
-        unit: times(unit, Number(previous.text)),
-        bound: false,
-      };
-    } else if (previous && token === '-') words[at] = { ...previous, bound: true };
-    else for (const word of read) words.push(word);
-    if (words.length >= longestName) break;
+  let previous: Word | undefined;
+  for (const written of text.replace(/(fl)\.? (?=oz)| (?=%)/gi, '$1').split(' ', longestName)) {
+    for (const word of dictionary.read(written)) {
+      if (previous?.sense.cue === 'number' && word.unit && !word.bound) {
+        previous = sizeWord(previous.text, word.text, word.unit);
+        words[words.length - 1] = previous;
+      } else if (word.text !== '-') words.push((previous = word));
+      else if (previous) words[words.length - 1] = { ...previous, bound: 'hyphen' };
+    }
   }
-  return words;
+  return words.length > longestName ? words.slice(0, longestName) : words;
 }
 
 const endsPhrase = ({ sense }: Word) => sense.cue === 'break' || sense.cue === 'size';
@@ -51,17 +63,23 @@ export function readPieces(words: readonly Word[], dictionary: Dictionary): Piec
   const pieces: Piece[] = [];
   let end = words.length;
   for (let last = words[end - 1]; last; last = end > 0 ? words[end - 1] : undefined) {
-    let { sense, singular: key, text: spelled } = last;
+    let { sense } = last;
     let start = end - 1;
+    let next = last;
+    let lead = '';
     for (let at = end - 2; at >= 0 && at >= end - longestPhrase && !endsPhrase(last); at--) {
       const word = words[at];
       if (!word || endsPhrase(word)) break;
       if (!word.link) continue;
-      key = word.link + key;
-      spelled = word.link + spelled;
-      const phrase =
-        dictionary.senseOf(key) ?? (at === end - 2 ? dictionary.senseOf(`=${spelled}`) : undefined);
+      lead = word.link + lead;
+      const mayBeKnown =
+        word.sequels?.has(next.start) ??
+        (word.sense.cue !== 'number' || at === 0 || word.text.length === 1);
+      const phrase = mayBeKnown
+        ? dictionary.senseOf(lead + last.exact, lead + last.singular)
+        : undefined;
       if (phrase && !isChance(phrase, words.slice(at, end))) [sense, start] = [phrase, at];
+      next = word;
     }
     const { name, kind, cue, maker } = sense;
     pieces.push({
@@ -107,15 +125,22 @@ function markClauses(pieces: Piece[]): Piece[] {
     if (cue === 'pack' && before?.cue !== 'number' && !piece.last.bound) segment++;
     // Before any noun, these words belong to a brand or a slogan: "All in One", "Made with Love".
     if (
-      (named || (cue === 'with' && before && !before.cue)) &&
+      (named || (cue !== 'for' && before && !before.cue)) &&
       (cue === 'with' || cue === 'in' || cue === 'for') &&
       after !== 'number'
     )
       clause = cue;
 
-    if (before?.cue === 'without' || after === 'free' || isShare(before, piece))
+    // "Zero Cookies" are still cookies, and cream of tomato soup is soup.
+    const isAdded = !piece.kind || isRaw(piece.kind);
+    if ((isAdded && (before?.cue === 'without' || after === 'free')) || isShare(before, piece))
       piece.clause = 'absent';
-    else if (before?.cue === 'like' || after === 'flavoured') piece.clause = 'taste';
+    else if (
+      (before?.cue === 'like' && (isAdded || piece.words.length === 1)) ||
+      after === 'flavoured' ||
+      after === 'style'
+    )
+      piece.clause = 'taste';
     else piece.clause = named || piece.kind?.role !== 'product' ? clause : 'main';
     piece.at = at;
     piece.segment = segment;

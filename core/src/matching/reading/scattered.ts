@@ -1,9 +1,10 @@
 import { Memo } from '../../memo';
-import { isA, isFood, isKin, kindById, type Kind } from '../lexicon/tree';
-import { splitCompound } from './compound';
-import type { Dictionary, Sense, Word } from './dictionary';
-import type { Phrase } from './head';
+import type { Name } from '../lexicon/names';
+import { isA, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
+import type { Dictionary } from './dictionary';
+import type { Phrase } from './phrase';
 import { readPieces, readWords, type Piece } from './pieces';
+import type { Sense } from './word';
 
 /** A part of a name: any variety of a kind, any word for a form, or one word. */
 type Part = Pick<Piece, 'kind' | 'cue' | 'words'>;
@@ -13,8 +14,8 @@ interface Pattern {
   kind: Kind;
   /** The kind that the product must already be, if the name holds one. */
   anchor: Kind | null;
-  /** A weak anchor is met only by its own kind: a chicken fillet is no other cut of chicken. */
-  isWeak: boolean;
+  /** Where the anchor is a weak name, the product must use that very name. */
+  weak: Name | null;
   others: readonly Part[];
   /** The parts that follow the anchor in the name. */
   trailing: readonly Part[];
@@ -26,10 +27,7 @@ const sharedCues = new Set<Sense['cue']>(['tinned', 'frozen', 'imitation']);
 function partsOf(text: string, dictionary: Dictionary): Piece[] {
   const written = readWords(text, dictionary).filter(({ link }) => link);
   const [only] = written;
-  const isCompound = only && written.length === 1 && dictionary.language.compounds;
-  const words: readonly Word[] = isCompound
-    ? (splitCompound(only.link, dictionary) ?? [])
-    : written;
+  const words = only && written.length === 1 ? (dictionary.partsOf(only) ?? []) : written;
   if (words.length < 2) return [];
   const splits = [1, words.length - 1].map((at) =>
     [words.slice(0, at), words.slice(at)].flatMap((half) => readPieces(half, dictionary)),
@@ -53,7 +51,7 @@ function patternsOf(text: string, kind: Kind, dictionary: Dictionary): Pattern[]
     return {
       kind,
       anchor: anchor.kind,
-      isWeak: at !== lastStrong,
+      weak: at === lastStrong ? null : anchor.name,
       others: parts.filter((_, other) => other !== at),
       trailing: parts.slice(at + 1),
     };
@@ -65,7 +63,7 @@ function patternsOf(text: string, kind: Kind, dictionary: Dictionary): Pattern[]
     (kind.category === 'household' || kind.category === 'drugstore' || kind.category === 'pets');
   return [
     ...anchored,
-    ...(isFree ? [{ kind, anchor: null, isWeak: false, others: parts, trailing: [] }] : []),
+    ...(isFree ? [{ kind, anchor: null, weak: null, others: parts, trailing: [] }] : []),
   ].filter(({ anchor }) => anchor !== kind);
 }
 
@@ -78,10 +76,11 @@ const indexes = new Memo<Dictionary, Map<string, Map<string, Pattern[]>>>(Infini
 /** Patterns by their anchor, then by their first other part. */
 function indexPatterns(dictionary: Dictionary): Map<string, Map<string, Pattern[]>> {
   const index = new Map<string, Map<string, Pattern[]>>();
-  for (const name of dictionary.vocabulary.names.values()) {
-    const isLocal =
-      name.regions.length === 0 || name.regions.includes(dictionary.vocabulary.region);
-    const kind = name.strength === 'strong' && isLocal && !name.exact ? kindById(name.id) : null;
+  for (const name of dictionary.vocabulary.names.pages().flatMap((page) => [...page.values()])) {
+    const kind =
+      name.strength === 'strong' && name.regions.length === 0 && !name.exact
+        ? kindById(name.id)
+        : null;
     for (const pattern of kind ? patternsOf(name.text, kind, dictionary) : []) {
       const byPart = index.get(pattern.anchor?.id ?? '') ?? new Map<string, Pattern[]>();
       const [key = ''] = pattern.others.map(keyOfPart);
@@ -117,6 +116,13 @@ export interface Scattered {
   isVariety: boolean;
 }
 
+function isBeside(piece: Piece, head: Piece, pieces: readonly Piece[]): boolean {
+  if (piece.at > head.at) return piece.at === head.at + 1;
+  return pieces
+    .slice(piece.at + 1, head.at)
+    .every(({ cue }) => cue === 'descriptor' || cue === 'organic');
+}
+
 function find(
   pattern: Pattern,
   kind: Kind | null,
@@ -124,7 +130,7 @@ function find(
   { pieces, dictionary }: Phrase,
 ): Scattered | null {
   const { anchor, others } = pattern;
-  if (pattern.isWeak && anchor !== kind) return null;
+  if (pattern.weak && pattern.weak !== head?.name) return null;
   const isVariety = anchor !== null && isKin(pattern.kind, anchor);
   // Under an umbrella, and among cuts of meat, one kind rules out its siblings.
   const isExclusive = anchor?.entry.umbrella ?? anchor?.category === 'meat';
@@ -160,9 +166,13 @@ function find(
     if (trails && keepsOrder && (piece.at < head.at || piece.segment !== head.segment)) return null;
     if (isVariety) continue;
     // It takes more to make another thing: "Rich & Smooth Tea" is no biscuit, and brie no cream cheese.
-    if (part.cue === 'descriptor' && others.length === 1 && piece.at !== head.at + 1) return null;
+    if (part.cue === 'descriptor' && others.length === 1 && !isBeside(piece, head, pieces))
+      return null;
+    if (part.kind?.entry.umbrella && piece.kind !== part.kind && !pattern.weak && !isRaw(kind))
+      return null;
     if (part.kind && kind.madeOf.includes(part.kind.id) && kind !== anchor) return null;
-    if (part.kind && isFood(part.kind.category) !== isFood(kind.category)) return null;
+    if (isFood(kind.category) && !isFood(pattern.kind.category) && pattern.kind.category !== 'pets')
+      return null;
   }
   return used.every((piece) => piece === head) ? null : { kind: pattern.kind, used, isVariety };
 }
@@ -182,6 +192,12 @@ export function scatteredNames(kind: Kind | null, head: Piece | null, phrase: Ph
       }
     };
     for (const piece of pieces) {
+      if (
+        piece.cue === 'size' ||
+        piece.cue === 'break' ||
+        (piece === head && piece.words.length === 1)
+      )
+        continue;
       for (const { base } of piece.words) tryKey(base);
       if (piece !== head) piece.kind?.lineage.forEach(tryKey);
       if (sharedCues.has(piece.cue)) tryKey(String(piece.cue));

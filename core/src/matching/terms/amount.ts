@@ -23,14 +23,20 @@ const leading = new RegExp(
 );
 const trailing = new RegExp(`[ ,(]+(?:(\\d+) ?[x×] ?)?(${figure}) ?(${unitPattern})\\.?\\)?$`, 'i');
 // "2 bottles of wine" and "2x wine" count packs, as "2 wine" does.
-const packWords =
-  /^(\d+) ?(?:[x×]|(?:pack|packet|bottle|bag|box|carton|tub|bunch)(?:e?s)?(?: of)?|(?:packung|flasche|tüte|tafel)(?:e?n)?|päckchen|becher|bund) (?=\D)/i;
+const packWords = new RegExp(
+  `^(\\d+|${spoken}) ?(?:[x×]|(?:pack|packet|bottle|bag|box|carton|tub|bunch)(?:e?s)?(?: of)?|(?:packung|flasche|tüte|tafel)(?:e?n)?|päckchen|becher|bund) (?=\\D)`,
+  'i',
+);
+// These numbers describe the product.
+const notCounted =
+  /^0+ |^\d+ (?:ply|in|inch|minutes?|star|seed|grain|years?|months?|lagig|korn|minuten)\b/i;
 
 const maxAmount = 1000;
 
 /** Parts "2 l milk", "milk 2l" or "a dozen eggs" into the amount and the rest. */
 export function splitAmount(text: string, locale: string): { amount: Amount; rest: string } | null {
-  const counted = text.replace(packWords, '$1 ');
+  if (notCounted.test(text)) return null;
+  const counted = text.replace(/^(\D+) [x×] ?(\d+)$/i, '$2 $1').replace(packWords, '$1 ');
   const found = trailing.exec(counted) ?? leading.exec(counted);
   if (!found) return null;
   const [whole, packs = '1', count, unitWord] = found;
@@ -42,7 +48,9 @@ export function splitAmount(text: string, locale: string): { amount: Amount; res
   const number = count && /^\d/.test(count) ? readNumber(count, locale) : spokenNumber(count);
   const amount = unit && times(unit, number * Number(packs));
   const rest = counted.replace(whole, '');
-  return amount && amount.value > 0 && amount.value <= maxAmount && rest ? { amount, rest } : null;
+  return amount && amount.value > 0 && amount.value <= maxAmount && rest && !readUnit(rest, locale)
+    ? { amount, rest }
+    : null;
 }
 
 function spokenNumber(word = ''): number {

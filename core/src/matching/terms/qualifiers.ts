@@ -16,7 +16,7 @@ function compileSynonyms({ synonyms }: Language): string[][] {
   return synonyms.map((group) => listOf(group).map((text) => spelledText(wordsOf(text).map(stem))));
 }
 
-/** What an offer must say to meet some words. The first of a group of synonyms is met by any. */
+/** What an offer must say to meet some words. */
 export function qualifiersOf(words: readonly string[], language: Language): Qualifier[] {
   if (words.length === 0) return [];
   let rest = spelledText(words.map(stem));

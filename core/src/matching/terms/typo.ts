@@ -1,4 +1,6 @@
-import { keyOf, type Name, type Vocabulary } from '../lexicon/names';
+import { Memo } from '../../memo';
+import { keysOf, type Name } from '../lexicon/names';
+import type { Vocabulary } from '../lexicon/vocabulary';
 
 const shortestMended = 5;
 const shortestReplaced = 7;
@@ -9,7 +11,9 @@ function isSlip(typed: string, meant: string): boolean {
   let at = 0;
   while (at < typed.length && typed[at] === meant[at]) at++;
   const [typedRest, meantRest] = [typed.slice(at + 1), meant.slice(at + 1)];
-  if (typed.length > meant.length) return typedRest === meant.slice(at);
+  // So does one more at the end: "milky".
+  if (typed.length > meant.length)
+    return typedRest === meant.slice(at) && (typedRest !== '' || at >= shortestReplaced);
   if (typed.length < meant.length) return typed.slice(at) === meantRest;
   if (typedRest === meantRest)
     return typed.length >= shortestReplaced || soundAlike.test(typed.charAt(at) + meant.charAt(at));
@@ -20,20 +24,40 @@ function isSlip(typed: string, meant: string): boolean {
   );
 }
 
-const undoubled = (key: string) => key.replace(/(.)\1/g, '$1');
+const undouble = (key: string) => key.replace(/(.)\1/g, '$1');
+
+interface Spelling {
+  key: string;
+  name: Name;
+}
+
+const spellingsByLetter = new Memo<string, Spelling[]>(500);
+
+function spellingsOf(letter: string, { names, language, region }: Vocabulary): Spelling[] {
+  return spellingsByLetter.get(language.code + region + letter, () =>
+    names
+      .pages(letter)
+      .flatMap((page) =>
+        [...page].flatMap(([key, name]) =>
+          name.strength === 'weak' ? [] : { key: key.replace(/^[=?]/, ''), name },
+        ),
+      ),
+  );
+}
 
 /** The name that some words are a slip of the finger for, or a misspelling of ("brocolli"). */
-export function mendTypo(text: string, { names, language }: Vocabulary): Name | null {
-  const typed = keyOf(text, language);
-  const spelled = keyOf(text, language, true).slice(1);
-  if (spelled.length < shortestMended || /\d/.test(typed)) return null;
+export function mendTypo(text: string, vocabulary: Vocabulary): Name | null {
+  const { language } = vocabulary;
+  const { exact, loose } = keysOf(text, language);
+  if (exact.length < shortestMended || /\d/.test(exact)) return null;
+  const undoubled = undouble(loose);
   let found: Name | null = null;
-  for (const [marked, name] of names) {
-    const key = marked[0] === '=' || marked[0] === '?' ? marked.slice(1) : marked;
-    if (key[0] !== typed[0] || Math.abs(key.length - typed.length) > 3 || name.strength === 'weak')
-      continue;
-    if (undoubled(key) === undoubled(typed)) return name;
-    const isNear = isSlip(typed, key) || isSlip(spelled, keyOf(name.text, language, true).slice(1));
+  for (const { key, name } of spellingsOf(exact.charAt(0), vocabulary)) {
+    const sharesStart =
+      key[1] === loose[1] || key[2] === loose[2] || key[1] === loose[2] || key[2] === loose[1];
+    if (!sharesStart || Math.abs(key.length - loose.length) > 2) continue;
+    if (undouble(key) === undoubled) return name;
+    const isNear = isSlip(loose, key) || isSlip(exact, key);
     if (isNear && (!found || language.everyday.includes(name.text))) found = name;
   }
   return found;

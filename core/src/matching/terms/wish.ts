@@ -1,10 +1,12 @@
 import { listOf, type Language } from '../languages/language';
-import { nameOf, readNames, vocabularyOf, type Name } from '../lexicon/names';
+import { readNames, type Name } from '../lexicon/names';
 import type { Variant } from '../lexicon/stored';
-import { isA, kindById, type Kind } from '../lexicon/tree';
+import { isA, isAnimal, kindById, type Kind } from '../lexicon/tree';
+import { nameOf, vocabularyOf, type Vocabulary } from '../lexicon/vocabulary';
 import { dictionaryOf } from '../reading/dictionary';
 import { statedForm } from '../reading/form';
-import { headOf, isMention, type Mention, type Phrase } from '../reading/head';
+import { headOf } from '../reading/head';
+import { isMention, isUnknown, says, type Mention, type Phrase } from '../reading/phrase';
 import { readPieces, readWords, type Piece } from '../reading/pieces';
 import { normalise, stem, wordsOf } from '../text';
 import { qualifiersOf, type Qualifier } from './qualifiers';
@@ -25,7 +27,9 @@ export interface Wish {
 function ownWords(name: Name, kind: Kind, language: Language): string[] {
   if (name.strength === 'brand') return wordsOf(name.text);
   if (!name.narrow) return [];
-  const usual = wordsOf(readNames(kind.entry[language.code], kind.id)[0]?.text ?? '').map(stem);
+  const usual = wordsOf(
+    readNames(kind.entry[language.code], kind.id).find(({ narrow }) => !narrow)?.text ?? '',
+  ).map(stem);
   return wordsOf(name.text).filter((word) => !usual.includes(stem(word)) && word !== 'and');
 }
 
@@ -94,11 +98,7 @@ function readPhrase(phrase: Phrase): Wish | null {
       !fillers.includes(piece.last.text),
   );
   const form = kind.forms ? statedForm(rest) : undefined;
-  const isImitation =
-    ['meat', 'fish', 'dairy'].includes(kind.category) &&
-    !kind.themes.includes('plant-based') &&
-    rest.some(({ cue }) => cue === 'imitation');
-  const variant = isImitation ? 'imitation' : form;
+  const variant = isAnimal(kind) && says(rest, 'imitation') ? 'imitation' : form;
   // A brand among the cues, such as Alpro, is still a word to meet.
   const isSaid = ({ cue, last }: Piece) =>
     cue === 'fresh' ||
@@ -107,7 +107,6 @@ function readPhrase(phrase: Phrase): Wish | null {
       (cue !== 'imitation' ||
         /^(?:veg|p[fl]|based|free|dairy|meat|alt|ersatz|sub)/.test(last.text)));
   const asked = rest.filter((piece) => !isSaid(piece));
-  const isUnread = ({ kind, cue, maker }: Piece) => !kind && !cue && !maker;
   return {
     kind,
     variants: variant
@@ -121,7 +120,7 @@ function readPhrase(phrase: Phrase): Wish | null {
         piece.cue === 'seasoned' ||
         piece.cue === 'dish' ||
         piece.cue === 'accessory' ||
-        (isUnread(piece) && piece.at > head.at),
+        (isUnknown(piece) && piece.at > head.at),
     ),
     qualifiers: [
       ...nameQualifiers(name, kind, language),
@@ -130,7 +129,7 @@ function readPhrase(phrase: Phrase): Wish | null {
         language,
       ),
     ],
-    unread: rest.filter(isUnread).map(({ last }) => last.text),
+    unread: rest.filter(isUnknown).map(({ last }) => last.text),
   };
 }
 
@@ -149,13 +148,16 @@ export function readWish(text: string, locale: string): Wish | null {
       qualifiers: nameQualifiers(name, kind, vocabulary.language),
       unread: [],
     };
-  const dictionary = dictionaryOf(locale);
-  return (
-    dictionary &&
-    readPhrase({
-      pieces: readPieces(readWords(text, dictionary), dictionary),
-      department: null,
-      dictionary,
-    })
-  );
+  const dictionary = dictionaryOf(vocabulary);
+  return readPhrase({
+    pieces: readPieces(readWords(text, dictionary), dictionary),
+    department: null,
+    dictionary,
+  });
+}
+
+/** The words that mean nothing in a language. */
+export function unknownWords(text: string, vocabulary: Vocabulary): string[] {
+  const dictionary = dictionaryOf(vocabulary);
+  return wordsOf(text).filter((word) => !dictionary.senseOfWord(word));
 }

@@ -96,9 +96,12 @@ export function readDay(written: string, end: End, style: DayStyle): Day | Skip 
   return dayAt(Date.parse(`${day}T${time.padStart(5, '0')}${seconds}Z`), end, style.timeZone);
 }
 
-/** The two ends of "7.1. - 13.1.2027", or of two ISO times joined by a slash. */
-export function splitRange(text: string): string[] {
-  return text.split(
-    / (?:-|to|bis|until) | ?[–—] ?| ?\/ ?(?=\d{4}-)|(?<=[./]\d{0,4})-(?=\d\d?[./])/i,
-  );
+const between = / (?:-|to|bis|until) | ?[–—] ?| ?\/ ?(?=\d{4}-)|(?<=[./]\d{0,4})-(?=\d\d?[./])/i;
+
+/** The two ends of "7.-13.1.2027", "ab 7.1." or two ISO times joined by a slash. An open one is empty. */
+export function splitRange(text: string): [first: string, last: string] {
+  const [first = '', last] = text.split(between);
+  if (last !== undefined)
+    return [/(?:^| )\d\d?\.$/.test(first) ? first + last.replace(/^\D*\d\d?\./, '') : first, last];
+  return [/^(?:bis|until) /i.test(text) ? '' : text, /^(?:ab|from) /i.test(text) ? '' : text];
 }

@@ -31,7 +31,12 @@ export function splitPrice(text: string): { figure: string; signs: string[] } | 
   if (scientific.test(text))
     return { figure: Number(text.replace(',', '.')).toFixed(4), signs: [] };
   const [, code, before, figure, dash, after] =
-    shape.exec(text.normalize('NFKC').replace(label, '')) ?? [];
+    shape.exec(
+      text
+        .normalize('NFKC')
+        .replace(label, '')
+        .replace(/^[-–](?=,\d)/, '0'),
+    ) ?? [];
   const signs = [code, before, after].filter((found) => found !== undefined);
   if (!figure || signs.some((found) => currenciesOf(found).length === 0)) return null;
   return { figure: dash ? `${figure}${dash.charAt(0)}00` : figure, signs };
@@ -89,8 +94,11 @@ export function readPrice(cell: Cell, style: PriceStyle): Money | Skip {
   if (exact instanceof Skip) return exact;
   const price = Math.round(exact);
   if (price > maxPrice) return new Skip('bad-price', 'is too high to be a price');
-  // Spreadsheets leave 1.2899999 for 1.29. Exactly three decimals may be thousands, misread.
-  const isDoubtful = /[.,]\d{3}(?!\d)|\d ?[p¢c]/.test(String(cell)) || price === 0 || style.isMinor;
+  // A formula's 2.388 is rounded as its sheet shows it. In text, three decimals may be thousands.
+  const isDoubtful =
+    (typeof cell === 'string' && /[.,]\d{3}(?!\d)|\d ?[p¢c]/.test(cell)) ||
+    price === 0 ||
+    style.isMinor;
   if (isDoubtful && Math.abs(exact - price) > 0.001) {
     return new Skip('ambiguous', `is ambiguous: it has more decimals than ${style.currency} has`);
   }

@@ -18,6 +18,8 @@ export const fields = [
   'valid_to',
   // The rest are other ways in which retailers say the same things.
   'sale_price',
+  'sale_price_from',
+  'sale_price_to',
   'sale_dates',
   'dates',
   'currency',
@@ -36,4 +38,10 @@ export type Mapping = Partial<Record<Field, string>>;
 /** The fields from which the price that a shopper pays may come. */
 export const priceFields = ['price', 'sale_price', 'regular_price', 'card_price'] as const;
 
-export const dayFields = ['valid_from', 'valid_to', 'dates', 'sale_dates'] as const;
+/** The days of a whole row, or of its sale price alone, stand in two cells or as a range in one. */
+export const dayFieldsOf = {
+  row: { first: 'valid_from', last: 'valid_to', range: 'dates' },
+  sale: { first: 'sale_price_from', last: 'sale_price_to', range: 'sale_dates' },
+} as const;
+
+export const dayFields = Object.values(dayFieldsOf).flatMap((each) => Object.values(each));

@@ -58,10 +58,10 @@ const headers: Record<Field, string[]> = {
     'pricedisplay',
     `${of}?${price}`,
     priced(
-      'current|now|final|selling|actual|new|shelf|verkauf|aktueller|neuer|neu|end|einzel|brutto|vk',
+      'current|now|package|pack|final|selling|actual|new|shelf|verkauf|aktueller|neuer|neu|end|einzel|brutto|vk',
     ),
     `${ofPack}?${price}${price}?${figure}|(?:formatted|display|raw)price`,
-    'retailprice|now|vk|vkbrutto|mpc|maloprodajnacijena|cijena',
+    'retailprice|now|vk|vkbrutto|mpc|maloprod(?:ajna)?cijena|cijena',
   ],
   sale_price: [
     priced(
@@ -73,12 +73,12 @@ const headers: Record<Field, string[]> = {
     priced(
       'regular|reg|original|was|old|normal|previous|full|standard|before|compareat|strike|strikethrough|regularer|alter|alt|statt|streich',
     ),
-    `${priced('list|listen')}|was|statt|rrp|msrp|mrp|uvp`,
+    `${priced('list|listen|retail')}|was|statt|rrp|msrp|mrp|uvp`,
   ],
   unit_price: [
     priced('unit|perunit|comparison|cup|grund'),
     `${price}(?:per|pro|je)?(?:kg|kilo|lb|l|litre|liter|100g|100ml|einheit)|(?:kilo|liter)preis`,
-    'cijena(?:zajedinicumjere|pojm|pojedinicimjere)',
+    'cijena(?:zajedinicumjere|jedmj|pojm|pojedinicimjere)',
   ],
   card_price: [
     priced(
@@ -112,6 +112,10 @@ const headers: Record<Field, string[]> = {
     'end(?:date|datum|s|sat|e)?|date(?:to|end)|to(?:date)?|until|expires|bis',
   ],
   dates: [`${period}(?:dates|period|zeitraum)|dates|validity|gultigkeit|zeitraum`],
+  sale_price_from: [
+    '(?:date)?(?:sale|special)price(?:from|starts?)(?:date)?|specialfromdate|dateonsalefrom',
+  ],
+  sale_price_to: ['(?:date)?(?:sale|special)price(?:to|ends?)(?:date)?|specialtodate|dateonsaleto'],
   sale_dates: ['salepriceeffectivedate|saledates'],
   currency: [`${price}?currency(?:code)?|wahrung|valuta`],
   unit: [

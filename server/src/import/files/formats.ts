@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { limits, overLimit } from '../limits';
 import { Refused } from '../refusal';
 import { readCsv } from './csv';
-import { parseJson, readJsonLines } from './json';
+import { gridSheet, parseJson, readJsonLines } from './json';
 import { findRecords, isTree, type Tree } from './records';
 import type { IsHeader, Sheet } from './sheet';
 import { textPieces, wrongEncoding, type TextFile } from './text';
@@ -43,5 +43,5 @@ export async function parseFile(
   if (bytes.length > limits.documentBytes) throw overLimit(name, limits.documentBytes, 'bytes');
   const document = isXml ? parseXml(file) : parseJson(iconv.decode(bytes, encoding), name);
   if (isTree(document) && 'feed' in document && 'stores' in document) return { feed: document };
-  return { sheets: [findRecords(document, name, isHeader)] };
+  return { sheets: [gridSheet(document, name) ?? findRecords(document, name, isHeader)] };
 }

@@ -1,8 +1,8 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { messageOf, Refused } from '../refusal';
-import { addNames, recordLine } from './records';
-import { batchSize, type Line, type Sheet } from './sheet';
+import { addNames, isCell, recordLine } from './records';
+import { batchSize, inBatches, type Line, type Sheet } from './sheet';
 import { textPieces, type TextFile } from './text';
 
 export function parseJson(text: string, place: string): unknown {
@@ -11,6 +11,17 @@ export function parseJson(text: string, place: string): unknown {
   } catch (error) {
     throw new Refused('unreadable-file', `${place} is not valid JSON: ${messageOf(error)}.`);
   }
+}
+
+/** A table that was saved as a list of lists. */
+export function gridSheet(document: unknown, name: string): Sheet | null {
+  if (!Array.isArray(document) || !document.every((row) => Array.isArray(row) && row.some(isCell)))
+    return null;
+  const toLine = (row: unknown[], index: number) => ({
+    number: index + 1,
+    cells: row.map((cell) => (isCell(cell) ? cell : '')),
+  });
+  return { name, read: () => inBatches(document, toLine) };
 }
 
 async function* readRecords(file: TextFile) {

@@ -16,14 +16,14 @@ export function isTree(value: unknown): value is Tree {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-const isCell = (value: unknown) => typeof value === 'string' || typeof value === 'number';
+export const isCell = (value: unknown) => typeof value === 'string' || typeof value === 'number';
 
 function checkDepth(depth: number, file: string): void {
   if (depth > limits.nesting) throw overLimit(`The nesting in ${file}`, limits.nesting, 'levels');
 }
 
 /** A record's values under names such as `price.amount`. Of a list of records, the first counts. */
-export function flatten(record: unknown, file: string): Flat {
+function flatten(record: unknown, file: string): Flat {
   const flat: Flat = new Map();
   function visit(value: unknown, path: string, depth: number): void {
     checkDepth(depth, file);
@@ -78,6 +78,15 @@ function sharedValues(wrapper: Tree): Tree {
   );
 }
 
+const storeLists = /^(?:store|retailer|merchant|supermarket)s?$/i;
+
+/** In a list of stores, each one's name is the store of the rows below it. */
+function asStores(list: unknown): unknown {
+  return Array.isArray(list)
+    ? list.filter(isTree).map((each) => ({ store: each.name, ...each }))
+    : list;
+}
+
 /** The offers in a document, wherever they sit. Failing that its longest list, to name its columns. */
 export function findRecords(document: unknown, file: string, isHeader: IsHeader): Sheet {
   const offers: Tree[][] = [];
@@ -97,7 +106,10 @@ export function findRecords(document: unknown, file: string, isHeader: IsHeader)
       const alone = children.filter(isTree).filter(isOffer);
       if (alone.length > 0) visit(alone, below, depth);
       const taken = new Set<unknown>(alone);
-      for (const child of children) if (!taken.has(child)) visit(child, below, depth + 1);
+      for (const [key, child] of Object.entries(value)) {
+        if (!taken.has(child))
+          visit(storeLists.test(key) ? asStores(child) : child, below, depth + 1);
+      }
     } else if (Array.isArray(value)) {
       const own = value.filter(isTree);
       const records =

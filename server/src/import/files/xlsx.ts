@@ -4,6 +4,20 @@ import { limits, overLimit } from '../limits';
 import { messageOf, Refused } from '../refusal';
 import { inBatches, type Cell, type Sheet } from './sheet';
 
+/** A sheet is read as a full rectangle, which one stray value in a far corner makes vast. */
+function gridCells(xml: Uint8Array): number {
+  const text = Buffer.from(xml.buffer, xml.byteOffset, xml.length).toString('latin1');
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of text.matchAll(/ r="([A-Z]{0,7})(\d+)"[^<>/]{0,300}>/g)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(
+      columns,
+      Buffer.from(letters).reduce((sum, code) => sum * 26 + code - 64, 0),
+    );
+  }
+  return rows * columns;
+}
+
 /** The workbook's XML, packed anew at its declared sizes: a zip that lies about them cannot swell. */
 function withinLimit(name: string, zip: Buffer): Buffer {
   let total = 0;
@@ -16,7 +30,11 @@ function withinLimit(name: string, zip: Buffer): Buffer {
   });
   if (total > limits.unpackedBytes)
     throw overLimit(`${name}, unpacked,`, limits.unpackedBytes, 'bytes');
-  return Buffer.from(zipSync(unzipSync(zip, { filter }), { level: 0 }).buffer);
+  const parts = unzipSync(zip, { filter });
+  if (Object.values(parts).reduce((sum, xml) => sum + gridCells(xml), 0) > limits.workbookCells) {
+    throw overLimit(`${name}, up to its furthest cell,`, limits.workbookCells, 'cells');
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
 function toCell(value: unknown): Cell {

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@grocery/core/catalog/day';
 import { shelfPriceLifeDays } from '@grocery/core/catalog/offer';
 import { splitRange } from '../cells/day';
-import type { Field } from '../columns/fields';
+import { dayFieldsOf } from '../columns/fields';
 import type { Row } from '../columns/table';
 import { Skip } from './skip';
 import type { RowStyle } from './style';
@@ -21,37 +21,44 @@ export interface DayRules {
   fallback: Partial<StatedDays>;
 }
 
-function readEnd(row: Row, range: Field, end: 'first' | 'last', style: RowStyle) {
-  const own = end === 'first' ? 'valid_from' : 'valid_to';
-  const field = range === 'dates' && row.cell(own) ? own : range;
-  let text = row.text(field);
+type DaysOf = keyof typeof dayFieldsOf;
+
+function readEnd(row: Row, of: DaysOf, end: 'first' | 'last', style: RowStyle) {
+  const { range, [end]: own } = dayFieldsOf[of];
+  const field = row.cell(own) ? own : range;
+  const cell = row.text(field);
+  const text = cell && field === range ? splitRange(cell)[end === 'first' ? 0 : 1] : cell;
   if (!text) return null;
-  if (field === range) {
-    const [first = '', last = ''] = splitRange(text);
-    text = end === 'first' ? first : last;
-  }
   const day = style.day(text, end);
   return day instanceof Skip ? day.at(row.quote(field)) : day;
 }
 
+export function hasSaleDays(row: Row): boolean {
+  return (
+    Boolean(row.cell('sale_price')) &&
+    Object.values(dayFieldsOf.sale).some((field) => row.cell(field))
+  );
+}
+
 export function readDays(
   row: Row,
-  range: 'dates' | 'sale_dates',
+  of: DaysOf,
   style: RowStyle,
   { override, fallback }: DayRules,
 ): StatedDays | Skip {
   const validFrom =
-    override.validFrom ?? readEnd(row, range, 'first', style) ?? fallback.validFrom ?? null;
+    override.validFrom ?? readEnd(row, of, 'first', style) ?? fallback.validFrom ?? null;
   if (validFrom instanceof Skip) return validFrom;
-  const validTo =
-    override.validTo ?? readEnd(row, range, 'last', style) ?? fallback.validTo ?? null;
+  const validTo = override.validTo ?? readEnd(row, of, 'last', style) ?? fallback.validTo ?? null;
   if (validTo instanceof Skip) return validTo;
   if (validFrom && validFrom > (validTo ?? '9000')) {
     return new Skip('bad-day', `it starts on ${validFrom}, after it ends`);
   }
-  // As a shelf price, it would push out today's before its own day came.
-  if (validFrom && !validTo && validFrom > style.store.today) {
-    return { validFrom, validTo: addDays(validFrom, shelfPriceLifeDays - 1), isDated: false };
+  // As a shelf price, a coming price would push out today's, and a sale the regular one.
+  const { today } = style.store;
+  const start = validFrom && validFrom > today ? validFrom : today;
+  if (!validTo && (start > today || of === 'sale')) {
+    return { validFrom, validTo: addDays(start, shelfPriceLifeDays - 1), isDated: false };
   }
-  return { validFrom, validTo, isDated: validTo !== null && range === 'dates' };
+  return { validFrom, validTo, isDated: validTo !== null && of === 'row' };
 }

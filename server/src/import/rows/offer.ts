@@ -3,7 +3,7 @@ import type { Offer } from '@grocery/core/catalog/offer';
 import { readList } from '../cells/text';
 import { isFilled, type Row } from '../columns/table';
 import { limits } from '../limits';
-import { readDays, type DayRules, type StatedDays } from './days';
+import { hasSaleDays, readDays, type DayRules, type StatedDays } from './days';
 import { readRowPack } from './pack';
 import { readPrices, type Prices } from './prices';
 import { Skip } from './skip';
@@ -60,8 +60,7 @@ function faultOf(row: Row, name: string): Skip | null {
 }
 
 const orNull = (text: string) => (text && text.length <= limits.nameLength ? text : null);
-const firstOf = (text: string) =>
-  text.includes(' | ') ? text.slice(0, text.indexOf(' | ')) : text;
+const furtherImages = / \| .*|, ?https?:.*/;
 
 function readOffer(
   row: Row,
@@ -75,7 +74,7 @@ function readOffer(
   if (rules.needsPrice && !prices.price && !prices.cardPrice && !prices.promotion) {
     return new Skip('no-price', `"${name}" has no price`);
   }
-  const days = readDays(row, part === 'sale' ? 'sale_dates' : 'dates', style, rules);
+  const days = readDays(row, part === 'sale' ? 'sale' : 'row', style, rules);
   if (days instanceof Skip) return days;
   const pack = readRowPack(row, name, prices, style);
   const [barcode] = readList(row.text('barcode'));
@@ -97,7 +96,7 @@ function readOffer(
     themes: readList(row.text('themes').toLowerCase()),
     keywords: readList(row.text('keywords')),
     barcode: barcode ? normaliseBarcode(barcode) : null,
-    image: firstOf(row.text('image')),
+    image: row.text('image').replace(furtherImages, ''),
   };
 }
 
@@ -106,7 +105,7 @@ export function readRow(row: Row, style: RowStyle, rules: RowRules): (StatedOffe
   const name = row.text('name');
   const fault = faultOf(row, name);
   if (fault) return [fault];
-  const hasSaleDays = row.cell('sale_dates') && row.cell('sale_price') && !rules.override.validTo;
-  const parts = hasSaleDays ? (['outside-sale', 'sale'] as const) : (['whole'] as const);
+  const isTwo = hasSaleDays(row) && !rules.override.validTo;
+  const parts = isTwo ? (['outside-sale', 'sale'] as const) : (['whole'] as const);
   return parts.map((part) => readOffer(row, name, part, style, rules));
 }

@@ -20,9 +20,13 @@ export interface PriceCell {
 
 export const emptyCell: PriceCell = { price: null, per: null, promotion: null };
 
-const dealWording = /\d ?%|\d.* off\b|\bsave\b.*\d|\bhalf price|\bcoupon|rabatt|\bspare?n?\b.*\d/i;
+const dealWording =
+  /\d ?%|\d.* off\b|\bsave\b.*\d|\bhalf (?:price|off)|\bcoupon|\d.* with card|rabatt|\bspare?n?\b.*\d/i;
 /** As in "£1.20 (£2.40/kg)". */
 const unitPriceAfter = /(?<=\d.*) ?\([^()]*(?:\/|=|per |pro |je )[^()]*\)$/;
+
+const remark =
+  /^was \S+ (?=now)|(?<=[.,]\d\d(?: ?€)?\*?),? (?:save|was|statt|zzgl|in[ck]l|\+ ?(?:pfand|deposit|crv))\b.*$/i;
 
 function readFigureCell(row: Row, field: Field, style: RowStyle): PriceCell | Skip {
   const column = style.column(field);
@@ -30,7 +34,7 @@ function readFigureCell(row: Row, field: Field, style: RowStyle): PriceCell | Sk
   let price = readPrice(cell, column);
   let { per } = column;
   if (price instanceof Skip && price.code === 'bad-price' && typeof cell === 'string') {
-    const own = cell.replace(unitPriceAfter, '');
+    const own = cell.replace(unitPriceAfter, '').replace(remark, '');
     const parts = own.includes('(') ? null : splitPerMeasure(own, style.store.locale);
     price = readPrice(parts?.priceText ?? own, column);
     per = parts?.per ?? per;

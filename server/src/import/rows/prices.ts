@@ -4,7 +4,6 @@ import { singlePrice } from '@grocery/core/catalog/promotion';
 import { readPromotion } from '@grocery/core/catalog/promotion-wording';
 import { readMeasure } from '../cells/measure';
 import { checkSign, readPrice } from '../cells/price';
-import type { Field } from '../columns/fields';
 import type { Row } from '../columns/table';
 import { readMultibuy } from './multibuy';
 import { emptyCell, readPriceCell, type PriceCell } from './price-cell';
@@ -42,10 +41,10 @@ const cardWords = String.raw`(?:with |mit )?(?:\S*(?:card|karte)|nectar|member|a
 const priceWithCard = new RegExp(`^(.+?) ${cardWords}$|^${cardWords} (.+)$`, 'i');
 
 /** As in "£1.50 Clubcard Price". */
-function cardPriceIn(row: Row, field: Field, style: RowStyle): Money | null {
-  const [, before, after] = priceWithCard.exec(row.text(field).slice(0, 60)) ?? [];
+function cardPriceIn(text: string, style: RowStyle): Money | null {
+  const [, before, after] = priceWithCard.exec(text.slice(0, 60)) ?? [];
   const figure = before ?? after;
-  const price = figure ? readPrice(figure, style.column(field)) : null;
+  const price = figure ? readPrice(figure, style.column('card_price')) : null;
   return price instanceof Skip ? null : price;
 }
 
@@ -86,12 +85,14 @@ export function readPrices(row: Row, style: RowStyle, withSale: boolean): Prices
       (cell.price ?? 0) > (price ?? Infinity),
   );
   const cardPrice =
-    card.price ?? cardPriceIn(row, 'card_price', style) ?? cardPriceIn(row, 'promotion', style);
+    card.price ??
+    cardPriceIn(row.text('card_price'), style) ??
+    cardPriceIn(promotion?.text ?? '', style);
   return {
     price,
     regularPrice: was?.price ?? null,
     cardPrice: cardPrice && cardPrice < (price ?? Infinity) ? cardPrice : null,
-    pricedPer: paid.per ?? readMeasure(row.text('price_per'), locale),
+    pricedPer: (price === null ? card : paid).per ?? readMeasure(row.text('price_per'), locale),
     promotion,
   };
 }

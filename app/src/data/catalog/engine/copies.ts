@@ -16,8 +16,6 @@ interface Opened {
 
 /** Reads the stores' copies on the device. One is parsed when a question first needs it. */
 export class Copies {
-  /** Stores whose copy was not what the ledger says, and so must be fetched again. */
-  readonly damaged = new Set<string>();
   private readonly opened = new Map<string, Opened>();
 
   constructor(
@@ -49,7 +47,6 @@ export class Copies {
   /** Lets go of a copy that has been replaced or removed. */
   close(storeId: string): void {
     this.opened.delete(storeId);
-    this.damaged.delete(storeId);
   }
 
   private async held(storeIds: readonly string[] | undefined) {
@@ -67,10 +64,15 @@ export class Copies {
       this.opened.set(store.id, opened);
     }
     const copy = await opened.copy;
-    if (copy?.revision === entry.revision) copy.index.renew(entry.renewals);
-    else this.damaged.add(store.id);
-    if (!copy) this.opened.delete(store.id);
-    return copy?.index;
+    // Another tab may have stored a later copy and not yet entered it.
+    if (copy && copy.revision >= entry.revision) {
+      if (copy.revision === entry.revision) copy.index.renew(entry.renewals);
+      return copy.index;
+    }
+    // Without its entry, a damaged copy is named as missing and fetched again.
+    this.close(store.id);
+    await this.ledger.remove(store.id).catch(() => undefined);
+    return undefined;
   }
 
   private async open(store: ListedStore): Opened['copy'] {

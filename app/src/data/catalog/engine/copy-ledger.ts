@@ -1,4 +1,5 @@
 import { renewalsSchema } from '@grocery/core/browse/store-copy';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Storage } from '../../../device/ports';
 import { Observable } from '../../observable';
@@ -33,14 +34,25 @@ export class CopyLedger {
 
   async load(): Promise<Entries> {
     const entries = await this.storage.getItem(key).then(parse, () => this.entries.get() ?? {});
-    this.entries.set(entries);
+    this.show(entries);
     return entries;
   }
 
   /** Throws if storage refuses. */
   async change(change: (entries: Entries) => Entries): Promise<void> {
     let entries: Entries = {};
-    await this.storage.update(key, (text) => JSON.stringify((entries = change(parse(text)))));
-    this.entries.set(entries);
+    await this.storage.update(key, (text) => {
+      entries = change(parse(text));
+      return Object.values(entries).some(Boolean) ? JSON.stringify(entries) : null;
+    });
+    this.show(entries);
+  }
+
+  remove(storeId: string): Promise<void> {
+    return this.change((entries) => ({ ...entries, [storeId]: undefined }));
+  }
+
+  private show(entries: Entries): void {
+    this.entries.set(replaceEqualDeep(this.entries.get(), entries));
   }
 }

@@ -66,7 +66,7 @@ export class Downloader {
         if (!group.startsWith(start) || wanted.includes(storeId)) continue;
         await disk.remove(group);
         copies.close(storeId);
-        await ledger.change((entries) => ({ ...entries, [storeId]: undefined }));
+        await ledger.remove(storeId);
       }
     });
   }
@@ -83,15 +83,15 @@ export class Downloader {
 
   /** Takes the renewals of the copies that are up to date, and gives the other stores. */
   private async confirm(stores: ListedStore[], confirmedAtMs: number, signal: AbortSignal) {
-    const { disk, ledger, copies } = this.parts;
+    const { disk, ledger } = this.parts;
     const groups = await disk.groups();
     if (signal.aborted) return [];
     const confirmed: Entries = {};
     await ledger.change((entries) => {
       for (const { id, revision, renewals } of stores) {
         const entry = entries[id];
-        const whole = groups.includes(copyGroup(id)) && !copies.damaged.has(id);
-        if (whole && entry?.revision === revision && entry.version === storeCopyVersion) {
+        const isCurrent = entry?.revision === revision && entry.version === storeCopyVersion;
+        if (isCurrent && groups.includes(copyGroup(id))) {
           confirmed[id] = { ...entry, renewals, confirmedAtMs };
         }
       }

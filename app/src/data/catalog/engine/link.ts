@@ -28,9 +28,10 @@ export class Unanswered extends Error {
   }
 }
 
+/** For a call by id. The server finds the id of a mistyped address invalid. */
 export function nullIfGone<Value>(result: Result<Value>): Result<Value | null> {
-  const gone = !result.ok && result.failure.kind === 'refused' && result.failure.status === 404;
-  return gone ? succeed(null) : result;
+  if (result.ok || result.failure.kind !== 'refused') return result;
+  return ['not-found', 'invalid-request'].includes(result.failure.code) ? succeed(null) : result;
 }
 
 /** Decides whether the server or the device answers a question about the catalogue. */

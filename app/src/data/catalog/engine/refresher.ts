@@ -7,7 +7,7 @@ import type { LinkState } from '../../shopper/syncer';
 import type { Downloader } from './downloader';
 import type { Link } from './link';
 import type { StoreList } from './store-list';
-import { troubleOf, troublesOnScreen } from './trouble';
+import { isRetrying, troubleOf, troublesOnScreen } from './trouble';
 
 const checkEveryMs = 60_000;
 const shortestGapMs = 3000;
@@ -44,7 +44,7 @@ export class Refresher {
       // The cache also tells of queries that are made while React renders.
       client.getQueryCache().subscribe(notifyManager.batchCalls(this.noteState)),
       syncLink.subscribe(() => {
-        if (syncLink.get() === 'offline') this.checkWithin(0);
+        if (syncLink.get() === 'offline') link.down.set(true);
         else if (link.down.get()) void this.check();
       }),
       network.subscribe(() => {
@@ -80,7 +80,7 @@ export class Refresher {
     const { client, link, downloader } = this.parts;
     downloader.endPauses();
     await link.withinPatience(this.check());
-    await client.invalidateQueries(undefined, { cancelRefetch: false });
+    await link.withinPatience(client.invalidateQueries());
   };
 
   /** Replaces a check under way, which may be hanging. */
@@ -127,10 +127,12 @@ export class Refresher {
   private readonly noteState = (): void => {
     const { client, link, list } = this.parts;
     const troubles = [list.trouble.get(), ...troublesOnScreen(client)];
-    if (link.down.get() || troubles.includes('offline')) this.state.set('offline');
-    else this.state.set(troubles.includes('server') ? 'server-error' : 'online');
+    const offline = link.down.get() || troubles.includes('offline');
+    const failing = troubles.includes('server') || troubles.includes('refused');
+    if (offline || failing) this.state.set(offline ? 'offline' : 'server-error');
+    else if (!isRetrying(client)) this.state.set('online');
 
-    if (!link.down.get() && !troubles.some(Boolean)) this.retries = 0;
+    if (this.state.get() === 'online' && !troubles.some(Boolean)) this.retries = 0;
     else if (!this.running)
       this.checkWithin(Math.min(firstRetryMs * 2 ** this.retries, longestRetryMs));
   };

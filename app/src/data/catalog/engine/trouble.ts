@@ -27,3 +27,12 @@ export function troublesOnScreen(client: QueryClient): Failure['kind'][] {
     .findAll({ type: 'active' })
     .flatMap((query) => troubleOf(query) ?? []);
 }
+
+/** A query with no data loses its error while it is asked again, though it has not yet succeeded. */
+export function isRetrying(client: QueryClient): boolean {
+  return (
+    client.isFetching({
+      predicate: ({ state }) => state.data === undefined && state.errorUpdateCount > 0,
+    }) > 0
+  );
+}

@@ -5,7 +5,7 @@ const sizes = `klein, mittel, groß, Mini, Baby, Maxi, Riesen, extra, XL, XXL, g
 const cuts = `Scheibe, geschnitten, Stück, Stückchen, Würfel, gewürfelt, gehackt, gerieben, geraspelt,
   gehobelt, gestiftelt, Hälfte, Viertel, Portion, Streifen, Spalten, Röschen, Spitzen, Herzen, Blatt,
   Blätter, Blättchen, Knolle, Schote, Wurzel, Rispe, Korn, Körner, Rolle, Block, geschält, entsteint,
-  entkernt, kernlos, blanchiert, Haut, Knochen, Stein, Rinde, Brust, Keule, Schenkel, Flügel, Rücken,
+  entkernt, kernlos, blanchiert, Haut, Knochen, Stein, Rinde, Schwarte, Brust, Keule, Schenkel, Flügel, Rücken,
   Nacken, Schulter, Bauch, Hüfte, Lende, Medaillon, Oberschale, Teilstück, Minuten, Mühle`;
 
 const colours = `rot, grün, gelb, weiß, schwarz, braun, blau, violett, rosa, hell, dunkel, Gold, golden,
@@ -24,7 +24,8 @@ const qualities = `neu, klassisch, Klassik, classic, classico, original, traditi
   Bauern, Hof, Berg, Alpen, Alm, Weide, Wiesen, Wald, Blüten, Garten, Feld, Strauch, Freiland,
   Freilandhaltung, Bodenhaltung, Haltungsform, Region, regional, Heimat, Sommer, Winter, Speise, Koch,
   Back, Brat, Grill, Haus, Hausmacher, Frühstücks, Fairtrade, MSC, ASC, AMA, DOP, Protein, Barista,
-  Kochbeutel, Jod, Fluorid, Fruchtfleisch, vakuumiert, der, die, das, dem, ein, mein, unser, ja, to go`;
+  Kochbeutel, Jod, Fluorid, Fruchtfleisch, vakuumiert, der, die, das, dem, ein, mein, unser, frei von, Rewe, Edeka, Aldi, Lidl, Penny, Netto, Kaufland, Billa, Spar, Hofer, Migros, Coop,
+  ja, to go, clever, Budget, Da komm ich her, Zurück zum Ursprung`;
 
 const origins = `deutsch, Deutschland, österreichisch, Österreich, bayerisch, Allgäuer, Tiroler, steirisch,
   Schweizer, italienisch, Italien, spanisch, Spanien, französisch, griechisch, irisch, holländisch,

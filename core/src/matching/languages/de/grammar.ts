@@ -19,8 +19,10 @@ export const german: Language = {
   singular,
   link: foldUmlauts,
   compounds: true,
+  backwards: [],
   base: (word) =>
     foldUmlauts(word).replace(/^(.{3,}?)(?:(?:en)?e[rsnm]?|(?<=[lr])n|(?<!s)s)$/, '$1'),
+  qualify: (name, adjective) => `${name} ${adjective}`,
   adjective: /(?:ig|lich|isch|bar|los|iert|end|^(?:un)?ge.+t)(?:e[rsnm]?)?$/,
   cues,
   fillers: 'ein, eine, einen, etwas, der, die, das, von, Stück',

@@ -7,7 +7,7 @@ const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, 
   stick, baton, floret, spear, tip, heart, leaf, stalk, stem, crown, root, bulb, segment, ring, round,
   wedge, block, wheel, log, truckle, flake, flaked, kernel, grain, crystal, grated, shredded, shaved,
   crumbled, minced, crushed, peeled, pitted, trimmed, shelled, blanched, slivered, split, boneless,
-  skinless, bone, bone in, skin, skin on, shell, tail, breast, leg, loin, shoulder, neck, shank, belly,
+  skinless, bone, bone in, skin, skin on, shell, tail, breast, leg, loin, shoulder, neck, shank, belly, bird, flesh, cap, combo,
   rump, joint, medallion, filet, side, back, center, centre, top, bottom, lean, rindless, seedless,
   stoneless, butterflied, deveined, grinder, mill, shaker, refill, squeezy, squeeze, resealable`;
 
@@ -25,7 +25,7 @@ const qualities = `new, classic, original, traditional, natural, naturally, pure
   unsweetened, filtered, pasteurised, pasteurized, homogenised, pressed, squeezed, cold, chilled,
   refined, virgin, enriched, bleached, unbleached, fortified, wholemeal, wholewheat, wholegrain,
   multigrain, multiseed, seeded, malted, wheat, rye, spelt, durum, stonebaked, baked, batch, farmhouse,
-  bronze, wild, farmed, caught, farm, farmer, field, garden, orchard, greenhouse, hothouse, vine,
+  bronze, wild, farmed, caught, farm, farmer, field, garden, orchard, tree, greenhouse, hothouse, vine,
   grown, local, seasonal, summer, winter, spring, autumn, heritage, heirloom, free range, cage free,
   free run, barn, cage, caged, outdoor, bred, reared, raised, grass, halal, kosher, fairtrade, rspca,
   approved, assured, responsibly, sourced, sustainably, msc, asc, pdo, dop, aop, pgi, usda, angus,
@@ -33,7 +33,7 @@ const qualities = `new, classic, original, traditional, natural, naturally, pure
   full fat, half fat, natural fat, cooking, baking, roasting, frying, grilling, slicing, snacking, eating,
   table, home, country, market, kitchen, deli, bakery, butcher, brand, limited, edition, collection,
   the, a, an, to, at, it, our, your, my, just, so, very, all, all purpose, breakfast, kids, bits,
-  previously frozen, never frozen, not from concentrate, from concentrate, microwave, microwaveable,
+  free from, previously frozen, thawed, star, never frozen, not from concentrate, from concentrate, microwave, microwaveable,
   full of flavour, full flavour, rich roast, blossom, wildflower, set, runny, barista, uht, long life`;
 
 const origins = `british, english, scottish, welsh, irish, cornish, jersey, yorkshire, french, italian, spanish,
@@ -45,8 +45,10 @@ const varieties = `gala, fuji, cox, mcintosh, ambrosia, conference, anjou, willi
   hass, shepard, kent, kensington, ataulfo, roma, truss, piccolo, marzano, chantenay, desiree, charlotte,
   rooster, dutch cream, russet, vidalia, butternut, sable, sweetheart, sugardrop, ruby red, star ruby`;
 
-// Own labels whose names hold a food's.
-const labels = `blue ribbon, blue menu, no name, maple leaf, maple lodge, peppertree, cherry tree, oak smoked,
+// Chains and their own labels, and brands whose names hold a food's.
+const labels = `Tesco, Asda, Sainsbury's, Morrisons, Waitrose, Co-op, Ocado, Iceland, Aldi, Lidl, Woolworths,
+  Coles, Macro, IGA, Walmart, Marketside, Kroger, Publix, Safeway, Wegmans, Kirkland, Compliments,
+  tropical sun, blue ribbon, blue menu, no name, maple leaf, maple lodge, peppertree, cherry tree, oak smoked,
   apple wood, cherry wood, honey suckle, sugar loaf, taste the difference, bake shop, ready set cook`;
 
 export const descriptors = [sizes, cuts, colours, qualities, origins, varieties, labels].join(', ');

@@ -86,7 +86,11 @@ export const appliancesAndElectronics: Aisle = {
       de: 'Smartwatch, Armbanduhr, Fitnesstracker',
       icon: 'watch',
     },
-    television: { en: 'television, smart TV, ~TV', de: 'Fernseher, Smart-TV', icon: 'television' },
+    television: {
+      en: 'television, smart TV, ~TV, >monitor',
+      de: 'Fernseher, Smart-TV',
+      icon: 'television',
+    },
     headphone: {
       en: 'headphones, earphones, earbuds, headset, AirPods',
       de: 'Kopfhörer',

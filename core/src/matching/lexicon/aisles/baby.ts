@@ -6,7 +6,7 @@ export const baby: Aisle = {
     nappy: {
       en: 'nappies, nappy, diapers',
       de: 'Windeln, Windel',
-      brands: 'Pampers, Huggies, Luvs, Little Angels, BabyLove, Rascals',
+      brands: 'Pampers, Huggies, Luvs, Little Angels, BabyLove, Rascals, Swaddlers',
       usual: '44 piece',
       icon: 'baby',
     },

@@ -88,7 +88,7 @@ export const baking: Aisle = {
     },
     sprinkle: {
       en: 'sprinkles, hundreds and thousands, sugar strands, nonpareils, sugar pearls',
-      de: 'Zuckerstreusel, Schokostreusel, Streudekor, Zuckerperlen',
+      de: 'Zuckerstreusel, Schokostreusel, Streudekor, Zuckerperlen, ~Streusel',
       parent: 'cake-decoration',
       role: 'ingredient',
     },
@@ -129,7 +129,7 @@ export const baking: Aisle = {
     },
     'cacao-nib': { en: 'cacao nibs, cocoa nibs', de: 'Kakaonibs', icon: 'chocolate-bar' },
     'desiccated-coconut': {
-      en: 'desiccated coconut, shredded coconut, coconut flakes, flaked coconut',
+      en: 'desiccated coconut, shredded coconut, coconut flakes, flaked coconut, coconut chips',
       de: 'Kokosraspel, Kokosflocken, Kokosette',
       icon: 'coconut',
     },
@@ -152,6 +152,7 @@ export const baking: Aisle = {
       en: 'baking mix',
       de: 'Backmischung, Kuchenmix',
       brands: 'Bisquick',
+      role: 'kit',
       usual: '400 g',
     },
     'cake-mix': {
@@ -179,12 +180,13 @@ export const baking: Aisle = {
       en: 'dessert mix, pudding mix, instant pudding, >custard powder, >jelly crystals',
       de: 'Puddingpulver, Dessertpulver',
       brands: 'Angel Delight',
+      role: 'kit',
       usual: '100 g',
       icon: 'custard',
     },
     'wafer-cone': {
       en: 'wafer cones, waffle cones, sugar cones, ice cream wafers',
-      de: 'Eiswaffeln, Waffeltüten',
+      de: 'Eiswaffeln, Waffeltüten, Waffelbecher',
       usual: '12 piece',
       icon: 'soft-ice-cream',
     },

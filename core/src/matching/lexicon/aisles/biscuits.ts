@@ -5,7 +5,7 @@ export const biscuits: Aisle = {
   kinds: {
     biscuit: {
       en: 'biscuits @GB @IE @AU, cookies, sweet biscuits, bikkies, biscuit assortment, biscuit selection',
-      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks',
+      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks, Biscuits',
       brands:
         "McVitie's, Fox's, Arnott's, Bahlsen, Griesson, De Beukelaer, Keebler, Crawford's, Peek Freans, Tiny Teddy, Party Rings",
     },

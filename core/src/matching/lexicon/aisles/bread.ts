@@ -49,7 +49,7 @@ export const bread: Aisle = {
     },
     'sandwich-bread': {
       en: 'sandwich bread, sandwich loaf, toast bread, toastie loaf, ~toast',
-      de: 'Toastbrot, Toast, Sandwichbrot, Sandwichtoast, Buttertoast, Weizentoast',
+      de: 'Toastbrot, Toast, Sandwichbrot, Sandwichtoast, Buttertoast, Weizentoast, Weizensandwich, Vollkornsandwich, Mehrkornsandwich, American Sandwich',
       brands: 'Golden Toast',
       parent: 'bread',
       also: ['sliced-bread'],
@@ -120,8 +120,8 @@ export const bread: Aisle = {
     },
     'sliced-bread': {
       en: 'sliced bread, sliced loaf, slice bread, medium bread, thick bread',
-      de: 'Schnittbrot, geschnittenes Brot, ~Harry',
-      brands: 'Mestemacher, Ölz',
+      de: 'Schnittbrot, geschnittenes Brot',
+      brands: 'Mestemacher, Ölz, Harry Brot',
       parent: 'bread',
     },
     focaccia: { en: 'focaccia, focaccia bread', de: 'Focaccia', usual: '300 g', icon: 'flatbread' },

@@ -10,7 +10,6 @@ export const butterAndEggs: Aisle = {
       role: 'ingredient',
       plain: true,
       madeOf: ['milk', 'cream', 'salt', 'rapeseed-oil', 'sour-cream'],
-      forms: ['fresh'],
       themes: ['breakfast', 'baking'],
     },
     'salted-butter': {

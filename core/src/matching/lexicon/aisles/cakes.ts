@@ -118,7 +118,18 @@ export const cakes: Aisle = {
       usual: '350 g',
     },
     madeleine: { en: 'madeleines', de: 'Madeleines, Magdalenas', usual: '250 g', icon: 'cupcake' },
+    macaron: {
+      en: 'macarons, macaroons',
+      de: 'Macarons, Makronen',
+      usual: '150 g',
+      icon: 'cookie',
+    },
     brownie: { en: 'brownies, brownie bites, blondies', de: 'Brownies, Blondies', usual: '250 g' },
+    'cake-square': {
+      en: 'millionaire shortbread, caramel shortcake, >rocky road, >tiffin',
+      de: 'Karamellschnitten',
+      usual: '250 g',
+    },
     flapjack: { en: 'flapjacks, flapjack bites', de: 'Flapjacks, Haferschnitten', usual: '250 g' },
     'banana-bread': {
       en: 'banana bread, banana loaf, banana cake, banana nut bread',

@@ -5,7 +5,7 @@ export const cereals: Aisle = {
   kinds: {
     cereal: {
       en: 'cereal, breakfast cereal, honey hoops, choco hoops, multigrain hoops, honey nut flakes, wheat flakes',
-      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen',
+      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes',
       brands:
         "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
       forms: ['dried'],
@@ -48,10 +48,11 @@ export const cereals: Aisle = {
     },
     muesli: {
       en: 'muesli, bircher muesli, museli',
-      de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy',
+      de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy, ~Crunchy',
+      brands: 'Vitalis Knusper, Seitenbacher',
       parent: 'cereal',
     },
-    granola: { en: 'granola, oat clusters', de: 'Granola, ?Crunchy', parent: 'cereal' },
+    granola: { en: 'granola, oat clusters', de: 'Granola', parent: 'cereal' },
     oat: {
       en: 'oats, porridge oats, rolled oats, oatmeal, porridge, quick oats, steel cut oats, jumbo oats, old fashioned oats',
       de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken',

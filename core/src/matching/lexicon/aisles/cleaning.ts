@@ -128,7 +128,7 @@ export const cleaning: Aisle = {
     },
     'cleaning-cloth': {
       en: 'cleaning cloths, dishcloths, microfibre cloths, microfiber cloths, dusters, ~cloths',
-      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel',
+      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel, Universaltücher, Allzwecktuch, Bodentuch, Spüllappen',
       brands: 'Chux, J Cloth',
       usual: '5 piece',
     },
@@ -166,7 +166,7 @@ export const cleaning: Aisle = {
     },
     'insect-killer': {
       en: 'insect killer, fly spray, fly killer, >ant killer, >ant bait, >moth balls, >mouse trap, >insecticide',
-      de: 'Insektenspray, >Ameisenköder, >Mottenschutz, >Fliegenfalle, >Mausefalle',
+      de: 'Insektenspray, >Ameisenköder, >Mottenschutz, >Fliegenfalle, >Mausefalle, >Mottenfalle, >Fliegenfänger, >Köderdose',
       brands: 'Raid, Mortein, Nexa Lotte',
       icon: 'ant',
     },

@@ -45,11 +45,11 @@ export const coldCuts: Aisle = {
     },
     mortadella: {
       en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage',
-      de: '>Mortadella, >Lyoner, >Fleischwurst, >Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst',
+      de: '>Mortadella, >Lyoner, >Fleischwurst, =>Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst',
       parent: 'cold-cut',
     },
     'cooked-chicken': {
-      en: 'cooked chicken, sliced chicken, chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices',
+      en: 'cooked chicken, sliced chicken, =chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices',
       de: 'Hähnchenaufschnitt, Hähnchenbrustaufschnitt, Geflügelaufschnitt, Hähnchenbrustfiletroulade',
       parent: 'cold-cut',
     },
@@ -93,6 +93,7 @@ export const coldCuts: Aisle = {
       parent: 'cold-cut',
       usual: '300 g',
     },
+    carpaccio: { en: 'carpaccio', de: 'Carpaccio', parent: 'cold-cut' },
     'luncheon-meat': {
       en: 'luncheon meat, chopped pork, chopped ham, potted meat, tinned meat, canned meat, tinned ham, canned ham, chopped pork and ham',
       de: 'Frühstücksfleisch, Dosenfleisch, Dosenwurst, Schmalzfleisch',
@@ -102,7 +103,7 @@ export const coldCuts: Aisle = {
       icon: 'canned-food',
     },
     'canned-chicken': {
-      en: 'canned chicken, tinned chicken, chunk chicken, chunk chicken breast, flakes of chicken',
+      en: 'canned chicken, tinned chicken, =chunk chicken, =chunk chicken breast, flakes of chicken',
       de: 'Hühnerfleischkonserve',
       category: 'pantry',
       icon: 'canned-food',

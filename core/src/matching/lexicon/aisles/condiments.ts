@@ -197,7 +197,7 @@ export const condiments: Aisle = {
     },
     'pickled-pepper': {
       en: 'pickled peppers, pepperoncini, roasted red peppers, roasted peppers, sliced jalapenos, banana pepper rings, =pimientos',
-      de: 'eingelegte Paprika, geröstete Paprika, Tomatenpaprika',
+      de: 'eingelegte Paprika, geröstete Paprika, Tomatenpaprika, Pfefferonen, Peperoncini',
       role: 'ingredient',
     },
     'pickled-ginger': {

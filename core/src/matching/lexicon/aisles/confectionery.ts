@@ -9,6 +9,12 @@ export const confectionery: Aisle = {
       brands: "Swizzels, Barratt, Allen's, Nerds, PEZ, Ahoj-Brause, SweeTarts",
       umbrella: true,
     },
+    dextrose: {
+      en: 'glucose tablets, dextrose',
+      de: 'Traubenzucker',
+      brands: 'Dextro Energy',
+      parent: 'sweet',
+    },
     chocolate: {
       en: 'chocolate, chocolate block, block chocolate, ~choc',
       de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko',
@@ -98,7 +104,7 @@ export const confectionery: Aisle = {
       icon: 'christmas-tree',
     },
     gummy: {
-      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, >cola bottles, >strawberry laces, ~>gummies',
+      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies',
       de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären',
       brands:
         "Haribo, Trolli, Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",

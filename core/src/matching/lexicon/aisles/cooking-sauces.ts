@@ -4,7 +4,7 @@ export const cookingSauces: Aisle = {
   defaults: { category: 'pantry', usual: '400 g', icon: 'jar' },
   kinds: {
     'pasta-sauce': {
-      en: 'pasta sauce, spaghetti sauce, pasta bake sauce, lasagne sauce',
+      en: 'pasta sauce, spaghetti sauce, pasta bake sauce, lasagne sauce, stir through sauce, stir in sauce',
       de: 'Nudelsauce, Nudelsoße, Pastasauce, Pastasoße, Sugo',
       brands: 'Dolmio, Prego',
       parent: 'sauce',
@@ -13,7 +13,7 @@ export const cookingSauces: Aisle = {
     },
     'tomato-pasta-sauce': {
       en: 'tomato pasta sauce, tomato sauce @US @CA, marinara, marinara sauce, arrabbiata, arrabbiata sauce, napoletana sauce, tomato and basil sauce, vodka sauce',
-      de: 'Tomatensauce, Tomatensoße, Arrabbiata, Paradeissauce, Paradeissoße',
+      de: 'Tomatensauce, Tomatensoße, ~Arrabbiata, Paradeissauce, Paradeissoße',
       parent: 'pasta-sauce',
     },
     'bolognese-sauce': {

@@ -88,9 +88,10 @@ export const deli: Aisle = {
       de: '>Couscoussalat, >Bulgursalat, >Taboulé, >Bohnensalat, >Linsensalat',
       parent: 'deli-salad',
     },
+    'cucumber-salad': { en: 'cucumber salad', de: 'Gurkensalat', parent: 'deli-salad' },
     'sandwich-filler': {
       en: 'sandwich filler, sandwich filling, deli filler, sandwich spread, tuna mayo',
-      de: 'Thunfischaufstrich, Gemüseaufstrich, Streichcreme',
+      de: 'Thunfischaufstrich, Gemüseaufstrich, Streichcreme, ~Aufstrich, ~Brotaufstrich',
       themes: ['lunchbox'],
       icon: 'sandwich',
     },

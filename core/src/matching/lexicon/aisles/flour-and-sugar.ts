@@ -74,6 +74,7 @@ export const flourAndSugar: Aisle = {
     breadcrumb: {
       en: 'breadcrumbs, bread crumbs, coating mix',
       de: 'Paniermehl, Semmelbrösel, Brösel, Semmelmehl',
+      role: 'ingredient',
       usual: '300 g',
       icon: 'bread',
     },
@@ -146,7 +147,6 @@ export const flourAndSugar: Aisle = {
       en: 'sweetener, sugar substitute, >sucralose, >erythritol, >xylitol',
       de: 'Süßstoff, Süßungsmittel, Zuckerersatz, >Erythrit, >Xylit, >Birkenzucker',
       brands: "Canderel, Splenda, Hermesetas, Sweet'N Low",
-      role: 'flavour',
       usual: '100 g',
       icon: 'spoon',
     },

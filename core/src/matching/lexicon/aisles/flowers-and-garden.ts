@@ -7,6 +7,7 @@ export const flowersAndGarden: Aisle = {
       en: 'flowers, bouquet, cut flowers, flower bouquet',
       de: 'Blumen, Blumenstrauß, Schnittblumen, ~Strauß, ~Sträuße',
       role: 'flavour',
+      plain: true,
       icon: 'bouquet',
     },
     rose: {
@@ -20,7 +21,12 @@ export const flowersAndGarden: Aisle = {
     lily: { en: 'lilies', de: 'Lilien', parent: 'flower' },
     carnation: { en: 'spray carnations, ~carnations', de: 'Edelnelken', parent: 'flower' },
     chrysanthemum: { en: 'chrysanthemums', de: 'Chrysanthemen', parent: 'flower' },
-    plant: { en: 'potted plant, pot plant, ~=plants', de: 'Pflanze, Topfpflanze' },
+    plant: {
+      en: 'potted plant, pot plant, ~=plants',
+      de: 'Pflanze, Topfpflanze',
+      role: 'flavour',
+      plain: true,
+    },
     houseplant: {
       en: 'houseplant, poinsettia, monstera, amaryllis, ~cactus',
       de: 'Zimmerpflanze, Grünpflanze, Kaktus, Kakteen, Sukkulente, Weihnachtsstern, Amaryllis',

@@ -5,9 +5,9 @@ export const frozenFood: Aisle = {
   kinds: {
     pizza: {
       en: 'pizza',
-      de: 'Pizza, Pizzen, Tiefkühlpizza, Steinofenpizza',
+      de: 'Pizza, Pizzen, Tiefkühlpizza, Steinofenpizza, Pinsa',
       brands:
-        "DiGiorno, Ristorante, Goodfella's, Chicago Town, Red Baron, Tombstone, Die Ofenfrische, Gustavo Gusto",
+        "DiGiorno, Ristorante, Goodfella's, Chicago Town, Red Baron, Tombstone, Die Ofenfrische, Gustavo Gusto, Original Wagner, Die Backfrische",
       usual: '400 g',
       pieceGrams: 400,
       themes: ['quick-dinner'],
@@ -26,7 +26,7 @@ export const frozenFood: Aisle = {
     'pizza-snack': {
       en: 'pizza snacks, pizza rolls, pizza pockets, pizza bites, pizza baguette, pizza subs',
       de: 'Pizzabaguette, Pizzatasche, Pizzaschnecke, Bistro Baguette',
-      brands: 'Hot Pockets, Bagel Bites, Piccolinis, Pizza Pops',
+      brands: 'Hot Pockets, Bagel Bites, Piccolinis, Pizza Pops, Intermezzo',
       usual: '250 g',
       icon: 'pizza',
     },
@@ -111,7 +111,7 @@ export const frozenFood: Aisle = {
       en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae',
       de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato, Glace',
       brands:
-        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's",
+        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's, Connoisseur, Streets, Eskimo @AT, Turkey Hill, Dreyer's @US, Mackie's, Kelly's Cornish",
       usual: '900 ml',
       icon: 'ice-cream',
     },
@@ -135,7 +135,7 @@ export const frozenFood: Aisle = {
     'ice-cream-cone': {
       en: 'ice cream cones, sundae cones',
       de: 'Eishörnchen, Eistüte, Hörncheneis',
-      brands: 'Cornetto',
+      brands: 'Cornetto, Peters Drumstick, Nestlé Drumstick',
       parent: 'ice-cream',
       usual: '400 ml',
       icon: 'soft-ice-cream',
@@ -167,7 +167,7 @@ export const frozenFood: Aisle = {
     },
     'ice-cube': {
       en: 'ice cubes, crushed ice, bagged ice, party ice, ~ice',
-      de: 'Eiswürfel, Crushed Ice',
+      de: 'Eiswürfel, Crushed Ice, Ice Cubes',
       usual: '2 kg',
       icon: 'ice',
     },

@@ -62,6 +62,7 @@ export const greensAndMushrooms: Aisle = {
       en: 'red cabbage, purple cabbage',
       de: 'Rotkohl, Rotkraut, Blaukraut',
       parent: 'cabbage',
+      forms: ['fresh', 'tinned', 'pickled'],
     },
     'savoy-cabbage': {
       en: 'savoy cabbage',

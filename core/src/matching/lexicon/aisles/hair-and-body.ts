@@ -109,7 +109,7 @@ export const hairAndBody: Aisle = {
     },
     'body-lotion': {
       en: 'body lotion, lotion, body milk, body cream, >body butter, >body oil, body yogurt',
-      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, >Körperöl, Hautcreme, Pflegecreme',
+      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, >Körperöl, Hautcreme, Pflegecreme, ~Lotion',
       brands: 'Aveeno, E45, Jergens, Eucerin',
     },
     'body-scrub': { en: 'body scrub, face scrub, facial scrub, exfoliator, ~scrub', de: 'Peeling' },
@@ -122,12 +122,11 @@ export const hairAndBody: Aisle = {
     'foot-cream': {
       en: 'foot cream, heel balm, foot spray',
       de: 'Fußcreme, Fußbalsam, Fußbutter',
-      brands: 'Scholl',
       usual: '75 ml',
     },
     moisturiser: {
       en: 'moisturiser, moisturizer, face cream, >day cream, >night cream, moisturising cream, moisturizing cream, >eye cream, skin cream, wrinkle cream',
-      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, >Nachtcreme, >Augencreme, Tagespflege, Nachtpflege, Gesichtspflege',
+      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, >Nachtcreme, >Augencreme, Tagespflege, Nachtpflege, Gesichtspflege, Feuchtigkeitspflege',
       brands: 'Olay, CeraVe, Cetaphil, Revitalift',
       usual: '50 ml',
     },

@@ -16,7 +16,7 @@ export const hardCheese: Aisle = {
       usual: '300 g',
     },
     'grated-cheese': {
-      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds',
+      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend',
       de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse',
       parent: 'cheese',
       usual: '250 g',

@@ -88,7 +88,11 @@ export const homeAndClothes: Aisle = {
       umbrella: true,
       icon: 't-shirt',
     },
-    shirt: { en: 'shirt, t-shirt, blouse', de: 'Shirt, T-Shirt, Hemd, Bluse', parent: 'clothing' },
+    shirt: {
+      en: 'shirt, t-shirt, blouse, graphic tee',
+      de: 'Shirt, T-Shirt, Hemd, Bluse',
+      parent: 'clothing',
+    },
     jumper: {
       en: 'jumper, sweater, sweatshirt, hoodie, cardigan',
       de: 'Pullover, Pulli, Sweatshirt, Strickjacke',

@@ -7,9 +7,10 @@ export const hotDrinks: Aisle = {
       en: 'coffee, ~dark roast, ~medium roast, ~french roast',
       de: 'Kaffee, Röstkaffee, Bohnenkaffee',
       brands:
-        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob",
+        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob, Jacobs @DE @AT @CH, Meinl, Darboven, Costa Coffee, Dunkin', Eight O'Clock, Van Houtte",
       role: 'ingredient',
       plain: true,
+      madeOf: ['bean'],
       forms: ['dried'],
       themes: ['breakfast'],
     },

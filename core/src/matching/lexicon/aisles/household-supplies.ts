@@ -35,7 +35,7 @@ export const householdSupplies: Aisle = {
       themes: ['party'],
     },
     'aluminium-foil': {
-      en: 'aluminium foil, aluminum foil, foil, tin foil, kitchen foil',
+      en: 'aluminium foil, aluminum foil, foil, tin foil, kitchen foil, alfoil',
       de: 'Alufolie, Aluminiumfolie',
       brands: 'Reynolds Wrap, Bacofoil, Alcan',
     },
@@ -71,7 +71,7 @@ export const householdSupplies: Aisle = {
     },
     'bin-bag': {
       en: 'bin bags, bin liners, trash bags, garbage bags, rubbish bags, refuse sacks, kitchen bags, kitchen tidy bags, caddy liners, waste bags, outdoor bags, indoor bags, wheelie bin liners, compost bags',
-      de: 'Müllbeutel, Müllsäcke, Müllsack, Mülltüten, Abfallbeutel, Müllsackerl, Mistsackerl, Abfallsäcke, Abfallsack, Kehrichtsäcke',
+      de: 'Müllbeutel, Müllsäcke, Müllsack, Mülltüten, Abfallbeutel, Müllsackerl, Mistsackerl, Abfallsäcke, Abfallsack, Kehrichtsäcke, Kompostbeutel',
       brands: 'Hefty',
       usual: '20 piece',
       icon: 'wastebasket',
@@ -83,7 +83,7 @@ export const householdSupplies: Aisle = {
     },
     'coffee-filter': {
       en: 'coffee filters, filter papers, coffee filter papers',
-      de: 'Kaffeefilter, Filtertüten, Filterpapier',
+      de: 'Kaffeefilter, Filtertüten, Filterpapier, >Teefilter',
       usual: '80 piece',
       icon: 'hot-beverage',
     },

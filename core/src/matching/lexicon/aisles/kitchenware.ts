@@ -62,7 +62,7 @@ export const kitchenware: Aisle = {
     'egg-cup': { en: 'egg cup, egg timer', de: 'Eierbecher, Eieruhr' },
     mug: {
       en: 'coffee mug, travel mug, coffee cups, teacup, ?mug',
-      de: 'Kaffeebecher, Kaffeetasse, Teetasse, Thermobecher, ~Tasse',
+      de: 'Kaffeebecher, Kaffeetasse, Teetasse, Thermobecher, ?Tasse',
       icon: 'hot-beverage',
     },
     'drinking-glass': {
@@ -76,12 +76,12 @@ export const kitchenware: Aisle = {
       icon: 'teapot',
     },
     'drinking-bottle': {
-      en: 'drinking bottle, drink bottle, reusable water bottle, insulated water bottle, steel water bottle, ~flask',
+      en: 'drinking bottle, ?drink bottle, reusable water bottle, insulated water bottle, steel water bottle, ~flask',
       de: 'Trinkflasche, Thermoskanne, Isolierkanne, Isolierflasche',
       brands: 'Thermos',
     },
     'food-container': {
-      en: 'food containers, food storage containers, ~lunch box, bread bin, bread box, mason jars, storage jar',
+      en: 'food containers, food storage containers, ~lunch box, bread bin, bread box, mason jars, storage jar, lunch bag',
       de: 'Frischhaltedose, Vorratsdose, Brotdose, Brotkasten, Einmachglas, Einmachgläser',
       brands: 'Tupperware, Sistema, Rubbermaid',
       icon: 'bento-box',

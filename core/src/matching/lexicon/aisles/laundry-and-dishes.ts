@@ -102,7 +102,7 @@ export const laundryAndDishes: Aisle = {
     'rinse-aid': { en: 'rinse aid', de: 'Klarspüler', brands: 'Jet-Dry', usual: '500 ml' },
     'machine-cleaner': {
       en: 'dishwasher cleaner, washing machine cleaner',
-      de: 'Maschinenreiniger, Maschinenpfleger',
+      de: 'Maschinenreiniger, Maschinenpfleger, >Spülmaschinendeo',
       usual: '250 ml',
     },
   },

@@ -109,7 +109,7 @@ export const medicines: Aisle = {
       parent: 'supplement',
     },
     'fish-oil': {
-      en: 'fish oil, cod liver oil, krill oil, omega 3 capsules',
+      en: 'fish oil, cod liver oil, krill oil, omega 3 capsules, ~omega 3',
       de: 'Fischöl, Lebertran, Omega-3-Kapseln, Lachsölkapseln',
       parent: 'supplement',
     },

@@ -141,7 +141,7 @@ export const milkAndCream: Aisle = {
     'soy-milk': {
       en: 'soy milk, soya milk, soymilk, soya drink, soy drink, soy beverage',
       de: 'Sojadrink, Sojamilch',
-      brands: 'Bonsoy',
+      brands: 'Bonsoy, Soy Milky',
       parent: 'plant-milk',
       plain: true,
     },

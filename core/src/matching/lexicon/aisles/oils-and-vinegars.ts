@@ -109,7 +109,7 @@ export const oilsAndVinegars: Aisle = {
     vinegar: {
       en: 'vinegar',
       de: 'Essig, >Kräuteressig',
-      role: 'flavour',
+      role: 'ingredient',
       plain: true,
       madeOf: ['fruit', 'herb', 'wine', 'sherry', 'rice', 'cider', 'pearl-barley'],
     },

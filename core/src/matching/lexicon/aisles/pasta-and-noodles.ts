@@ -13,11 +13,12 @@ export const pastaAndNoodles: Aisle = {
     pasta: {
       en: 'pasta, pasta shapes, >gigli, >casarecce, >radiatori, >trofie, >gemelli, >campanelle, >mafalde, >strozzapreti, >cellentani, >trottole, >elbows',
       de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln, Eiernudeln, >Fleckerl, >Gemelli, >Casarecce, >Girandole, >Riccioli, >Gabelspaghetti',
+      role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
     spaghetti: {
       en: 'spaghetti, spaghettini, spaghettoni, spaghetti pasta',
-      de: 'Spaghetti, Spagetti, Spaghettini',
+      de: 'Spaghetti, Spagetti, Spaghettini, Spaghettoni',
       parent: 'pasta',
     },
     penne: {
@@ -32,7 +33,7 @@ export const pastaAndNoodles: Aisle = {
     },
     macaroni: {
       en: 'macaroni, elbow macaroni, elbow pasta, cavatappi, macaroni pasta',
-      de: 'Makkaroni, Maccheroni, Hörnchennudeln, Maccaroni, Hörnli',
+      de: 'Makkaroni, Maccheroni, Hörnchennudeln, Maccaroni, Hörnli, Hörnchen @AT',
       parent: 'pasta',
     },
     rigatoni: {
@@ -74,8 +75,9 @@ export const pastaAndNoodles: Aisle = {
       parent: 'pasta',
     },
     'lasagne-sheet': {
-      en: 'lasagne sheets, lasagna sheets, lasagna noodles, lasagne pasta, lasagna pasta, oven ready lasagna, pasta sheets',
+      en: 'lasagne sheets, lasagna sheets, lasagna noodles, lasagne pasta, lasagna pasta, oven ready lasagna, pasta sheets, lasagne pasta sheets',
       de: 'Lasagneplatten, Lasagneblätter',
+      role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
     cannelloni: { en: 'cannelloni, manicotti', de: 'Cannelloni', usual: '250 g' },
@@ -96,16 +98,18 @@ export const pastaAndNoodles: Aisle = {
       de: 'Ravioli, Girasoli',
       parent: 'filled-pasta',
     },
-    gnocchi: { en: 'gnocchi', de: 'Gnocchi', madeOf: ['potato', 'pasta'] },
+    gnocchi: { en: 'gnocchi', de: 'Gnocchi', role: 'product', madeOf: ['potato', 'pasta'] },
     spaetzle: {
       en: 'spaetzle',
       de: 'Spätzle, Knöpfle, Eierspätzle, Nockerl',
+      role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
     'potato-noodle': { en: 'potato noodles', de: 'Schupfnudeln' },
     noodle: {
       en: 'noodles, stir fry noodles, wok noodles, hokkien noodles',
       de: 'Asia-Nudeln, Woknudeln, Mie-Nudeln',
+      role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
       usual: '300 g',
       icon: 'steaming-bowl',

@@ -57,7 +57,7 @@ export const personalCare: Aisle = {
     },
     'razor-blade': {
       en: 'razor blades, blade refills, razor refills, razor cartridges',
-      de: 'Rasierklingen, Ersatzklingen',
+      de: 'Rasierklingen, Ersatzklingen, Klingen',
       usual: '4 piece',
       icon: 'razor',
     },
@@ -86,7 +86,7 @@ export const personalCare: Aisle = {
     },
     'hair-removal': {
       en: 'hair removal cream, wax strips, depilatory',
-      de: 'Enthaarungscreme, Kaltwachsstreifen',
+      de: 'Enthaarungscreme, Kaltwachsstreifen, Haarentfernungscreme',
       brands: 'Veet, Nair',
     },
     'period-care': {

@@ -14,7 +14,7 @@ export const pets: Aisle = {
       en: 'cat food, kitten food, food for cats, ~cat, ~kitten',
       de: 'Katzenfutter, Katzennahrung, Kittenfutter, ~Katze',
       brands:
-        'Whiskas, Felix, Sheba, Friskies, Fancy Feast, Meow Mix, Kitekat, 9Lives, Gourmet Perle, Gourmet Gold, Coshida, Miamor',
+        'Whiskas, Sheba, Friskies, Fancy Feast, Meow Mix, Kitekat, 9Lives, Gourmet Perle, Gourmet Gold, Coshida, Miamor, Felix @GB @AU @DE, Purina Gourmet',
       parent: 'pet-food',
       icon: 'cat-face',
     },

@@ -116,7 +116,7 @@ export const potatoesAndRoots: Aisle = {
     },
     carrot: {
       en: 'carrots, carrot batons, carrot sticks',
-      de: 'Karotten, Möhren, Mohrrüben, gelbe Rüben, Speisemöhren, Bundmöhren, Rüebli',
+      de: 'Karotten, Möhren, Mohrrüben, gelbe Rüben, Speisemöhren, Bundmöhren, Rüebli, Möhrchen',
       parent: 'root-vegetable',
       usual: '1 kg',
       pieceGrams: 100,

@@ -47,6 +47,7 @@ export const poultry: Aisle = {
       en: 'diced chicken, diced chicken breast, chicken stir fry strips, chicken stir fry',
       de: 'Hähnchengeschnetzeltes, Hühnergeschnetzeltes, Hähnchengulasch',
       parent: 'chicken-breast',
+      also: ['meat-strip'],
     },
     'chicken-thigh': {
       en: 'chicken thighs, chicken thigh fillet, chicken thigh cutlet, ~thigh, ~thigh fillet',

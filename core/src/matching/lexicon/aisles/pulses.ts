@@ -9,7 +9,7 @@ export const pulses: Aisle = {
       umbrella: true,
       forms: ['tinned', 'dried', 'cooked'],
     },
-    bean: { en: 'beans', de: 'Bohnen, Bohnenkerne', parent: 'pulse' },
+    bean: { en: 'beans', de: 'Bohnen', parent: 'pulse' },
     'kidney-bean': {
       en: 'kidney beans, red kidney beans, red beans',
       de: 'Kidneybohnen, rote Bohnen',

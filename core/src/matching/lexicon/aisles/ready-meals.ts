@@ -15,8 +15,8 @@ export const readyMeals: Aisle = {
       umbrella: true,
     },
     curry: {
-      en: 'curry, >jalfrezi, >madras, >rogan josh, >vindaloo, >balti, >bhuna, >dopiaza, >dhansak, >pasanda, >massaman, >rendang, >katsu curry, >thai curry, >saag aloo, >chana masala, >bombay potatoes',
-      de: 'Currygericht, Hähnchencurry, Gemüsecurry, Thai Curry, Chicken Curry, ~Curry',
+      en: 'curry, >jalfrezi, >madras, >rogan josh, >vindaloo, >balti, >bhuna, >dopiaza, >dhansak, >pasanda, >massaman, >rendang, >katsu curry, >saag aloo, >chana masala, >bombay potatoes, ?indian food',
+      de: 'Currygericht, Hähnchencurry, Gemüsecurry, Chicken Curry, ~Curry, ?indisches Essen',
       parent: 'ready-meal',
       icon: 'curry-rice',
     },
@@ -28,9 +28,14 @@ export const readyMeals: Aisle = {
     korma: { en: 'korma', de: 'Korma', parent: 'curry' },
     'butter-chicken': { en: 'butter chicken, makhani', de: 'Butter Chicken', parent: 'curry' },
     dal: { en: 'dal, dhal, dahl, daal', de: 'Dal, Linsencurry', parent: 'curry' },
+    'thai-curry': {
+      en: 'thai curry, ?thai food',
+      de: 'Thai Curry, ?thailändisches Essen, ?Thai Essen',
+      parent: 'curry',
+    },
     'pasta-meal': {
-      en: 'pasta meal, >pasta bake, >spaghetti bolognese, >spaghetti carbonara, >spaghetti and meatballs, >fettuccine alfredo, >chicken alfredo, >baked ziti, >chicken pasta, >bacon pasta, >tuna pasta, >pasta and sauce, >pasta n sauce, >pasta sides',
-      de: 'Nudelgericht, >Nudelauflauf, >Spaghetti Bolognese, >Spaghetti Carbonara, >Käsespätzle, >Schinkenfleckerl, >Schinkennudeln',
+      en: 'pasta meal, >pasta bake, >spaghetti bolognese, >spaghetti carbonara, >spaghetti and meatballs, >fettuccine alfredo, >chicken alfredo, >baked ziti, >chicken pasta, >bacon pasta, >tuna pasta, >pasta sides, ?italian food',
+      de: 'Nudelgericht, >Nudelauflauf, >Spaghetti Bolognese, >Spaghetti Carbonara, >Käsespätzle, >Schinkenfleckerl, >Schinkennudeln, ?italienisches Essen',
       brands: 'Hamburger Helper, Pasta Roni',
       parent: 'ready-meal',
       icon: 'spaghetti',
@@ -60,7 +65,7 @@ export const readyMeals: Aisle = {
       parent: 'ready-meal',
       icon: 'pot-of-food',
     },
-    goulash: { en: 'goulash', de: 'Gulasch, Gulyas', parent: 'stew' },
+    goulash: { en: 'goulash', de: 'Fertiggulasch, Gulasch, Gulyas', parent: 'stew' },
     'chilli-con-carne': {
       en: 'chilli con carne, chili con carne, chili with beans, beef chili, bean chilli, chili no beans',
       de: 'Chili con Carne, Chili sin Carne',
@@ -68,7 +73,7 @@ export const readyMeals: Aisle = {
     },
     stroganoff: {
       en: 'stroganoff, fricassee',
-      de: '>Frikassee, >Hühnerfrikassee, >Stroganoff, >Königsberger Klopse, ~Geschnetzeltes',
+      de: '>Frikassee, >Hühnerfrikassee, >Stroganoff, >Königsberger Klopse',
       parent: 'ready-meal',
     },
     'stir-fry-meal': {
@@ -80,18 +85,21 @@ export const readyMeals: Aisle = {
       en: 'chow mein, lo mein, ~pad thai, >singapore noodles, >chop suey, >yakisoba',
       de: 'Bami Goreng, gebratene Nudeln, Bratnudeln, Pad Thai, Chop Suey',
       parent: 'ready-meal',
+      also: ['chinese-meal'],
       icon: 'takeout-box',
     },
     'sweet-and-sour-chicken': {
       en: "sweet and sour chicken, sweet and sour pork, orange chicken, kung pao chicken, general tso's chicken, sesame chicken, teriyaki chicken, chicken teriyaki, crispy chilli beef",
       de: 'Hähnchen süß-sauer, Huhn süß-sauer',
       parent: 'ready-meal',
+      also: ['chinese-meal'],
       icon: 'takeout-box',
     },
     'fried-rice': {
       en: 'fried rice, egg fried rice, >nasi goreng, >biryani, >jambalaya, >rice bowl, >burrito bowl',
       de: 'Nasi Goreng, gebratener Reis, Biryani, Reisfleisch, Reisgericht',
       parent: 'ready-meal',
+      also: ['chinese-meal'],
       icon: 'curry-rice',
     },
     risotto: { en: 'risotto', de: 'Risotto', parent: 'ready-meal' },
@@ -114,10 +122,16 @@ export const readyMeals: Aisle = {
     },
     currywurst: { en: 'currywurst', de: 'Currywurst', parent: 'ready-meal', icon: 'hot-dog' },
     burrito: {
-      en: 'burritos, >enchilada, >quesadilla, >chimichanga, >taquito, >tamale, ~>fajita',
-      de: 'Burrito, Enchilada, Quesadilla',
+      en: 'burritos, >enchilada, >quesadilla, >chimichanga, >taquito, >tamale, ~>fajita, ?mexican food',
+      de: 'Burrito, Enchilada, Quesadilla, ?mexikanisches Essen',
       parent: 'ready-meal',
       icon: 'burrito',
+    },
+    'chinese-meal': {
+      en: '?chinese food, ?asian food',
+      de: '?chinesisches Essen, ?asiatisches Essen',
+      parent: 'ready-meal',
+      umbrella: true,
     },
     sushi: {
       en: 'sushi, sashimi, nigiri, california roll, poke bowl, onigiri',
@@ -144,6 +158,7 @@ export const readyMeals: Aisle = {
     'spring-roll': {
       en: 'spring rolls, egg roll',
       de: 'Frühlingsrolle',
+      also: ['chinese-meal'],
       themes: ['party'],
       icon: 'takeout-box',
     },
@@ -162,6 +177,7 @@ export const readyMeals: Aisle = {
     'meal-kit': {
       en: 'meal kit, dinner kit, >taco kit, >fajita kit, >enchilada kit, >burrito kit, >curry kit',
       de: 'Kochbox, Kochset',
+      role: 'kit',
       icon: 'taco',
     },
     'tinned-pasta': {

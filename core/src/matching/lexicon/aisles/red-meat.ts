@@ -17,7 +17,7 @@ export const redMeat: Aisle = {
     },
     mince: {
       en: '~mince, minced meat, ground meat, mince meat @AU @NZ',
-      de: 'Hackfleisch, Hack, Faschiertes, Gehacktes',
+      de: 'Hackfleisch, Hack, Faschiertes, =Gehacktes',
       parent: 'meat',
       umbrella: true,
     },
@@ -28,7 +28,7 @@ export const redMeat: Aisle = {
     },
     chop: {
       en: '~chops, ~cutlet',
-      de: '~Kotelett, ~Karree',
+      de: '~Kotelett',
       parent: 'meat',
       umbrella: true,
       pieceGrams: 180,
@@ -52,6 +52,13 @@ export const redMeat: Aisle = {
       de: '~Schnitzel, ~Minutenschnitzel',
       parent: 'meat',
       pieceGrams: 150,
+    },
+    'meat-strip': { en: 'stir fry strips', de: '~Geschnetzeltes', parent: 'meat', umbrella: true },
+    'stewing-meat': {
+      en: 'stewing meat',
+      de: 'Gulaschfleisch, ?Gulasch, gemischtes Gulasch',
+      parent: 'meat',
+      umbrella: true,
     },
     steak: {
       en: '~steak',
@@ -116,13 +123,15 @@ export const redMeat: Aisle = {
     brisket: { en: 'brisket, beef brisket', de: 'Rinderbrust, Brisket', parent: 'beef-joint' },
     'diced-beef': {
       en: 'diced beef, stewing beef, stewing steak, braising steak, casserole steak, stew meat, beef stew meat, beef for stew, chuck steak, gravy beef, beef chuck, beef cubes',
-      de: 'Rindergulasch, Gulasch vom Rind, Gulaschfleisch',
+      de: 'Rindergulasch, Gulasch vom Rind',
       parent: 'beef',
+      also: ['stewing-meat'],
     },
     'beef-strip': {
       en: 'beef strips, stir fry beef, beef stir fry strips, shaved beef, shaved steak, ?sliced beef, beef stir fry',
-      de: 'Rindergeschnetzeltes, Rinderstreifen, ?Geschnetzeltes',
+      de: 'Rindergeschnetzeltes, Rinderstreifen',
       parent: 'beef',
+      also: ['meat-strip'],
     },
     'beef-rib': {
       en: 'beef ribs, short ribs, beef short ribs, beef back ribs',
@@ -187,7 +196,7 @@ export const redMeat: Aisle = {
     },
     'pork-loin': {
       en: 'pork loin, loin of pork, rack of pork',
-      de: 'Schweinerücken, Schweinelachs, Schweinskarree, Lachsbraten',
+      de: 'Schweinerücken, Schweinelachs, Schweinskarree, Lachsbraten, ~Karree',
       parent: 'pork-joint',
     },
     'pork-shoulder': {
@@ -212,6 +221,7 @@ export const redMeat: Aisle = {
       en: 'diced pork, pork strips, pork stir fry strips',
       de: 'Schweinegulasch, Schweinegeschnetzeltes, Schinkengulasch, Gulasch vom Schwein',
       parent: 'pork',
+      also: ['stewing-meat'],
     },
     'pork-hock': {
       en: 'pork hock, pork knuckle, ham hock, pork shank, trotters, pigs feet',
@@ -260,7 +270,7 @@ export const redMeat: Aisle = {
       de: 'Lammsteak, Lammlachs, Lammfilet, Lammhüfte',
       parent: 'lamb',
     },
-    'diced-lamb': { en: 'diced lamb', de: 'Lammgulasch', parent: 'lamb' },
+    'diced-lamb': { en: 'diced lamb', de: 'Lammgulasch', parent: 'lamb', also: ['stewing-meat'] },
     'goat-meat': { en: 'goat meat, diced goat', de: 'Ziegenfleisch', parent: 'meat', icon: 'goat' },
     'game-meat': {
       en: 'game meat, wild boar',

@@ -9,7 +9,14 @@ export const riceAndGrains: Aisle = {
     plain: true,
   },
   kinds: {
-    rice: { en: 'rice', de: 'Reis', usual: '1 kg', forms: ['dried'], icon: 'cooked-rice' },
+    rice: {
+      en: 'rice',
+      de: 'Reis',
+      role: 'product',
+      usual: '1 kg',
+      forms: ['dried'],
+      icon: 'cooked-rice',
+    },
     'white-rice': { en: 'white rice, medium grain rice', de: 'weißer Reis', parent: 'rice' },
     'long-grain-rice': {
       en: 'long grain rice, long grain white rice, easy cook rice, parboiled rice, ~long grain',
@@ -60,7 +67,7 @@ export const riceAndGrains: Aisle = {
       themes: ['quick-dinner'],
       icon: 'cooked-rice',
     },
-    couscous: { en: 'couscous, cous cous', de: 'Couscous', forms: ['dried'] },
+    couscous: { en: 'couscous, cous cous', de: 'Couscous', role: 'product', forms: ['dried'] },
     bulgur: { en: 'bulgur, bulgur wheat, bulgar wheat, burghul', de: 'Bulgur', forms: ['dried'] },
     quinoa: { en: 'quinoa', de: 'Quinoa', forms: ['dried'] },
     'pearl-barley': {

@@ -117,7 +117,7 @@ export const rollsAndDough: Aisle = {
       icon: 'pancakes',
     },
     'potato-farl': {
-      en: 'potato farls, potato scones, tattie scones',
+      en: 'potato farls, potato scones, tattie scones, potato cakes',
       de: 'Kartoffelfladen',
       pieceGrams: 50,
       icon: 'flatbread',

@@ -43,7 +43,7 @@ export const saltAndSeasonings: Aisle = {
       brands: 'Aromat, Fondor, Vegeta, Tajín, Mrs Dash',
       parent: 'spice',
       umbrella: true,
-      role: 'product',
+      role: 'kit',
       plain: false,
     },
     'seasoned-salt': {

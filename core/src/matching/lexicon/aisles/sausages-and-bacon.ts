@@ -21,16 +21,10 @@ export const sausagesAndBacon: Aisle = {
       de: 'Geflügelbratwurst, Geflügelwürstchen, Hähnchenbratwurst',
       parent: 'sausage',
     },
-    chipolata: {
-      en: 'chipolatas',
-      de: 'Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst, Chipolata',
-      parent: 'sausage',
-      also: ['bratwurst'],
-      pieceGrams: 30,
-    },
+    chipolata: { en: 'chipolatas', de: 'Chipolata', parent: 'sausage', pieceGrams: 30 },
     bratwurst: {
       en: 'bratwurst, brats',
-      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke',
+      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke, Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst',
       brands: 'Bratmaxe, Bruzzzler',
       parent: 'sausage',
       pieceGrams: 100,

@@ -110,7 +110,7 @@ export const savourySnacks: Aisle = {
       en: 'crackers, savoury biscuits, biscuits for cheese, cream crackers, water crackers, water biscuits, saltines, soda crackers, oyster crackers, wheat thins, matzo',
       de: 'Cracker, Kräcker, Salzkekse',
       brands:
-        "Ritz, TUC, Jacob's, Carr's, Triscuit, Jatz, Salada, Vita-Weat, Arnott's Shapes, Premium Plus, Town House",
+        "Ritz, TUC, Carr's, Triscuit, Jatz, Salada, Vita-Weat, Arnott's Shapes, Premium Plus, Town House, Jacob's @GB",
       parent: 'snack',
       usual: '200 g',
       icon: 'rice-cracker',

@@ -144,7 +144,7 @@ export const softCheese: Aisle = {
     },
     'processed-cheese': {
       en: 'processed cheese, american cheese, cheese singles, processed cheese slices, burger cheese, cheese product, cheesy slices',
-      de: 'Schmelzkäsescheiben, Scheibletten, Toastkäse, Schmelzscheiben',
+      de: 'Schmelzkäsescheiben, Scheibletten, Toastkäse, Schmelzscheiben, Toastscheiben',
       brands: 'Kraft Singles, Velveeta',
       plain: false,
       usual: '250 g',

@@ -7,7 +7,7 @@ export const softDrinks: Aisle = {
       en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
       de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade',
       brands:
-        'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade',
+        'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade, Sinalco',
       also: ['beverage'],
       themes: ['party'],
     },
@@ -78,7 +78,7 @@ export const softDrinks: Aisle = {
     beverage: { en: '?drinks, ?beverages', de: '?Getränke', umbrella: true },
     'iced-tea': {
       en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink',
-      de: 'Eistee, Teegetränk',
+      de: 'Eistee, Teegetränk, Ice Tea',
       brands: 'Fuze Tea, Nestea, Snapple, AriZona, Pure Leaf, Gold Peak, Brisk, Club-Mate',
       also: ['beverage'],
       usual: '1.5 l',

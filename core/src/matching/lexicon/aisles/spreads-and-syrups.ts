@@ -5,7 +5,7 @@ export const spreadsAndSyrups: Aisle = {
   kinds: {
     jam: {
       en: 'jam, conserve, =preserves, jelly @US @CA, fruit spread',
-      de: 'Marmelade, Konfitüre, Fruchtaufstrich, Gelee',
+      de: 'Marmelade, Konfitüre, Fruchtaufstrich, >Gelee',
       role: 'ingredient',
     },
     'strawberry-jam': {
@@ -102,7 +102,7 @@ export const spreadsAndSyrups: Aisle = {
       brands: 'Marmite, Vegemite, Promite, Bovril',
       usual: '250 g',
     },
-    syrup: { en: 'syrup', de: '~Sirup, Speisesirup', umbrella: true, icon: 'honey-pot' },
+    syrup: { en: 'syrup', de: 'Speisesirup, ~Sirup', umbrella: true, icon: 'honey-pot' },
     'maple-syrup': {
       en: 'maple syrup',
       de: 'Ahornsirup',

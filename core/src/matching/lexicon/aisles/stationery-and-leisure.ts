@@ -79,7 +79,7 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'balloon',
     },
     'birthday-candle': {
-      en: 'birthday candles, cake candles',
+      en: 'birthday candles, cake candles, party candles, number candle, numeral candle',
       de: 'Geburtstagskerzen, Wunderkerzen',
       themes: ['party'],
       icon: 'birthday-cake',

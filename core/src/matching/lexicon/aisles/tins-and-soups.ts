@@ -16,7 +16,7 @@ export const tinsAndSoups: Aisle = {
       parent: 'tinned-tomato',
     },
     'peeled-tomato': {
-      en: 'peeled tomatoes, peeled plum tomatoes, whole peeled tomatoes',
+      en: 'peeled tomatoes, peeled plum tomatoes, whole peeled tomatoes, plum tomatoes @GB',
       de: 'geschälte Tomaten, Schältomaten, Tomaten geschält, Pelati',
       parent: 'tinned-tomato',
     },
@@ -173,7 +173,8 @@ export const tinsAndSoups: Aisle = {
     'recipe-mix': {
       en: 'recipe mix, recipe base, casserole mix, sauce mix',
       de: 'Würzbasis, Fixprodukt',
-      brands: 'Maggi Fix, Knorr Fix',
+      brands: 'Maggi Fix, Knorr Fix, Salatkrönung, Knorr Basis, Fix für',
+      role: 'kit',
       usual: '40 g',
       icon: 'pot-of-food',
     },

@@ -153,7 +153,7 @@ export const yogurtAndDesserts: Aisle = {
     },
     'milk-slice': {
       en: 'milk slices',
-      de: 'Milchschnitte, Milchsnack',
+      de: '=Milchschnitte, Milchsnack, =Milchschnitten',
       brands: 'Kinder Pingui, Kinder Maxi King',
       usual: '140 g',
       themes: ['lunchbox'],

@@ -1,0 +1,187 @@
+import { isFood, isKin, isRaw, kindById } from '../lexicon/tree';
+import { holds } from './department';
+import { brandOf } from './head';
+import { isOwnShelf, isPlural, isUnknown, says, statedSize, type Named } from './phrase';
+
+const smallestBirdKg = 0.9;
+
+function isOnWrongShelf({ kind, head, department, pieces }: Named): boolean {
+  if (!department || !(isFood(kind.category) || isRaw(kind))) return false;
+  // A maker of tins may also make a juice.
+  if (
+    !isRaw(kind) &&
+    department.keeps &&
+    department.keeps !== 'frozen' &&
+    pieces.some(({ maker }) => maker === department)
+  )
+    return false;
+  // Nuts are sold all over a shop, but salt or honey among the snacks is a flavour.
+  if (kind.lineage.includes('nut') && isPlural(head)) return !department.main.every(isFood);
+  const isSeasoning =
+    kind.role === 'flavour' &&
+    kind.category === 'pantry' &&
+    !isPlural(head) &&
+    !kind.lineage.includes('dried-fruit');
+  return isSeasoning ? !department.main.includes('pantry') : !holds(department, kind.category);
+}
+
+/** Tea by the litre is a soft drink, cola by the gram is a sweet, and a can of gin is a mixed drink. */
+function hasWrongMeasure({ kind: { category, usual, lineage }, pieces }: Named): boolean {
+  const size = statedSize(pieces);
+  const has = (pattern: RegExp) => pieces.some(({ last }) => pattern.test(last.text));
+  if (lineage.includes('spirit') && has(/^(?:(?:250|275|330|355|440) ml|0\.(?:25|33) l|cans?)$/))
+    return true;
+  if (category === 'fruit' && has(/^x$/) && size) return true;
+  if (category === 'drinks')
+    return usual.measure === 'l' && size?.measure === 'kg' && !has(/ (?:oz|ounces?|[cm]?l)$/);
+  const isDry =
+    category === 'coffee' ||
+    category === 'snacks' ||
+    category === 'bakery' ||
+    lineage.includes('cheese');
+  return isDry && usual.measure !== 'l' && (size?.measure === 'l' || has(/^(?:abv|canned)$/));
+}
+
+/** "Chicken Bites", "Cheesecake Kit" */
+function hasOtherNoun({ kind, head, unused }: Named): boolean {
+  const isBare = isRaw(kind) && isFood(kind.category);
+  return unused.some(({ cue, clause, at, segment, last }) => {
+    if (clause !== 'main' || (cue !== 'accessory' && cue !== 'dish')) return false;
+    if (
+      last.text === 'mix' &&
+      (kind.category === 'snacks' || kind.lineage.includes('cheese')) &&
+      kind.id !== 'chocolate'
+    )
+      return false;
+    if (isBare && kind.plain) return at > head.at || !last.bound;
+    const follows = at > head.at && segment === head.segment;
+    return (
+      follows && (cue === 'accessory' || kind.plain || (isBare && head.name?.strength !== 'brand'))
+    );
+  });
+}
+
+/** "Liver & Bacon" and "Sausages with Mash" are meals. */
+function isPartOfMeal({ kind, head, unused, pieces }: Named): boolean {
+  if (!isRaw(kind) || head.name?.strength === 'brand') return false;
+  return unused.some(({ at, clause, name, kind: other }) => {
+    if (!other || name?.strength !== 'strong' || isKin(kind, other)) return false;
+    if (clause === 'with' || clause === 'in') return kind.category === 'meat' && !isRaw(other);
+    if (
+      clause !== 'main' ||
+      Math.abs(at - head.at) !== 2 ||
+      pieces[(at + head.at) / 2]?.cue !== 'and'
+    )
+      return false;
+    return at < head.at
+      ? head.words.length === 1 || kind.role === 'flavour'
+      : other.role === kind.role;
+  });
+}
+
+/** A compound is what its last part is: "Erdbeer-Traum", "Tortenring". */
+function startsCompound({ kind, head, pieces, dictionary }: Named): boolean {
+  if (
+    !dictionary.language.compounds ||
+    !head.last.bound ||
+    head.name?.strength === 'brand' ||
+    kind.category === 'pets'
+  )
+    return false;
+  const end = pieces.find(({ at, last }) => at > head.at && !last.bound);
+  return (
+    end !== undefined &&
+    (isUnknown(end) ||
+      (head.last.bound === 'closed' && (end.cue === 'dish' || end.cue === 'loose')))
+  );
+}
+
+/** German puts a flavour last, so "Milka Joghurt" may well be chocolate. */
+function followsOtherBrand(named: Named): boolean {
+  const { kind, department, dictionary } = named;
+  if (
+    !dictionary.language.compounds ||
+    !isFood(kind.category) ||
+    department?.main.includes(kind.category)
+  )
+    return false;
+  const brand = brandOf(named)?.kind;
+  return brand !== undefined && brand.category !== kind.category && kind.category !== 'frozen';
+}
+
+/** The name goes on to a noun that is not known: "Banana Hanger". */
+function endsInUnknown({ kind, head, pieces, department, dictionary }: Named): boolean {
+  if (!kind.plain || !isRaw(kind) || head.name?.strength === 'brand') return false;
+  // Varieties of cheese or coffee trail foreign words, and a plural is seldom the first of two nouns.
+  if ((kind.entry.parent && !kind.forms?.includes('fresh')) || isPlural(head)) return false;
+  const next = pieces.find(({ at, cue }) => at > head.at && cue !== 'descriptor' && cue !== 'and');
+  const isNoun = next?.segment === head.segment && next.clause === 'main' && isUnknown(next);
+  return (
+    isNoun &&
+    (!dictionary.language.compounds || (!department && kind.forms !== null && head.at > 0))
+  );
+}
+
+/** A singular fruit or spice after a word that may be the product: "Fizzco Cherry", "Knusperkissen Zimt". */
+function looksLikeFlavour({ kind, head, pieces, dictionary }: Named): boolean {
+  if (!kind.plain || !isRaw(kind) || isPlural(head) || head.name?.strength === 'brand')
+    return false;
+  const strangers = pieces.filter((piece) => piece.at < head.at && isUnknown(piece));
+  // "Suction Plate Koala - Cream"
+  if (strangers.filter(({ segment }) => segment < head.segment).length > 1) return true;
+  if (kind.role !== 'flavour') return false;
+  if (
+    dictionary.language.compounds &&
+    kind.category !== 'vegetables' &&
+    strangers.some(
+      ({ at, last }) => at > (strangers[0]?.at === 0 ? 1 : 0) && at === head.at - 1 && !last.bound,
+    )
+  )
+    return true;
+  if (kind.category !== 'fruit') return false;
+  const size = statedSize(pieces);
+  const isSmall = (kind.pieceGrams ?? 0) < 50 && /[sn]$/.test(head.name?.text ?? '');
+  return (
+    size?.measure === 'l' ||
+    (isSmall && head.at > 0) ||
+    (strangers.length > 0 && size !== null) ||
+    strangers.length > 1
+  );
+}
+
+/** Raw meat is sold by its cut or whole, so "Bang Bang Chicken 400 g" is a dish. */
+function isNamedDish({ kind, head, pieces }: Named): boolean {
+  const isAnimal =
+    kind.category === 'meat' &&
+    kind.plain &&
+    !kind.entry.umbrella &&
+    kindById(kind.entry.parent ?? '')?.entry.umbrella;
+  if (
+    !isAnimal ||
+    head.words.length > 1 ||
+    head.last.text.length > 9 ||
+    says(pieces, 'fresh') ||
+    says(pieces, 'loose')
+  )
+    return false;
+  const next = pieces[head.at + 1];
+  if (next?.cue === 'descriptor' || next?.kind?.category === 'meat') return false;
+  const kg = statedSize(pieces)?.value;
+  return kg
+    ? kg < smallestBirdKg
+    : pieces.some((piece) => piece.at > 0 && (isUnknown(piece) || piece.cue === 'in'));
+}
+
+const signs = [isOnWrongShelf, hasWrongMeasure, hasOtherNoun, isPartOfMeal, followsOtherBrand];
+const doubts = [startsCompound, endsInUnknown, looksLikeFlavour, isNamedDish];
+
+/** Whether the product is something else that is only made from the kind, or goes with it. */
+export function isOtherThing(named: Named): boolean {
+  if (signs.some((sign) => sign(named))) return true;
+  // Fresh produce has more names of varieties than any list could hold.
+  const isProduce =
+    named.kind.forms !== null &&
+    named.kind.role === 'flavour' &&
+    (isOwnShelf(named.kind, named.department) || says(named.unused, 'loose'));
+  return !isProduce && doubts.some((doubt) => doubt(named));
+}
