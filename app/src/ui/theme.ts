@@ -1,5 +1,6 @@
 import type { Category } from '@grocery/core/catalog/category';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -49,8 +50,18 @@ const dark: Colours = {
   bar: '#060911',
 };
 
+function subscribeToColourScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function getColours(): Colours {
+  return Appearance.getColorScheme() === 'dark' ? dark : light;
+}
+
+/** react-native-web's `useColorScheme` misses a change between a render and its effects. */
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useSyncExternalStore(subscribeToColourScheme, getColours);
 }
 
 export const tones = {
