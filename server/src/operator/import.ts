@@ -17,9 +17,13 @@ function addMapping(pair: string, earlier: Record<string, string> = {}): Record<
   return { ...earlier, [field.trim().toLowerCase().replaceAll('-', '_')]: column.trim() };
 }
 
-function writeSkipped(path: string, data: SkippedRow[]): Promise<void> {
+/** Excel needs the byte-order mark to read a CSV file as UTF-8. */
+function writeSkippedRows(path: string, data: SkippedRow[]): Promise<void> {
   const fields = ['file', 'line', 'code', 'reason'];
-  return writeFile(path, `${Papa.unparse({ fields, data }, { escapeFormulae: true })}\r\n`);
+  const csv = Papa.unparse({ fields, data }, { escapeFormulae: true })
+    // In locales whose list separator is a semicolon, a spreadsheet starts a cell after each one.
+    .replace(/;(?=[ "]*[=+@-])/g, ";'");
+  return writeFile(path, `${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
 }
 
 export function importCommand(clock: Clock): Command {
@@ -50,11 +54,11 @@ export function importCommand(clock: Clock): Command {
       const paths = files.map(fromCallersFolder);
       if (skipped && paths.includes(skipped)) throw new Error('--skipped names a file to import.');
       // A path that cannot be written must stop the command before it publishes.
-      if (skipped) await writeSkipped(skipped, []);
+      if (skipped) await writeSkippedRows(skipped, []);
       const report = await withDatabase((db) =>
         withProgress((onProgress) => importFiles(db, paths, options, clock, onProgress)),
       );
-      if (skipped) await writeSkipped(skipped, report.skipped);
+      if (skipped) await writeSkippedRows(skipped, report.skipped);
       const text = json ? JSON.stringify(report) : reportLines(report).join('\n');
       if (text) console.log(text);
       if (report.refusal) throw new Error(`${report.refusal.message} Nothing was published.`);

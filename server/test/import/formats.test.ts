@@ -1,9 +1,10 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { german, noon, thisWeek, useCatalog } from './support';
 
-const { load, offers, prices } = useCatalog();
+const { load, loadFiles, offers, prices } = useCatalog();
 
 const header = 'name,price,valid_from,valid_to';
 const body =
@@ -185,6 +186,7 @@ test('a tab-separated Merchant feed has its sale price at once, and quotes are j
 
 test.each([
   ['name,price\nTea,1.00\n"Jam,2.', 'row 3 opens a quotation mark'],
+  ['name;price\n"Jam;1.00\nTea;2.00\nPizza 12";3.00', 'encloses the rows up to line 4'],
   ['[{"name": "Tea", "price": 1}, {"na', 'is not valid JSON'],
   ['{"name": "Tea", "price": 1}\n{"na', 'line 2, is not valid JSON'],
   [merchant([honey, honey]).slice(0, -20), 'is not valid XML'],
@@ -193,4 +195,29 @@ test.each([
   ['name,price,price\nTea,1.00,2.00', 'two columns called "price"'],
 ])('a damaged file gets a message that names the cause: %#', async (content, message) => {
   expect((await load(content)).refusal.message).toContain(message);
+});
+
+test('a quoted cell may contain line breaks and separators', async () => {
+  await load('name,price\n"Apples, red\nclass 1, loose",2.00');
+  expect(await prices()).toEqual([['Apples, red class 1, loose', 200]]);
+});
+
+test('a JSON file that starts with a comment is refused as invalid JSON', async () => {
+  const report = await loadFiles({ 'week.json': `// Week 10\n${JSON.stringify(records)}` });
+  expect(report.refusal.message).toContain('is not valid JSON');
+});
+
+test('a formula error in an XLSX price cell skips its row', async () => {
+  const rows = [
+    ['name', 'price', 'regular_price'],
+    ['Tea', 1.5, 2],
+  ];
+  const parts = unzipSync(await writeWorkbook(rows).toBuffer());
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const errorCell = '<c r="B2" t="e"><v>#REF!</v></c>';
+  parts[sheetPath] = strToU8(strFromU8(parts[sheetPath]).replace(/<c r="B2".*?<\/c>/, errorCell));
+
+  const report = await load(zipSync(parts));
+
+  expect(report.skipped).toMatchObject([{ line: 2, reason: 'price "#REF!" is not a price' }]);
 });

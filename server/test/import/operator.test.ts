@@ -49,6 +49,17 @@ test('a dry run shows the columns, some rows and every skipped one, and publishe
   expect(await stores()).toEqual([]);
 });
 
+test('the skipped-rows file opens in a spreadsheet as UTF-8 text, with no formula', async () => {
+  await save('=week.csv', 'name,price\nTea,1.00\nKäse;=1+1,');
+  await operator('import =week.csv --store Depot --skipped skipped.csv');
+
+  expect((await readFile(join(folder, 'skipped.csv'), 'utf8')).split('\r\n')).toEqual([
+    '\ufefffile,line,code,reason',
+    `"'=week.csv",3,no-price,"""Käse;'=1+1"" has no price"`,
+    '',
+  ]);
+});
+
 test('an unchanged file exits 0, and a fault exits 1 with one line', async () => {
   await load('name,price\nTea,1.00', today);
   await save('same.csv', 'name,price\nTea,1.00');

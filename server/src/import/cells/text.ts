@@ -12,11 +12,13 @@ export function tidy(text: string): string {
     .normalize();
 }
 
-const noValue = /^(?:#?n\/a|na|nan|none|null|undefined|k\. ?a\.|\\N|[-–—]+)$/i;
+const noValue = /^(?:#?n\/a|na|nan|none|null|undefined|k\. ?a\.|\\N|#|[-–—]+)$/i;
+/** What databases export for "no date" and "no end date". */
+const sentinelDate = /^(?:0000-00-00|9999-12-31|31[./]12[./]9999|12\/31\/9999)/;
 
 export function cellText(cell: string): string {
   const text = tidy(cell);
-  return noValue.test(text) ? '' : text;
+  return noValue.test(text) || sentinelDate.test(text) ? '' : text;
 }
 
 const maxItems = 50;

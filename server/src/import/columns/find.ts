@@ -53,6 +53,15 @@ export function findColumns(header: readonly string[], mappings: Mappings): Foun
       .sort((a, b) => a.rank - b.rank);
     if (best) columns[field] = best.place;
   }
+  // As a table's only price, "Unit price" is the price of one item.
+  if (
+    !hasPrice(columns) &&
+    !('unit_price' in mapping) &&
+    keys[columns.unit_price ?? -1] === 'unitprice'
+  ) {
+    columns.price = columns.unit_price;
+    delete columns.unit_price;
+  }
   return { columns, mapping };
 }
 

@@ -1,6 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseWhole } from 'csv-parse/sync';
+import { splitPrice } from '../cells/price';
 import { limits, overLimit } from '../limits';
 import { Refused } from '../refusal';
 import { batchSize, headerReach, type IsHeader, type Line, type Sheet } from './sheet';
@@ -29,6 +30,17 @@ function findSeparator(start: string, isHeader: IsHeader): string {
 
 const lineEnds = /\r\n?|\n/g;
 
+/** Whether a multi-line record is really several rows, joined by a stray opening quotation mark. */
+function hasMergedRows(cells: string[], delimiter: string, columnCount: number): boolean {
+  const rows = cells
+    .join(delimiter)
+    .split(lineEnds)
+    .map((line) => line.split(delimiter));
+  const isOfferRow = (row: string[]) =>
+    row.length === columnCount && row.some((cell) => splitPrice(cell.trim()));
+  return rows.filter(isOfferRow).length > Math.max(1, rows.length / 2);
+}
+
 async function* readLines(file: TextFile, delimiter: string): AsyncGenerator<Line[]> {
   const records: AsyncIterable<string[]> = pipeline(
     Readable.from(textPieces(file)),
@@ -37,10 +49,20 @@ async function* readLines(file: TextFile, delimiter: string): AsyncGenerator<Lin
   );
   let batch: Line[] = [];
   let number = 1;
+  let columnCount = 0;
   try {
     for await (const cells of records) {
-      batch.push({ number: number++, cells });
-      for (const cell of cells) number += cell.match(lineEnds)?.length ?? 0;
+      let lineCount = 1;
+      for (const cell of cells) lineCount += cell.match(lineEnds)?.length ?? 0;
+      if (lineCount > 1 && hasMergedRows(cells, delimiter, columnCount)) {
+        throw new Refused(
+          'unreadable-file',
+          `${file.name}: line ${number} opens a quotation mark that encloses the rows up to line ${number + lineCount - 1}. Close or remove it.`,
+        );
+      }
+      batch.push({ number, cells });
+      number += lineCount;
+      columnCount = Math.max(columnCount, cells.length);
       if (batch.length < batchSize) continue;
       yield batch;
       batch = [];

@@ -36,7 +36,11 @@ export async function parseFile(
     return { sheets: [await readJsonLines(file)] };
   }
   const isXml = /^\s*</.test(start);
-  if (!isXml && !/^\s*(?:\{|\[\s*(?:[[\]{]|$))/.test(start)) {
+  const isJson =
+    /^\s*(?:\{|\[\s*(?:[[\]{]|$))/.test(start) ||
+    // JSON after a comment gets a syntax error, which says more than a missing CSV column.
+    (/\.(?:jsonl?|ndjson)$/i.test(name) && start.includes('{'));
+  if (!isXml && !isJson) {
     return { sheets: [readCsv(file, start, isHeader)] };
   }
 

@@ -67,7 +67,7 @@ export function recordSheet(name: string, records: readonly Tree[]): Sheet & { h
 }
 
 const handedDown =
-  /^(?:valid_?(?:from|to|until)|(?:start|end)_?date|currency|store|merchant|retailer)$/i;
+  /^(?:valid_?(?:from|to|until|till)|gueltig_?(?:von|bis)|(?:start|end|from|until)_?date|currency|(?:store|merchant|retailer)(?:_?name)?)$/i;
 
 /** What a wrapper, or its block of metadata, says for all the rows below it. */
 function sharedValues(wrapper: Tree): Tree {

@@ -18,8 +18,18 @@ function gridCells(xml: Uint8Array): number {
   return rows * columns;
 }
 
+/** The library reads an error such as `#REF!` as an empty cell, which would mean "no sale price". */
+function convertErrorCellsToText(xml: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
+  const bytes = Buffer.from(xml.buffer, xml.byteOffset, xml.length);
+  if (!bytes.includes(' t="e"')) return xml;
+  return Buffer.from(
+    bytes.toString('latin1').replace(/ t="e"(?=[^<>]{0,300}>)/g, ' t="str"'),
+    'latin1',
+  );
+}
+
 /** The workbook's XML, packed anew at its declared sizes: a zip that lies about them cannot swell. */
-function withinLimit(name: string, zip: Buffer): Buffer {
+function repackWorkbook(name: string, zip: Buffer): Buffer {
   let total = 0;
   const filter = ({ name: part }: UnzipFileInfo) => /\.(?:xml|rels)$/.test(part);
   unzipSync(zip, {
@@ -34,6 +44,7 @@ function withinLimit(name: string, zip: Buffer): Buffer {
   if (Object.values(parts).reduce((sum, xml) => sum + gridCells(xml), 0) > limits.workbookCells) {
     throw overLimit(`${name}, up to its furthest cell,`, limits.workbookCells, 'cells');
   }
+  for (const [path, xml] of Object.entries(parts)) parts[path] = convertErrorCellsToText(xml);
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
@@ -47,7 +58,7 @@ function toCell(value: unknown): Cell {
 
 export async function readXlsx(name: string, bytes: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readWorkbook(withinLimit(name, bytes));
+    const sheets = await readWorkbook(repackWorkbook(name, bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheets.length > 1 ? `${name} (${sheet})` : name,
       read: () => inBatches(data, (row, index) => ({ number: index + 1, cells: row.map(toCell) })),

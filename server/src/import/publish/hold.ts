@@ -24,6 +24,6 @@ export function heldAsEmpty({ skipped }: ImportReport): Refused {
     'empty',
     first
       ? `Held back: every row was skipped. ${first.file}, line ${first.line}: ${first.reason}.`
-      : "Held back: the feed is empty. To withdraw all of a source's offers, give --store, --source and --confirm.",
+      : "Held back: the feed is empty, or has no list of offers. To withdraw all of a source's offers, give --store, --source and --confirm.",
   );
 }

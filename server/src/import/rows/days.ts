@@ -33,11 +33,12 @@ function readEnd(row: Row, of: DaysOf, end: 'first' | 'last', style: RowStyle) {
   return day instanceof Skip ? day.at(row.quote(field)) : day;
 }
 
-export function hasSaleDays(row: Row): boolean {
-  return (
-    Boolean(row.cell('sale_price')) &&
-    Object.values(dayFieldsOf.sale).some((field) => row.cell(field))
-  );
+/** False for a sale that has started and has no end date, since its price is the shelf price. */
+export function hasSalePeriod(row: Row, style: RowStyle): boolean {
+  if (!row.cell('sale_price')) return false;
+  if (readEnd(row, 'sale', 'last', style)) return true;
+  const startDay = readEnd(row, 'sale', 'first', style);
+  return startDay instanceof Skip || (startDay !== null && startDay > style.store.today);
 }
 
 export function readDays(

@@ -3,7 +3,7 @@ import type { Offer } from '@grocery/core/catalog/offer';
 import { readList } from '../cells/text';
 import { isFilled, type Row } from '../columns/table';
 import { limits } from '../limits';
-import { hasSaleDays, readDays, type DayRules, type StatedDays } from './days';
+import { hasSalePeriod, readDays, type DayRules, type StatedDays } from './days';
 import { readRowPack } from './pack';
 import { readPrices, type Prices } from './prices';
 import { Skip } from './skip';
@@ -29,7 +29,7 @@ export interface RowRules extends DayRules {
 }
 
 const unavailable =
-  /^(?:out[ _]?of[ _]?stock|sold[ _]?out|discontinued|unavailable|not available|ausverkauft|nicht (?:verfügbar|lieferbar|vorrätig|auf lager)|false|no|nein|0)$/i;
+  /^(?:out[ _]?of[ _]?stock|sold[ _]?out|discontinued|unavailable|not available|ausverkauft|nicht (?:verfügbar|lieferbar|vorrätig|auf lager)|nedostupan|false|no|nein|0)$/i;
 
 const sumLine = /^(?:(?:grand |sub)?totals?|(?:gesamt|zwischen)?summe|gesamt):?$/i;
 
@@ -105,7 +105,16 @@ export function readRow(row: Row, style: RowStyle, rules: RowRules): (StatedOffe
   const name = row.text('name');
   const fault = faultOf(row, name);
   if (fault) return [fault];
-  const isTwo = hasSaleDays(row) && !rules.override.validTo;
-  const parts = isTwo ? (['outside-sale', 'sale'] as const) : (['whole'] as const);
-  return parts.map((part) => readOffer(row, name, part, style, rules));
+  if (rules.override.validTo || !hasSalePeriod(row, style)) {
+    return [readOffer(row, name, 'whole', style, rules)];
+  }
+
+  const regular = readOffer(row, name, 'outside-sale', style, rules);
+  const sale = readOffer(row, name, 'sale', style, rules);
+  if (regular instanceof Skip) return [regular.code === 'no-price' ? sale : regular];
+  const isRedundant =
+    !(sale instanceof Skip) &&
+    sale.price === regular.price &&
+    sale.promotion?.text === regular.promotion?.text;
+  return isRedundant ? [regular] : [regular, sale];
 }

@@ -2,6 +2,7 @@ import type { Amount } from '@grocery/core/catalog/measure';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { readPack, splitPerMeasure } from '@grocery/core/catalog/size';
 import { readSize } from '@grocery/core/catalog/size-text';
+import { readUnit } from '@grocery/core/catalog/unit';
 import { readMeasure } from '../cells/measure';
 import { readFigure, readExactPrice } from '../cells/price';
 import type { Row } from '../columns/table';
@@ -22,31 +23,46 @@ function isMereMeasure(row: Row, unit: string, name: string, { store }: RowStyle
   );
 }
 
-/** The size as one text, where a file spreads it over a number and a unit. */
-function sizeTextOf(row: Row, name: string, style: RowStyle): string {
-  const size = short(row.text('size'));
+/** A column of two decimals turns 144 g into 0.14 kg, while the name has the exact size. */
+function isRoundedNameSize(value: number, name: string, locale: string): boolean {
+  const nameSize = readSize(name, locale);
+  return (
+    nameSize !== null && nameSize.measure !== 'piece' && Math.abs(nameSize.value - value) < 0.0051
+  );
+}
+
+/** Returns the size as one text. A bare number takes its unit from the header or the unit column. */
+function getSizeText(row: Row, name: string, style: RowStyle): string {
+  const { locale } = style.store;
+  const size = short(row.text('size')).replace(/^[.,]/, '0$&');
   const unit = short(row.text('unit'));
   if (!size) return isMereMeasure(row, unit, name, style) ? '' : unit;
-  if (!/^[\d.,]+$/.test(size)) return size.replace(/^[.,]/, '0$&');
+  if (/^\d+[.,]\d\d ?(?:kg|l)$/i.test(size)) {
+    return isRoundedNameSize(parseFloat(size.replace(',', '.')), name, locale) ? '' : size;
+  }
+  if (!/^[\d.,]+$/.test(size)) return size.replace(/(?:[.,]0+)? kom?$/i, ' kom');
   if (/\d/.test(unit)) return unit;
 
   const cell = row.cell('size');
   const value =
     typeof cell === 'number' ? cell : readFigure(size, style.column('size').decimalMark);
-  if (value instanceof Skip || value === 0 || !unit) return '';
-  // A column of two decimals turns 144 g into 0.14 kg; the name still has it right.
-  const named = readSize(name, style.store.locale);
-  const isRounded = named && named.measure !== 'piece' && Math.abs(named.value - value) < 0.0051;
-  return isRounded ? '' : `${value.toFixed(4).replace(/\.0+$/, '')} ${unit}`;
+  if (value instanceof Skip || value === 0 || isRoundedNameSize(value, name, locale)) return '';
+  const valueText = value.toFixed(4).replace(/\.0+$/, '');
+  // A weight column also weighs liquids and packaging, so a size in the name takes precedence.
+  if (style.sizeUnit) return readSize(name, locale) ? '' : `${valueText} ${style.sizeUnit}`;
+  const isFractionalCount = !Number.isInteger(value) && readUnit(unit, locale)?.measure === 'piece';
+  return !unit || isFractionalCount ? '' : `${valueText} ${unit}`;
 }
 
-/** The part of "Selected varieties, 12 oz. pkg." that is a size and nothing else. */
-function sizeInDescription(row: Row): string | undefined {
+/** Finds the clause that is only a size in "Selected varieties, 12 oz. pkg." or "je 500-g-Becher". */
+function findSizeInDescription(row: Row): string | undefined {
   return short(row.text('description'))
-    .split(', ')
+    .split(/, | \(/)
+    .map((clause) => clause.replace(/^je /i, ''))
     .find(
-      (part) =>
-        /^\d[\d.,x ]*(?:[a-zü]+\.? ?){1,3}$/i.test(part) && !/\b(?:or|avg|min)\b/i.test(part),
+      (clause) =>
+        /^\d[\d.,x ]*(?:-?[a-zü]+\b\.? ?){1,3}$/i.test(clause) &&
+        !/\b(?:or|avg|min)\b/i.test(clause),
     );
 }
 
@@ -64,14 +80,20 @@ function unitPriceIn(row: Row, style: RowStyle): { price: number; per: Amount } 
   return per && !(price instanceof Skip) ? { price, per } : null;
 }
 
-/** A quantity of 1 beside "ca. 2,3 kg" is the kilogram that the price buys. */
-function weighedPer(row: Row): Amount | null {
-  const isWeighed = row.text('size') === '1' && /^c?ca\b.*g$/i.test(row.text('unit'));
-  const unitPrice = isWeighed && row.cell('unit_price');
-  return unitPrice && [row.cell('price'), row.cell('sale_price')].includes(unitPrice)
-    ? { value: 1, measure: 'kg' }
-    : null;
+/** Whether a quantity of 1 is the kilogram that the price buys, and not the size of a pack. */
+function isSoldByKilogram(row: Row, name: string, style: RowStyle): boolean {
+  const unit = row.text('unit');
+  if (/^kg$/i.test(unit)) {
+    // Beside a size that has its own unit, the unit column is the selling unit.
+    const isOneKilogram = /^1(?:[.,]0+)? ?kg$/i.test(row.text('size') + (style.sizeUnit ?? ''));
+    return isOneKilogram && (/\bc?ca\b/i.test(name) || !readSize(name, style.store.locale));
+  }
+  if (row.text('size') !== '1' || !/^c?ca\b.*g$/i.test(unit)) return false;
+  const unitPrice = row.cell('unit_price');
+  return Boolean(unitPrice) && [row.cell('price'), row.cell('sale_price')].includes(unitPrice);
 }
+
+const kilogram: Amount = { value: 1, measure: 'kg' };
 
 /** Any pack is "1 piece". */
 const tellsPacksApart = (size: Amount | null) =>
@@ -84,10 +106,11 @@ export function readRowPack(
   style: RowStyle,
 ): Pick<Offer, 'size' | 'pricedPer'> & { isSizeStated: boolean } {
   const { locale } = style.store;
-  const sizeText = sizeTextOf(row, name, style);
-  const facts = { name, price, pricedPer: pricedPer ?? weighedPer(row), sizeText };
+  const isWeighed = isSoldByKilogram(row, name, style);
+  const sizeText = isWeighed ? row.text('unit') : getSizeText(row, name, style);
+  const facts = { name, price, pricedPer: pricedPer ?? (isWeighed ? kilogram : null), sizeText };
   let pack = readPack(facts, locale);
-  const described = pack.size ? undefined : sizeInDescription(row);
+  const described = pack.size ? undefined : findSizeInDescription(row);
   if (described) pack = { ...pack, size: readSize(described, locale) };
   const isSizeStated = tellsPacksApart(pack.size);
   const unitPrice = isSizeStated ? null : unitPriceIn(row, style);

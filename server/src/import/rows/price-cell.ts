@@ -1,6 +1,3 @@
-import type { Amount } from '@grocery/core/catalog/measure';
-import type { Money } from '@grocery/core/catalog/money';
-import type { Promotion } from '@grocery/core/catalog/promotion';
 import { readPromotion } from '@grocery/core/catalog/promotion-wording';
 import { splitPerMeasure } from '@grocery/core/catalog/size';
 import { signIn } from '../cells/currency';
@@ -8,15 +5,9 @@ import { checkSign, readPrice } from '../cells/price';
 import type { Field } from '../columns/fields';
 import type { Row } from '../columns/table';
 import { limits } from '../limits';
+import { qualifyPrice, type PriceCell } from './qualifiers';
 import { Skip } from './skip';
 import type { RowStyle } from './style';
-
-/** Flyers put prices and wording into the same column, so any price cell may hold either. */
-export interface PriceCell {
-  price: Money | null;
-  per: Amount | null;
-  promotion: Promotion | null;
-}
 
 export const emptyCell: PriceCell = { price: null, per: null, promotion: null };
 
@@ -27,6 +18,8 @@ const unitPriceAfter = /(?<=\d.*) ?\([^()]*(?:\/|=|per |pro |je )[^()]*\)$/;
 
 const remark =
   /^was \S+ (?=now)|(?<=[.,]\d\d(?: ?€)?\*?),? (?:save|was|statt|zzgl|in[ck]l|\+ ?(?:pfand|deposit|crv))\b.*$/i;
+/** "500 g" is a size, whereas "3.99 lb" and "$4 lb" are prices by weight. */
+const bareSize = /^\d+(?:[.,]\d)? (?!ea)\p{L}+\.?$/iu;
 
 function readFigureCell(row: Row, field: Field, style: RowStyle): PriceCell | Skip {
   const column = style.column(field);
@@ -35,13 +28,27 @@ function readFigureCell(row: Row, field: Field, style: RowStyle): PriceCell | Sk
   let { per } = column;
   if (price instanceof Skip && price.code === 'bad-price' && typeof cell === 'string') {
     const own = cell.replace(unitPriceAfter, '').replace(remark, '');
-    const parts = own.includes('(') ? null : splitPerMeasure(own, style.store.locale);
+    const parts =
+      own.includes('(') || bareSize.test(own) ? null : splitPerMeasure(own, style.store.locale);
     price = readPrice(parts?.priceText ?? own, column);
     per = parts?.per ?? per;
   }
   if (price instanceof Skip) return price;
   // Retailers write 0 for "none".
   return price === 0 ? emptyCell : { price, per, promotion: null };
+}
+
+const embeddedPrice =
+  /^(\D*?) ?([$£€] ?\d*[.,]?\d+|\d+[.,]\d\d(?: ?[€$])?|\d+[¢p])(?![.,]?\d),? ?(.*)$/;
+
+/** Reads a price with known qualifiers, such as "$2.99/lb with card". Returns null for other text. */
+function readQualifiedCell(text: string, field: Field, style: RowStyle): PriceCell | null {
+  const [, prefix = '', priceText = '', suffix = ''] = embeddedPrice.exec(text) ?? [];
+  const price = readPrice(priceText, style.column(field));
+  if (price instanceof Skip || price === 0) return null;
+  const cell = qualifyPrice(price, { prefix, suffix }, style.store);
+  if (!cell.isRecognized) return null;
+  return { ...cell, promotion: cell.promotion && { ...cell.promotion, text } };
 }
 
 /** A yes, a no or a bare number in a promotion column tells a shopper nothing. */
@@ -59,9 +66,11 @@ export function readPriceCell(row: Row, field: Field, style: RowStyle): PriceCel
   const sign = signIn(text) ?? style.column(field).sign;
   const read = (sign ? checkSign(sign, currency) : null) ?? readFigureCell(row, field, style);
   if (!(read instanceof Skip)) return read;
-  const promotion = read.code === 'bad-price' ? readPromotion(text, currency) : null;
-  if (promotion && (isWording || promotion.rule || dealWording.test(text))) {
-    return { ...emptyCell, promotion };
-  }
-  return read.at(row.quote(field));
+  if (read.code !== 'bad-price') return read.at(row.quote(field));
+
+  const wording = { ...emptyCell, promotion: readPromotion(text, currency) };
+  if (isWording || wording.promotion?.rule) return wording;
+  const qualified = readQualifiedCell(text, field, style);
+  if (qualified) return qualified;
+  return dealWording.test(text) ? wording : read.at(row.quote(field));
 }

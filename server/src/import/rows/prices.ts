@@ -2,11 +2,13 @@ import type { Money } from '@grocery/core/catalog/money';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { singlePrice } from '@grocery/core/catalog/promotion';
 import { readPromotion } from '@grocery/core/catalog/promotion-wording';
-import { readMeasure } from '../cells/measure';
+import { splitLeadingMeasure } from '../cells/measure';
 import { checkSign, readPrice } from '../cells/price';
 import type { Row } from '../columns/table';
+import { limits } from '../limits';
 import { readMultibuy } from './multibuy';
-import { emptyCell, readPriceCell, type PriceCell } from './price-cell';
+import { emptyCell, readPriceCell } from './price-cell';
+import { qualifyPrice, type PriceCell } from './qualifiers';
 import { Skip } from './skip';
 import type { RowStyle } from './style';
 
@@ -48,6 +50,29 @@ function cardPriceIn(text: string, style: RowStyle): Money | null {
   return price instanceof Skip ? null : price;
 }
 
+const singleAlternative = /^(\S+?) ?\/?(?:ea\.?|each),? or\b|\bor (\S+?) ?\/?(?:ea|each)\b/i;
+
+/** Reads the price of one pack from wording such as "2 for $5 or $2.99 each". */
+function readSingleAlternative(text: string, style: RowStyle): Money | null {
+  const [, leadingPrice, trailingPrice] = singleAlternative.exec(text) ?? [];
+  const price = readPrice(leadingPrice ?? trailingPrice ?? '', style.column('price'));
+  return price instanceof Skip || price === 0 ? null : price;
+}
+
+/** Flyer APIs export the text printed before and after a price in columns of their own. */
+function applyQualifierColumns(row: Row, cell: PriceCell, style: RowStyle): PriceCell {
+  const prefix = row.text('multibuy_count').replace(/^[\d.]+ ?(?:\/|for)?$/i, '');
+  const suffix = row.text('price_per');
+  const text = `${prefix} ${suffix}`.trim();
+  if (!text || text.length > limits.nameLength || cell.promotion) return cell;
+  if (cell.price === null) {
+    const promotion = readPromotion(text, style.store.currency);
+    return promotion?.rule ? { ...cell, promotion } : cell;
+  }
+  const qualified = qualifyPrice(cell.price, { prefix, suffix }, style.store);
+  return { ...qualified, per: cell.per ?? qualified.per };
+}
+
 /** What a row costs. Without `withSale`, what it costs outside the days of its sale price. */
 export function readPrices(row: Row, style: RowStyle, withSale: boolean): Prices | Skip {
   const { currency, locale } = style.store;
@@ -63,36 +88,50 @@ export function readPrices(row: Row, style: RowStyle, withSale: boolean): Prices
   const isSaleFirst =
     (sale.price ?? 0) < (listed.price ?? 0) && (!mapping.price || 'sale_price' in mapping);
   const candidates = isSaleFirst ? [sale, listed] : [listed, sale];
-  const paid = [...candidates, wording, regular].find(({ price }) => price !== null) ?? emptyCell;
-  const multibuy = readMultibuy(row, { price: paid.price, total: total.price }, style);
+  const pricedCells = [...candidates, wording, regular].filter(({ price }) => price !== null);
+  const primary = pricedCells[0] ?? emptyCell;
+  const fallback = pricedCells.find((cell) => cell !== primary && cell !== wording) ?? emptyCell;
+  const multibuy = readMultibuy(row, { price: primary.price, total: total.price }, style);
+  const qualified = multibuy ? primary : applyQualifierColumns(row, primary, style);
+  const paid = qualified.isCardPrice || qualified.price === null ? fallback : qualified;
 
   const promotions = [
     multibuy?.promotion,
     sale.promotion,
     listed.promotion,
+    qualified.promotion,
     // Beside a price, a figure in the promotion column may be a saving, so it stays mere wording.
-    wording.price && wording !== paid
+    wording.price && wording !== primary
       ? readPromotion(row.text('promotion'), currency)
       : wording.promotion,
     card.promotion && { ...card.promotion, needsCard: true },
   ];
   const promotion = promotions.find((each) => each?.rule) ?? promotions.find(Boolean) ?? null;
-  const price = singlePrice({ price: multibuy?.isPriceTotal ? null : paid.price, promotion });
-  const was = [regular, listed].find(
+  const multibuyTotal = multibuy?.isPriceTotal ? paid.price : null;
+  const statedPrice = multibuyTotal ? null : paid.price;
+  const price = singlePrice({
+    price: statedPrice ?? (promotion && readSingleAlternative(promotion.text, style)),
+    promotion,
+  });
+  const former = [regular, listed].find(
     (cell) =>
-      cell !== paid &&
+      cell !== primary &&
+      cell.price !== null &&
       (!cell.per || cell.per.value === paid.per?.value || cell.per.measure === 'piece') &&
-      (cell.price ?? 0) > (price ?? Infinity),
+      cell.price > (price ?? Infinity) &&
+      // A regular price above a multibuy's total may be a total as well.
+      cell.price <= (multibuyTotal ?? Infinity),
   );
-  const cardPrice =
-    card.price ??
-    cardPriceIn(row.text('card_price'), style) ??
-    cardPriceIn(promotion?.text ?? '', style);
+  const cardCell = qualified.isCardPrice ? qualified : card;
+  const cardPrice = cardCell.price ?? cardPriceIn(promotion?.text ?? '', style);
   return {
     price,
-    regularPrice: was?.price ?? null,
+    regularPrice: former?.price ?? null,
     cardPrice: cardPrice && cardPrice < (price ?? Infinity) ? cardPrice : null,
-    pricedPer: (price === null ? card : paid).per ?? readMeasure(row.text('price_per'), locale),
+    pricedPer:
+      qualified.per ??
+      (price === null ? card : paid).per ??
+      splitLeadingMeasure(row.text('price_per'), locale).per,
     promotion,
   };
 }

@@ -5,7 +5,7 @@ import { signIn } from '../cells/currency';
 import { readDay, type DayOrder } from '../cells/day';
 import { readMeasure } from '../cells/measure';
 import type { DecimalMark, PriceStyle } from '../cells/price';
-import { fields, type Field } from '../columns/fields';
+import { fields, priceFields, type Field } from '../columns/fields';
 import { headerOf, type Layout, type Table } from '../columns/table';
 import { Refused } from '../refusal';
 import type { OpenStore } from '../stores/open';
@@ -22,6 +22,8 @@ interface PriceColumn extends PriceStyle {
 export interface RowStyle {
   store: OpenStore;
   column: (field: Field) => PriceColumn;
+  /** The unit in the size column's header, as in "Weight (g)". */
+  sizeUnit: string | undefined;
   day: (text: string, end: 'first' | 'last') => Day | Skip;
 }
 
@@ -42,6 +44,7 @@ function ordersOf(locale: string): DayOrder[] {
 }
 
 const measureInHeader = /(?:per|pro|je|\/|^)[ _]?(kg|kilo|lb|lit(?:re|er)|l\b|100 ?(?:g|ml))/i;
+const unitInHeader = /[ _(](kg|g|grams|ml|l|oz|lbs?)\)?$/i;
 const pricedWithDecimals = ['EUR', 'GBP', 'USD', 'CAD', 'AUD', 'NZD', 'CHF'];
 const minorInHeader = /(?<![a-z])(?:cents?|pence)\b/i;
 
@@ -70,7 +73,7 @@ export function styleOf(
   // A locale that was only guessed must not turn 1.299 into a thousand euros.
   const locales = store.isLocaleGuessed ? [] : [store.locale];
   const order = settle([...survey.orders], locales.flatMap(ordersOf));
-  const allMarks = [...survey.marks.values()].flatMap((marks) => [...marks]);
+  const allMarks = priceFields.flatMap((field) => [...(survey.marks.get(field) ?? [])]);
 
   function describe(field: Field): PriceColumn {
     const header = headerOf(table, field);
@@ -89,6 +92,7 @@ export function styleOf(
   return {
     store,
     column: (field) => columns.get(field, describe),
+    sizeUnit: unitInHeader.exec(headerOf(table, 'size'))?.[1],
     day: (text, end) => days.get(end + text, () => readDay(text, end, { ...store, order })),
   };
 }

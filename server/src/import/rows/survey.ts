@@ -30,7 +30,7 @@ export interface Survey {
 
 function surveyPrices(row: Row, survey: Survey, { signs }: StoreClues): void {
   let sign: string | undefined = row.text('currency');
-  for (const [field, shown] of survey.marks) {
+  for (const field of priceFields) {
     const cell = row.cell(field);
     if (!cell) continue;
     survey.prices++;
@@ -38,7 +38,7 @@ function surveyPrices(row: Row, survey: Survey, { signs }: StoreClues): void {
     if (typeof cell === 'number') continue;
     const parts = splitPrice(cell);
     const mark = parts && markShownBy(parts.figure);
-    if (mark) shown.add(mark);
+    if (mark) survey.marks.get(field)?.add(mark);
     sign ||= parts
       ? (parts.signs.find((found) => found.length === 3) ?? parts.signs[0])
       : signIn(cell);
@@ -47,6 +47,13 @@ function surveyPrices(row: Row, survey: Survey, { signs }: StoreClues): void {
     `${headerOf(row.table, 'price')} ${row.text('promotion')} ${row.text('unit_price')} ${row.text('size')}`,
   );
   if (sign) signs.set(sign, (signs.get(sign) ?? 0) + 1);
+}
+
+/** A size column may use another decimal mark than the prices do: "1.500" beside "4,59". */
+function surveySize(row: Row, survey: Survey): void {
+  const cell = row.cell('size');
+  const mark = cell && typeof cell === 'string' && markShownBy(cell);
+  if (mark) survey.marks.get('size')?.add(mark);
 }
 
 function cluesFor(name: string, { stores }: Survey): StoreClues {
@@ -66,7 +73,7 @@ export async function surveyTable(table: Table): Promise<Survey> {
     rows: 0,
     prices: 0,
     likeCents: 0,
-    marks: new Map(priceFields.map((field) => [field, new Set()])),
+    marks: new Map([...priceFields, 'size' as const].map((field) => [field, new Set()])),
     orders: new Set(),
     stores: new Map(),
   };
@@ -80,6 +87,7 @@ export async function surveyTable(table: Table): Promise<Survey> {
       const clues = cluesFor(row.text('store'), survey);
       if (survey.stores.size > limits.stores) throw overLimit(table.name, limits.stores, 'stores');
       surveyPrices(row, survey, clues);
+      surveySize(row, survey);
       for (const field of dayColumns) if (dates.size < 10_000) dates.add(row.text(field));
       if (clues.someNames.length < 200) clues.someNames.push(row.text('name').slice(0, 100));
       if (row.cell('valid_to') || row.cell('dates')) clues.hasDated = true;
