@@ -28,6 +28,10 @@ const notACount =
 const saysEach = /^\.? (?:each|cans?|bottles?|boxes|cups|pouches|bags|pots|tins)\b/;
 const canOrBottle =
   /^(?:(?:15|20|25|30|33|38|44|50|66|75)0|175|275|355|375|473|568) ?ml|^(?:25|33|50|75) ?cl|^0[.,](?:2|25|33|5) ?l|fl/;
+/** Matches the text before a pack count where that text ends in a food that is sold in tins. */
+const tinnedFood =
+  /\b(?:bean[sz]|soup|tomatoes|corn|sweetcorn|(?:chick)?peas|spaghetti|ravioli|tuna(?: chunks)?)(?: in [a-z ]+)?,? $/;
+const standardTinWeight = /^(?:145|198|20[05]|220|300|325|340|390|40[05]|41[05]|42[05]) ?g/;
 const soldByTotalVolume = /\b(?:ice cream|ices|lolli?|cones?|shots|bars)|eis\b/;
 
 const total = ({ each, count }: Mention) => times(each, count);
@@ -49,10 +53,10 @@ function reconcile(mentions: Mention[], pieces = 0): Amount | null {
 }
 
 /**
- * "4 pack 400 g" may give the whole or each of the four. Solids are labelled by the whole and
- * drinks by the can. Where it could be either, only the count is sure.
+ * "4 pack 400 g" may give the whole or each of the four. Solids are labelled by the whole,
+ * drinks and tins by the container. Where it is ambiguous, only the count is returned.
  */
-function withCount(measured: Mention, counted: Mention, text: string): Amount {
+function combineWithCount(measured: Mention, counted: Mention, text: string): Amount {
   const one = measured.each;
   const pieces = total(counted);
   const all = times(one, pieces.value);
@@ -67,6 +71,11 @@ function withCount(measured: Mention, counted: Mention, text: string): Amount {
     if (one.value < 0.02) return one;
     return canOrBottle.test(wording) && !soldByTotalVolume.test(text) ? all : pieces;
   }
+  if (
+    standardTinWeight.test(wording) &&
+    tinnedFood.test(text.slice(0, Math.min(counted.from, measured.from)))
+  )
+    return all;
   if (measured.from < counted.from)
     return one.value / pieces.value < 0.016 && text.includes('multipack') ? all : one;
   const couldBeOne = one.value <= (wording.includes('oz') ? 0.18 : 0.06) && pieces.value <= 6;
@@ -92,7 +101,8 @@ function sizeIn(text: string, locale: string): Amount | null {
   // "Jam 500 ml or Peanut Butter 1 kg" has a size for each product and none for the offer.
   if (/ (?:or|oder) /.test(text.slice(mentions[0]?.to, mentions[mentions.length - 1]?.from)))
     return null;
-  if (count && measured.length === 1 && first.count === 1) return withCount(first, count, text);
+  if (count && measured.length === 1 && first.count === 1)
+    return combineWithCount(first, count, text);
   return reconcile(measured, count && total(count).value);
 }
 

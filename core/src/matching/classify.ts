@@ -8,11 +8,12 @@ import { nameOf, vocabularyOf } from './lexicon/vocabulary';
 import { alternativesOf } from './reading/alternatives';
 import { departmentOf, holds } from './reading/department';
 import { shelfDictionaryOf, type Dictionary } from './reading/dictionary';
+import { findImpliedKind } from './reading/implied-kind';
 import { readPieces, readWords, type Piece } from './reading/pieces';
 import { readProduct, type Reading } from './reading/product';
 
 /** Raise this with any change to the code that reads names. */
-const rulesVersion = 2;
+const rulesVersion = 3;
 
 interface Product {
   name: string;
@@ -26,21 +27,25 @@ interface Product {
 const capitalBrand = /^[^a-zß-ÿ]{5,} (?=[A-Z][a-z]{2})/;
 
 /** A name's pieces, with its brand in front, and the brand's own words marked as naming nothing. */
-function piecesOf({ name, brand }: Product, dictionary: Dictionary): Piece[] {
+function readProductPieces({ name, brand }: Product, dictionary: Dictionary): Piece[] {
   const words = readWords(name, dictionary);
   const brandText = brand ?? capitalBrand.exec(name)?.[0];
   if (!brandText) return readPieces(words, dictionary);
   const brandWords = readWords(brandText, dictionary);
   const isInName = brandWords.every(({ text }) => words.some((word) => word.text === text));
   const pieces = readPieces(isInName ? words : [...brandWords, ...words], dictionary);
-  const rest = pieces.findIndex(
-    (piece, at) =>
-      at >= brandWords.length ||
+  const brandEnd = pieces.findIndex(
+    (piece, index) =>
+      index >= brandWords.length ||
       !piece.words.every(({ text }) => brandWords.some((word) => word.text === text)),
   );
-  const namesMore = pieces.some(({ at, name }) => at >= rest && name !== null);
-  for (const piece of pieces.slice(0, Math.max(rest, 0))) {
-    if (!piece.cue && (namesMore || piece.kind?.role !== 'product')) piece.clause = 'brand';
+  const hasNameAfterBrand = pieces.some(({ at, name }) => at >= brandEnd && name !== null);
+  for (const piece of pieces.slice(0, Math.max(brandEnd, 0))) {
+    // A brand field may contain the product's noun: "Hillcrest Tequila".
+    const role = piece.kind?.role;
+    const canNameProduct =
+      role === 'product' || role === 'kit' || (role === 'ingredient' && piece.at === brandEnd - 1);
+    if (!piece.cue && (hasNameAfterBrand || !canNameProduct)) piece.clause = 'brand';
   }
   return pieces;
 }
@@ -96,7 +101,7 @@ export function classify(
 ): { kinds: string[]; category: Category; themes: string[] } {
   const vocabulary = vocabularyOf(locale);
   const dictionary = vocabulary && shelfDictionaryOf(vocabulary);
-  const pieces = dictionary ? piecesOf(product, dictionary) : [];
+  const pieces = dictionary ? readProductPieces(product, dictionary) : [];
   const shelf = product.category ? departmentOf(product.category) : null;
   const departmentFor = (own: readonly Piece[]) =>
     shelf ?? own.find(({ maker, at }) => maker && at < 2)?.maker ?? null;
@@ -107,6 +112,8 @@ export function classify(
       readings.push(...readProduct({ ...phrase, department: departmentFor(phrase.pieces) }));
     }
     if (readings.length === 0) readings.push(...readLabels(product, dictionary, shelf));
+    const impliedKind = readings.length === 0 && findImpliedKind(pieces, shelf);
+    if (impliedKind) readings.push({ kind: impliedKind, variant: null });
   }
 
   const kinds = new Set<string>();

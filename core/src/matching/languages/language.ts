@@ -22,6 +22,8 @@ export interface Language {
   qualify: (name: string, adjective: string) => string;
   /** How an adjective that no list holds is recognised. */
   adjective: RegExp;
+  /** Matches a normalised word that marks pet food as a treat. */
+  petTreat: RegExp;
   /** The words for each cue, the usual one first. `=thins` counts only as it is spelled. */
   cues: Record<Cue, string>;
   /** Words of a term that ask for nothing. */

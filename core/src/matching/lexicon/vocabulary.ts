@@ -23,7 +23,7 @@ export function claimOf(name: Name, region: string): number {
   return name.regions.length > 0 ? 3 : 2;
 }
 
-function compile(language: Language, region: string): Vocabulary {
+function compileVocabulary(language: Language, region: string): Vocabulary {
   const items: string[] = [];
   const owners: { id: string; isBrand: boolean }[] = [];
   const gather = (list: string, id: string, isBrand: boolean) => {
@@ -43,8 +43,8 @@ function compile(language: Language, region: string): Vocabulary {
     const key = tableKey(name, language);
     const rival = page.get(key);
     // Of "macaroni cheese" and "macaroni and cheese", the second is met by both spellings.
-    const spellsOut = rival?.id === name.id && / (?:and|of) /.test(name.text);
-    if (spellsOut || claimOf(name, region) > (rival ? claimOf(rival, region) : 0))
+    const hasJoiner = rival?.id === name.id && / (?:and|of|und) /.test(name.text);
+    if (hasJoiner || claimOf(name, region) > (rival ? claimOf(rival, region) : 0))
       page.set(key, name);
   });
   return { language, region, names };
@@ -60,7 +60,7 @@ export function vocabularyOf(locale: string): Vocabulary | null {
     return (
       dialect &&
       byDialect.get(dialect.language.code + dialect.region, () =>
-        compile(dialect.language, dialect.region),
+        compileVocabulary(dialect.language, dialect.region),
       )
     );
   });

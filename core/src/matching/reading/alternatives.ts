@@ -1,4 +1,5 @@
-import { headOf, rankOf } from './head';
+import { isFood } from '../lexicon/tree';
+import { findHead, rankOf } from './head';
 import { isMention, isPlural, type Mention, type Phrase } from './phrase';
 import { readPieces, type Piece } from './pieces';
 import type { Word } from './word';
@@ -28,7 +29,7 @@ function split(phrase: Phrase): Part[] {
       return {
         words,
         pieces,
-        head: headOf({ ...phrase, pieces }),
+        head: findHead({ ...phrase, pieces }),
         isClosed: list.some(({ cue }) => cue === 'size'),
       };
     });
@@ -51,13 +52,16 @@ function join(left: readonly Word[], right: readonly Word[], { dictionary }: Phr
 }
 
 /** The noun that a later product lends: "Apple or Orange Juice". */
-function sharedEnd(part: Part, lender: Part | undefined, phrase: Phrase): readonly Word[] {
+function findSharedSuffix(part: Part, lender: Part | undefined, phrase: Phrase): readonly Word[] {
   const noun = lender?.head;
   if (!noun || part.isClosed || noun.name.strength === 'brand') return [];
   const { head } = part;
   // "Apfel- oder Orangensaft"
   if (part.words[part.words.length - 1]?.bound)
     return (phrase.dictionary.partsOf(noun.last) ?? [noun.last]).slice(-1);
+  // Two brands share one noun: "Ajax or Palmolive Dish Soap".
+  if (head?.name.strength === 'brand' && !isFood(head.kind.category))
+    return head.kind.category === noun.kind.category ? noun.words : [];
   if (head?.name.strength === 'strong' && (isPlural(head) || rankOf(head.kind) > rankOf(noun.kind)))
     return [];
   const ends = noun.words.map((_, at) => noun.words.slice(at));
@@ -114,7 +118,7 @@ export function alternativesOf(phrase: Phrase): Phrase[] {
     const words = [
       ...sharedStart(part, earlier.pop(), phrase),
       ...part.words,
-      ...sharedEnd(part, later.pop(), phrase),
+      ...findSharedSuffix(part, later.pop(), phrase),
       ...size,
     ];
     return { ...phrase, pieces: readPieces(words, phrase.dictionary) };

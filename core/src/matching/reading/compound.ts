@@ -21,6 +21,9 @@ const partCues = new Set<Sense['cue']>([
   'cooked',
 ]);
 
+/** Names that also end unrelated words: "Sparpreis", "Lüneburger". */
+const ambiguousSuffixes = new Set(['reis', 'burger']);
+
 interface Senses {
   senseOfWord: (text: string) => Sense | undefined;
 }
@@ -36,18 +39,19 @@ function partSense(text: string, senses: Senses): Sense | undefined {
 /** Parts "bioerdbeerjoghurt" into bio, erdbeer and joghurt, taking the longest known ending first. */
 export function splitCompound(text: string, senses: Senses, depth = 4): string[] | null {
   if (text.length > longestWord || depth === 0) return null;
-  for (let at = 2; at < text.length - 1; at++) {
-    const end = text.slice(at);
+  for (let index = 2; index < text.length - 1; index++) {
+    const end = text.slice(index);
     const sense = partSense(end, senses);
     if (!sense) continue;
-    const whole = text.slice(0, at);
+    const whole = text.slice(0, index);
     const start = (partSense(whole, senses) ? null : splitCompound(whole, senses, depth - 1)) ?? [
       whole,
     ];
-    // A short ending counts only after a known word: "Sparpreis" is no rice.
-    const isSure = at > 2 && end.length > (sense.name && end !== 'reis' ? 3 : 4);
+    // A short or ambiguous suffix is accepted only after a known word.
+    const isUnambiguous =
+      index > 2 && end.length > (sense.name ? 3 : 4) && !ambiguousSuffixes.has(end);
     const before = partSense(start[start.length - 1] ?? '', senses);
-    if (isSure || (before && before.kind?.category !== 'other')) return [...start, end];
+    if (isUnambiguous || (before && before.kind?.category !== 'other')) return [...start, end];
   }
   return null;
 }

@@ -65,7 +65,7 @@ export class Dictionary {
 
   private readonly split = (written: string): readonly Word[] =>
     tokenise(/^[-–—]$/.test(written) ? '|' : written.slice(0, longestWritten)).flatMap((token) => {
-      const word = this.wordOf(token);
+      const word = this.createWord(token);
       if (word.sense !== unknown) return word;
       return (
         this.partsOf(word) ??
@@ -77,11 +77,12 @@ export class Dictionary {
   partsOf({ link }: Word): Word[] | null {
     const parts = this.language.compounds ? splitCompound(link, this) : null;
     return (
-      parts && parts.map((part, at) => this.wordOf(part, at < parts.length - 1 ? 'closed' : null))
+      parts &&
+      parts.map((part, at) => this.createWord(part, at < parts.length - 1 ? 'closed' : null))
     );
   }
 
-  private wordOf(text: string, bound: Word['bound'] = null): Word {
+  private createWord(text: string, bound: Word['bound'] = null): Word {
     const { language } = this;
     const unit = readUnit(text, `${language.code}-${this.vocabulary.region}`);
     const link = isJoiner(text) ? '' : language.link(text);
@@ -94,7 +95,7 @@ export class Dictionary {
       sense: signSense(text) ?? this.senseOfWord(text) ?? (unit ? descriptor : unknown),
       unit,
       bound,
-      start: link.slice(0, 2),
+      start: (link || text).slice(0, 2),
       sequels: link.length < 3 ? null : this.sequelsOf(link),
     };
   }

@@ -1,6 +1,6 @@
 import { isFood, isKin, isRaw, type Kind } from '../lexicon/tree';
 import { isPackingLiquid } from './form';
-import { isMention, isOwnShelf, type Mention, type Named } from './phrase';
+import { describesProduce, isMention, isOwnShelf, type Mention, type Named } from './phrase';
 
 function isAddition(kind: Kind, piece: Mention, { head, pieces, department }: Named): boolean {
   const { strength } = piece.name;
@@ -9,6 +9,7 @@ function isAddition(kind: Kind, piece: Mention, { head, pieces, department }: Na
   if (strength === 'brand') return piece.at > head.at && pieces[piece.at - 1]?.cue === 'and';
   if (
     strength === 'weak' &&
+    piece.clause !== 'taste' &&
     (piece.kind.entry.umbrella ||
       (piece.at < head.at && piece.kind.category !== 'pantry' && piece.kind.category !== 'coffee'))
   )
@@ -36,8 +37,11 @@ export function isFlavoured(kind: Kind, named: Named): boolean {
     const { clause, cue } = piece;
     if (clause === 'absent' || clause === 'for' || clause === 'brand') return false;
     if (isMention(piece)) return isAddition(kind, piece, named);
-    return cue === 'seasoned' || clause === 'taste'
-      ? isSavoury || named.pieces[piece.at + 1]?.cue !== 'style'
-      : cue === 'style' && isSavoury;
+    if (cue === 'pickled') return !kind.forms;
+    if (cue !== 'seasoned' && clause !== 'taste') return cue === 'style' && isSavoury;
+    const nextCue = named.pieces[piece.at + 1]?.cue;
+    if (nextCue === 'style') return isSavoury;
+    // "Classic Flavour" adds no ingredient.
+    return (cue !== 'descriptor' || isSavoury) && !describesProduce(piece, named);
   });
 }

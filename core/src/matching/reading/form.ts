@@ -16,12 +16,12 @@ export function isPackingLiquid({ clause, kind }: Piece): boolean {
 }
 
 /** Fresh food is not sold by the millilitre, nor in the weights of standard tins. */
-const tinSizes = /ml$|^(?:14\.5|15|15\.25|15\.5|29) oz$|^(?:41[015]|42[05]|44[05]|82[05]) g$/;
+const tinSizes = /ml$|^(?:14\.5|15|15\.25|15\.5|28|29) oz$|^(?:41[015]|42[05]|44[05]|82[05]) g$/;
 const spiceJarKg = 0.1;
 const slicedMeatKg = 0.19;
 
 /** How a perishable food is kept: by the name's own words, or else its shelf, or else its size. */
-export function formOf(
+export function inferForm(
   usual: readonly Form[],
   { kind, unused, pieces, department }: Named,
 ): Form | undefined {
@@ -36,6 +36,7 @@ export function formOf(
   if (stated && stated !== 'fresh' && (stated !== 'cooked' || kind.category !== 'fruit'))
     return stated;
   if (pieces.some(isPackingLiquid)) return 'tinned';
+  if (kind.category === 'fish' && usual.includes('tinned') && says(pieces, 'in')) return 'tinned';
 
   const size = statedSize(pieces);
   const kg = size?.measure === 'kg' && !says(pieces, 'loose') ? size.value : Infinity;

@@ -63,8 +63,45 @@ function winsGermanTie(earlier: Mention, later: Mention): boolean {
   return later.at === earlier.at + 1 && (earlier.kind.plain || isFirstPart);
 }
 
-/** Whether the later of two mentions names the product. */
-function takesOver(earlier: Mention, later: Mention, phrase: Phrase): boolean {
+/** Whether `earlier` is a coating or marinade of `later`: "Yogurt Coated Raisins", "Cider Ham". */
+function isTreatment(earlier: Mention, later: Mention, { pieces, dictionary }: Phrase): boolean {
+  if (dictionary.language.compounds || earlier.segment !== later.segment) return false;
+  const next = pieces[earlier.at + 1];
+  if (next?.cue === 'seasoned' && next.last.text.endsWith('ed'))
+    return earlier.words.length === 1 && !isPlural(earlier) && isPlural(later);
+  return earlier.kind.category === 'drinks' && later.kind.category === 'meat' && next === later;
+}
+
+/** Whether `later` is a flavour after a complete plural name: "Stock Pots Red Wine". */
+function isTrailingFlavour(earlier: Mention, later: Mention, { pieces }: Phrase): boolean {
+  return (
+    earlier.words.length > 1 &&
+    !isRaw(earlier.kind) &&
+    (later.kind.category === 'drinks' || later.kind.category === 'dairy') &&
+    later.kind.category !== earlier.kind.category &&
+    isFood(earlier.kind.category) &&
+    isPlural(earlier) &&
+    !isPlural(later) &&
+    pieces[earlier.at + 1]?.cue !== 'and'
+  );
+}
+
+/** Whether `later` only adds a broader class to a drink: "Iced Tea Soft Drink", "Prosecco Rosé Wine". */
+function isDrinkClass({ kind }: Mention, later: Mention): boolean {
+  if (kind.lineage.includes('sparkling-wine'))
+    return later.kind.lineage.includes('wine') && !later.kind.lineage.includes('sparkling-wine');
+  return (
+    kind.id === 'iced-tea' && (later.kind.id === 'soft-drink' || later.kind.lineage.includes('tea'))
+  );
+}
+
+/** Whether `later` is the milk that `earlier` is made from: "Mozzarella Whole Milk". */
+function isSourceMilk(earlier: Mention, later: Mention): boolean {
+  return earlier.kind.lineage.includes('cheese') && later.kind.lineage.includes('milk');
+}
+
+/** Whether `later`, rather than `earlier`, names the product. */
+function replacesHead(earlier: Mention, later: Mention, phrase: Phrase): boolean {
   const { department, pieces } = phrase;
   const { compounds } = phrase.dictionary.language;
   if (isA(earlier.kind, later.kind))
@@ -81,14 +118,22 @@ function takesOver(earlier: Mention, later: Mention, phrase: Phrase): boolean {
       return true;
   }
 
-  if (isBackwards(earlier, later, phrase)) return false;
+  if (isTreatment(earlier, later, phrase)) return true;
+  if (
+    isBackwards(earlier, later, phrase) ||
+    isTrailingFlavour(earlier, later, phrase) ||
+    isDrinkClass(earlier, later) ||
+    isSourceMilk(earlier, later)
+  )
+    return false;
 
   const [earlierFits, laterFits] = [
     holds(department, earlier.kind.category),
     holds(department, later.kind.category),
   ];
   // Food is named after anything: "Teddy Bear Ham", "Mirror Lake Gin".
-  if (!isFood(earlier.kind.category) && laterFits && !earlierFits) return true;
+  const isGermanFlavour = compounds && later.kind.role === 'flavour' && !isPlural(later);
+  if (!isFood(earlier.kind.category) && laterFits && !earlierFits && !isGermanFlavour) return true;
   const areGoods = [earlier, later].every(({ kind }) => !isFood(kind.category) && !isRaw(kind));
   const lead = areGoods ? 0 : rankOf(later.kind, department) - rankOf(earlier.kind, department);
   if (lead < 0) {
@@ -114,18 +159,25 @@ function takesOver(earlier: Mention, later: Mention, phrase: Phrase): boolean {
 
 function best(mentions: readonly Mention[], phrase: Phrase): Mention | null {
   let head: Mention | null = null;
-  for (const mention of mentions) if (!head || takesOver(head, mention, phrase)) head = mention;
+  for (const mention of mentions) if (!head || replacesHead(head, mention, phrase)) head = mention;
   return head;
 }
 
-/** The brand that stands for a product. Short ones are plain words too (Dawn, Mars), except at the start. */
-export function brandOf({ pieces, department }: Phrase): Mention | null {
+/** A short brand is also an ordinary word (Dawn, Mars), so it counts only near the start of a name. */
+function isInBrandPosition({ name, kind, clause, at }: Mention, pieces: readonly Piece[]): boolean {
+  if (name.text.length >= 8 || clause === 'brand') return true;
+  const precedingCount = pieces.filter((piece) => piece.at < at && piece.clause !== 'brand').length;
+  return precedingCount <= (isFood(kind.category) ? 2 : 0);
+}
+
+/** Finds the brand that stands for a product. */
+export function findBrand({ pieces, department }: Phrase): Mention | null {
   let brand: Mention | null = null;
   for (const piece of pieces) {
     if (piece.name?.strength !== 'brand' || !isMention(piece)) continue;
-    const { clause, kind, at, name } = piece;
+    const { clause, kind, at } = piece;
     if ((clause !== 'main' && clause !== 'brand') || !holds(department, kind.category)) continue;
-    if (at > (isFood(kind.category) ? 2 : 0) && name.text.length < 8 && clause === 'main') continue;
+    if (!isInBrandPosition(piece, pieces)) continue;
     if (
       !brand ||
       isA(kind, brand.kind) ||
@@ -138,12 +190,15 @@ export function brandOf({ pieces, department }: Phrase): Mention | null {
 }
 
 /** "Fanta Orange" is Fanta, but "Kerrygold Cheddar" is not butter. */
-function brandWins(brand: Kind, named: Mention, { department }: Phrase): boolean {
+function isBrandHead(brand: Kind, named: Mention, { department }: Phrase): boolean {
   const { kind, name } = named;
   if (isA(kind, brand)) return false;
   if (isA(brand, kind)) return true;
   if (isKin(brand, kind) || (kind.role === 'flavour' && isOwnShelf(kind, department))) return false;
   if (isFood(kind.category) && !holds(department, kind.category)) return true;
+  // A flavour is singular, so "Campari Tomatoes" are tomatoes.
+  if (brand.category === 'drinks' && kind.category === 'vegetables' && isPlural(named))
+    return false;
   const lead = rankOf(brand) - rankOf(kind);
   if (!isFood(kind.category) && !isRaw(kind))
     return name.strength === 'weak' && brand.category !== kind.category && lead >= 0;
@@ -160,8 +215,12 @@ function brandWins(brand: Kind, named: Mention, { department }: Phrase): boolean
   return name.strength === 'weak' || (isRaw(kind) ? kind.plain : brand.category === 'frozen');
 }
 
+function countWords(pieces: readonly Piece[]): number {
+  return pieces.filter(({ cue }) => cue !== 'size' && cue !== 'number' && cue !== 'break').length;
+}
+
 /** The mention that names the product, and not its flavour, its ingredients or its use. */
-export function headOf(phrase: Phrase): Mention | null {
+export function findHead(phrase: Phrase): Mention | null {
   const { pieces, department } = phrase;
   const mentions = pieces.filter(isMention);
   const said = mentions.filter(
@@ -190,10 +249,10 @@ export function headOf(phrase: Phrase): Mention | null {
         ({ name, kind, at }) =>
           name.strength === 'weak' &&
           holds(department, kind.category) &&
-          (at > 0 || pieces.length < 6),
+          (at > 0 || countWords(pieces) < 5),
       ),
       phrase,
     );
-  const brand = brandOf(phrase);
-  return brand && (!named || brandWins(brand.kind, named, phrase)) ? brand : named;
+  const brand = findBrand(phrase);
+  return brand && (!named || isBrandHead(brand.kind, named, phrase)) ? brand : named;
 }

@@ -1,6 +1,6 @@
 import { isA, isAnimal, isFood, isRaw, type Kind } from '../lexicon/tree';
 import { holds } from './department';
-import { headOf, rankOf } from './head';
+import { findHead, rankOf } from './head';
 import { isMention, isOwnShelf, type Mention, type Named, type Phrase } from './phrase';
 import type { Piece } from './pieces';
 import { scatteredNames } from './scattered';
@@ -67,7 +67,13 @@ function refine(head: Mention, phrase: Phrase): Named {
 }
 
 /** A weak name still beats the word before it: "Cherry Loaf", "Pretzel Spread". */
-function weakNounAfter({ head, kind: before, unused, department }: Named): Mention | undefined {
+function findTrailingWeakNoun({
+  head,
+  kind: before,
+  unused,
+  department,
+  dictionary,
+}: Named): Mention | undefined {
   if (head.name?.strength === 'brand' || !isFood(before.category)) return undefined;
   return unused.filter(isMention).find(({ name, kind, clause, at, segment }) => {
     if (name.strength !== 'weak' || clause !== 'main' || at < head.at || segment !== head.segment)
@@ -76,6 +82,9 @@ function weakNounAfter({ head, kind: before, unused, department }: Named): Menti
       !holds(department, kind.category) ||
       (isOwnShelf(before, department) && !isOwnShelf(kind, department))
     )
+      return false;
+    // In German these are adjectives after food: "Brötchen hell".
+    if (dictionary.language.compounds && kind.category === 'drinks' && before.category !== 'fruit')
       return false;
     const isOtherFood =
       at === head.at + 1 &&
@@ -91,7 +100,7 @@ function weakNounAfter({ head, kind: before, unused, department }: Named): Menti
 
 /** Finds the kind that a phrase names, and the words that name it. */
 export function nameProduct(phrase: Phrase): Named | null {
-  const head = headOf(phrase);
+  const head = findHead(phrase);
   if (head?.name.strength !== 'strong' || isRaw(head.kind)) {
     const apart = scatteredNames(null, null, phrase).find(({ kind }) =>
       holds(phrase.department, kind.category),
@@ -102,6 +111,6 @@ export function nameProduct(phrase: Phrase): Named | null {
   }
   if (!head) return null;
   const first = refine(head, phrase);
-  const weak = weakNounAfter(first);
+  const weak = findTrailingWeakNoun(first);
   return weak ? refine(weak, phrase) : first;
 }

@@ -1,9 +1,24 @@
-import { isFood, isKin, isRaw, kindById } from '../lexicon/tree';
+import type { Department } from '../lexicon/departments';
+import { isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
 import { holds } from './department';
-import { brandOf } from './head';
-import { isOwnShelf, isPlural, isUnknown, says, statedSize, type Named } from './phrase';
+import { findBrand } from './head';
+import {
+  describesProduce,
+  isOwnShelf,
+  isPlural,
+  isUnknown,
+  says,
+  statedSize,
+  type Named,
+} from './phrase';
 
 const smallestBirdKg = 0.9;
+
+/** Lemon juice is shelved with the drinks, and dips with the crisps. */
+function isShelvedWithCompanion(kind: Kind, { main }: Department): boolean {
+  if (main.includes('drinks')) return kind.id === 'lemon-juice' || kind.id === 'lime-juice';
+  return main.includes('snacks') && kind.lineage.includes('dip');
+}
 
 function isOnWrongShelf({ kind, head, department, pieces }: Named): boolean {
   if (!department || !(isFood(kind.category) || isRaw(kind))) return false;
@@ -15,12 +30,14 @@ function isOnWrongShelf({ kind, head, department, pieces }: Named): boolean {
     pieces.some(({ maker }) => maker === department)
   )
     return false;
+  if (isShelvedWithCompanion(kind, department)) return false;
   // Nuts are sold all over a shop, but salt or honey among the snacks is a flavour.
   if (kind.lineage.includes('nut') && isPlural(head)) return !department.main.every(isFood);
   const isSeasoning =
     kind.role === 'flavour' &&
     kind.category === 'pantry' &&
     !isPlural(head) &&
+    !kind.forms?.includes('fresh') &&
     !kind.lineage.includes('dried-fruit');
   return isSeasoning ? !department.main.includes('pantry') : !holds(department, kind.category);
 }
@@ -31,6 +48,8 @@ function hasWrongMeasure({ kind: { category, usual, lineage }, pieces }: Named):
   const has = (pattern: RegExp) => pieces.some(({ last }) => pattern.test(last.text));
   if (lineage.includes('spirit') && has(/^(?:(?:250|275|330|355|440) ml|0\.(?:25|33) l|cans?)$/))
     return true;
+  // Broth in a soup tin is soup.
+  if (lineage.includes('stock') && has(/^broth$/) && has(/^(?:3[89]\d|[4-6]\d\d) g$/)) return true;
   if (category === 'fruit' && has(/^x$/) && size) return true;
   if (category === 'drinks')
     return usual.measure === 'l' && size?.measure === 'kg' && !has(/ (?:oz|ounces?|[cm]?l)$/);
@@ -43,13 +62,16 @@ function hasWrongMeasure({ kind: { category, usual, lineage }, pieces }: Named):
 }
 
 /** "Chicken Bites", "Cheesecake Kit" */
-function hasOtherNoun({ kind, head, unused }: Named): boolean {
+function hasOtherNoun(named: Named): boolean {
+  const { kind, head, unused } = named;
   const isBare = isRaw(kind) && isFood(kind.category);
-  return unused.some(({ cue, clause, at, segment, last }) => {
+  return unused.some((piece) => {
+    const { cue, clause, at, segment, last } = piece;
     if (clause !== 'main' || (cue !== 'accessory' && cue !== 'dish')) return false;
+    if (describesProduce(piece, named)) return false;
     if (
       last.text === 'mix' &&
-      (kind.category === 'snacks' || kind.lineage.includes('cheese')) &&
+      (kind.category === 'snacks' || kind.category === 'pets' || kind.lineage.includes('cheese')) &&
       kind.id !== 'chocolate'
     )
       return false;
@@ -59,6 +81,31 @@ function hasOtherNoun({ kind, head, unused }: Named): boolean {
       follows && (cue === 'accessory' || kind.plain || (isBare && head.name?.strength !== 'brand'))
     );
   });
+}
+
+/** In German even a weak noun names the product when it comes first: "Brotaufstrich Ei-Bacon". */
+function followsWeakNoun({ kind, head, unused, dictionary }: Named): boolean {
+  if (!dictionary.language.compounds || !isRaw(kind) || head.name?.strength === 'brand')
+    return false;
+  if (!kind.plain && kind.category !== 'meat') return false;
+  return unused.some(
+    (piece) =>
+      piece.at < head.at &&
+      piece.clause === 'main' &&
+      piece.name?.strength === 'weak' &&
+      piece.kind?.role === 'product' &&
+      !piece.kind.entry.umbrella &&
+      !piece.last.bound &&
+      (piece.kind.category === 'snacks' || piece.kind.category === 'pantry'),
+  );
+}
+
+/** Cheese or bacon from a maker of tins or dry mixes is the flavour of a dish. */
+function isFlavourOfPantryMaker({ kind, pieces }: Named): boolean {
+  return (
+    (kind.lineage.includes('cheese') || kind.lineage.includes('bacon')) &&
+    pieces.some(({ maker }) => maker?.main[0] === 'pantry')
+  );
 }
 
 /** "Liver & Bacon" and "Sausages with Mash" are meals. */
@@ -88,11 +135,14 @@ function startsCompound({ kind, head, pieces, dictionary }: Named): boolean {
     kind.category === 'pets'
   )
     return false;
+  // For cleaning and care products a dish cue is only the dosage form: "Spülmittelkonzentrat".
+  const hasDosageForms = kind.category === 'household' || kind.category === 'drugstore';
   const end = pieces.find(({ at, last }) => at > head.at && !last.bound);
   return (
     end !== undefined &&
     (isUnknown(end) ||
-      (head.last.bound === 'closed' && (end.cue === 'dish' || end.cue === 'loose')))
+      (head.last.bound === 'closed' &&
+        ((end.cue === 'dish' && !hasDosageForms) || end.cue === 'loose')))
   );
 }
 
@@ -105,7 +155,7 @@ function followsOtherBrand(named: Named): boolean {
     department?.main.includes(kind.category)
   )
     return false;
-  const brand = brandOf(named)?.kind;
+  const brand = findBrand(named)?.kind;
   return brand !== undefined && brand.category !== kind.category && kind.category !== 'frozen';
 }
 
@@ -172,7 +222,15 @@ function isNamedDish({ kind, head, pieces }: Named): boolean {
     : pieces.some((piece) => piece.at > 0 && (isUnknown(piece) || piece.cue === 'in'));
 }
 
-const signs = [isOnWrongShelf, hasWrongMeasure, hasOtherNoun, isPartOfMeal, followsOtherBrand];
+const signs = [
+  isOnWrongShelf,
+  hasWrongMeasure,
+  hasOtherNoun,
+  followsWeakNoun,
+  isFlavourOfPantryMaker,
+  isPartOfMeal,
+  followsOtherBrand,
+];
 const doubts = [startsCompound, endsInUnknown, looksLikeFlavour, isNamedDish];
 
 /** Whether the product is something else that is only made from the kind, or goes with it. */

@@ -46,6 +46,20 @@ export function isOwnShelf({ category }: Kind, department: Department | null): b
   return department?.keeps === 'fresh' && department.main.includes(category);
 }
 
+/**
+ * Whether a cue before fresh produce is an adjective or a variety, not a preparation:
+ * "Crisp & Sweet Lettuce" anywhere, or "Finger Chillies" in the produce department.
+ */
+export function describesProduce(piece: Piece, { kind, head, pieces, department }: Named): boolean {
+  if (piece.at > head.at || (kind.category !== 'fruit' && kind.category !== 'vegetables'))
+    return false;
+  if (piece.cue === 'dish' && !isPlural(piece) && isOwnShelf(kind, department)) return true;
+  return [-1, 1].some(
+    (step) =>
+      pieces[piece.at + step]?.cue === 'and' && pieces[piece.at + 2 * step]?.cue === 'descriptor',
+  );
+}
+
 /** The size of one pack, as the name states it. */
 export function statedSize(pieces: readonly Piece[]): Amount | null {
   return (

@@ -3,7 +3,7 @@ import { listOf } from '../languages/language';
 import type { Variant } from '../lexicon/stored';
 import { isAnimal, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
 import { isFlavoured } from './flavoured';
-import { formOf } from './form';
+import { inferForm } from './form';
 import { nameProduct } from './naming';
 import { isOtherThing } from './other-thing';
 import { statedSize, type Named, type Phrase } from './phrase';
@@ -23,6 +23,24 @@ function feedOf({ kind, department, pieces }: Named): Kind | null {
   return department.main[0] === 'baby' && statedSize(pieces)?.measure === 'kg'
     ? kindById('baby-food')
     : null;
+}
+
+/** Pet food that is named as a treat is the same animal's treat: "Whiskas Snacks". */
+function findPetTreat({ kind, unused, dictionary }: Named): Kind | null {
+  if (!kind.lineage.includes('pet-food')) return null;
+  const { petTreat } = dictionary.language;
+  if (!unused.some(({ last }) => petTreat.test(last.text))) return null;
+  if (kind.lineage.includes('cat-food')) return kindById('cat-treat');
+  return kind.lineage.includes('dog-food') ? kindById('dog-treat') : null;
+}
+
+/** "Tortillas" are chips when they are salted or sold among the snacks. */
+function findTortillaChips({ kind, head, unused, department }: Named): Kind | null {
+  if (kind.id !== 'tortilla-wrap' || !head.last.text.startsWith('tortilla')) return null;
+  const isSnack =
+    department?.main[0] === 'snacks' ||
+    unused.some(({ last }) => /^(?:salted|gesalzen|nacho)$/.test(last.text));
+  return isSnack ? kindById('tortilla-chip') : null;
 }
 
 const usualWords = new Memo<string, string>(Infinity);
@@ -57,8 +75,8 @@ export function readProduct(phrase: Phrase): Reading[] {
     { kind, variant },
   ];
 
-  const feed = feedOf(named);
-  if (feed) return [{ kind: feed, variant: null }];
+  const contextKind = feedOf(named) ?? findPetTreat(named) ?? findTortillaChips(named);
+  if (contextKind) return [{ kind: contextKind, variant: null }];
   if (isImitation(named)) return beside('imitation', kindFor('imitation', named));
   // Chips in the freezer are not crisps, but the lexicon knows frozen chips.
   if (isOtherThing(named))
@@ -77,7 +95,7 @@ export function readProduct(phrase: Phrase): Reading[] {
       kind.lineage.map(kindById).find((wider) => !wider?.plain),
     );
 
-  const form = kind.forms && formOf(kind.forms, named);
+  const form = kind.forms && inferForm(kind.forms, named);
   if (form && !kind.forms?.includes(form)) return beside(form, kindFor(form, named));
   return [kind, ...others.filter((other) => !isFlavoured(other, named))].map((one) => ({
     kind: one,

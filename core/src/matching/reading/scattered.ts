@@ -1,6 +1,7 @@
 import { Memo } from '../../memo';
-import type { Name } from '../lexicon/names';
+import { isJoiner, type Name } from '../lexicon/names';
 import { isA, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
+import { tokenise } from '../text';
 import type { Dictionary } from './dictionary';
 import type { Phrase } from './phrase';
 import { readPieces, readWords, type Piece } from './pieces';
@@ -19,6 +20,8 @@ interface Pattern {
   others: readonly Part[];
   /** The parts that follow the anchor in the name. */
   trailing: readonly Part[];
+  /** Whether the name contains "and" or "of", as "gin and tonic" does. */
+  hasJoiner: boolean;
 }
 
 // Any word with one of these cues serves for another: "canned" for "tinned".
@@ -35,11 +38,12 @@ function partsOf(text: string, dictionary: Dictionary): Piece[] {
   return splits.reduce((fewest, parts) => (parts.length < fewest.length ? parts : fewest));
 }
 
-function patternsOf(text: string, kind: Kind, dictionary: Dictionary): Pattern[] {
+function buildPatterns(text: string, kind: Kind, dictionary: Dictionary): Pattern[] {
   const pieces = partsOf(text, dictionary);
   const parts = pieces.map((piece) =>
     piece.name?.strength === 'strong' ? piece : { ...piece, kind: null },
   );
+  const hasJoiner = tokenise(text).some(isJoiner);
   const lastStrong = parts.map((part) => part.kind !== null).lastIndexOf(true);
   const anchors = pieces.filter(
     (piece, at) =>
@@ -54,6 +58,7 @@ function patternsOf(text: string, kind: Kind, dictionary: Dictionary): Pattern[]
       weak: at === lastStrong ? null : anchor.name,
       others: parts.filter((_, other) => other !== at),
       trailing: parts.slice(at + 1),
+      hasJoiner,
     };
   });
   // Apart, "hot" and "dog" mean nothing, but "dishwasher" and "tablets" still do.
@@ -63,7 +68,7 @@ function patternsOf(text: string, kind: Kind, dictionary: Dictionary): Pattern[]
     (kind.category === 'household' || kind.category === 'drugstore' || kind.category === 'pets');
   return [
     ...anchored,
-    ...(isFree ? [{ kind, anchor: null, weak: null, others: parts, trailing: [] }] : []),
+    ...(isFree ? [{ kind, anchor: null, weak: null, others: parts, trailing: [], hasJoiner }] : []),
   ].filter(({ anchor }) => anchor !== kind);
 }
 
@@ -81,7 +86,7 @@ function indexPatterns(dictionary: Dictionary): Map<string, Map<string, Pattern[
       name.strength === 'strong' && name.regions.length === 0 && !name.exact
         ? kindById(name.id)
         : null;
-    for (const pattern of kind ? patternsOf(name.text, kind, dictionary) : []) {
+    for (const pattern of kind ? buildPatterns(name.text, kind, dictionary) : []) {
       const byPart = index.get(pattern.anchor?.id ?? '') ?? new Map<string, Pattern[]>();
       const [key = ''] = pattern.others.map(keyOfPart);
       index.set(pattern.anchor?.id ?? '', byPart.set(key, [...(byPart.get(key) ?? []), pattern]));
@@ -90,7 +95,7 @@ function indexPatterns(dictionary: Dictionary): Map<string, Map<string, Pattern[
   return index;
 }
 
-function piecesFor(part: Part, pieces: readonly Piece[], head: Piece | null): Piece[] | null {
+function findPartPieces(part: Part, pieces: readonly Piece[], head: Piece | null): Piece[] | null {
   const { kind, cue } = part;
   const whole = pieces.find((piece) =>
     kind
@@ -98,12 +103,14 @@ function piecesFor(part: Part, pieces: readonly Piece[], head: Piece | null): Pi
       : sharedCues.has(cue) && piece.cue === cue,
   );
   if (whole) return [whole];
-  // A word of another name is spoken for: "sour cream" does not make cheese a cream cheese.
-  const open = pieces.filter((piece) =>
-    piece.words.length === 1 ? piece !== head : !kind && (piece === head || !piece.kind),
-  );
+  // A word inside another phrase is unavailable: "sour cream" does not make cheese a cream cheese.
+  const available = pieces.filter((piece) => {
+    if (piece.words.length === 1) return piece !== head;
+    if (piece.cue === 'descriptor' && part.words.length === 1) return false;
+    return !kind && (piece === head || !piece.kind);
+  });
   const found = part.words.flatMap(
-    ({ base }) => open.find(({ words }) => words.some((word) => word.base === base)) ?? [],
+    ({ base }) => available.find(({ words }) => words.some((word) => word.base === base)) ?? [],
   );
   return found.length === part.words.length ? found : null;
 }
@@ -116,14 +123,14 @@ export interface Scattered {
   isVariety: boolean;
 }
 
+/** Whether only descriptors separate `piece` from `head`. */
 function isBeside(piece: Piece, head: Piece, pieces: readonly Piece[]): boolean {
-  if (piece.at > head.at) return piece.at === head.at + 1;
   return pieces
-    .slice(piece.at + 1, head.at)
+    .slice(Math.min(piece.at, head.at) + 1, Math.max(piece.at, head.at))
     .every(({ cue }) => cue === 'descriptor' || cue === 'organic');
 }
 
-function find(
+function matchPattern(
   pattern: Pattern,
   kind: Kind | null,
   head: Piece | null,
@@ -153,11 +160,17 @@ function find(
   const within = pieces.filter(reaches);
   const used: Piece[] = [];
   for (const part of others) {
-    const found = piecesFor(part, within, head);
+    const found = findPartPieces(part, within, head);
     const piece = found?.[0];
     if (!piece) return null;
     used.push(...found);
     if (!head || !kind || piece === head) continue;
+    // "Pasta & Sauce" is not pasta sauce.
+    const isConjunct =
+      part.kind !== null &&
+      Math.abs(piece.at - head.at) === 2 &&
+      pieces[(piece.at + head.at) / 2]?.cue === 'and';
+    if (isConjunct && !pattern.hasJoiner && (!isVariety || anchor.entry.umbrella)) return null;
     const trails = pattern.trailing.includes(part);
     // A beef roast is not roast beef, nor are white eggs egg whites.
     const keepsOrder =
@@ -165,6 +178,8 @@ function find(
       (!isVariety && (part.cue === 'descriptor' || !dictionary.language.compounds));
     if (trails && keepsOrder && (piece.at < head.at || piece.segment !== head.segment)) return null;
     if (isVariety) continue;
+    // A German compound is already specific: "Essig WC-Reiniger" is not an "Essigreiniger".
+    if (dictionary.language.compounds && part.kind && kind !== anchor) return null;
     // It takes more to make another thing: "Rich & Smooth Tea" is no biscuit, and brie no cream cheese.
     if (part.cue === 'descriptor' && others.length === 1 && !isBeside(piece, head, pieces))
       return null;
@@ -187,7 +202,7 @@ export function scatteredNames(kind: Kind | null, head: Piece | null, phrase: Ph
     if (!byPart) continue;
     const tryKey = (key: string) => {
       for (const pattern of byPart.get(key) ?? []) {
-        const scattered = find(pattern, kind, head, phrase);
+        const scattered = matchPattern(pattern, kind, head, phrase);
         if (scattered) found.push(scattered);
       }
     };

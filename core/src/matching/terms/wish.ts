@@ -5,7 +5,7 @@ import { isA, isAnimal, kindById, type Kind } from '../lexicon/tree';
 import { nameOf, vocabularyOf, type Vocabulary } from '../lexicon/vocabulary';
 import { dictionaryOf } from '../reading/dictionary';
 import { statedForm } from '../reading/form';
-import { headOf } from '../reading/head';
+import { findHead } from '../reading/head';
 import { isMention, isUnknown, says, type Mention, type Phrase } from '../reading/phrase';
 import { readPieces, readWords, type Piece } from '../reading/pieces';
 import { normalise, stem, wordsOf } from '../text';
@@ -71,7 +71,7 @@ function widen(head: Mention, { pieces, dictionary }: Phrase): { name: Name; use
 
 function readPhrase(phrase: Phrase): Wish | null {
   const { language } = phrase.dictionary;
-  const found = headOf(phrase);
+  const found = findHead(phrase);
   // "Kerrygold butter" asks for butter, and the brand is one more word to meet.
   const head =
     phrase.pieces

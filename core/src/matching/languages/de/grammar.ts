@@ -24,6 +24,7 @@ export const german: Language = {
     foldUmlauts(word).replace(/^(.{3,}?)(?:(?:en)?e[rsnm]?|(?<=[lr])n|(?<!s)s)$/, '$1'),
   qualify: (name, adjective) => `${name} ${adjective}`,
   adjective: /(?:ig|lich|isch|bar|los|iert|end|^(?:un)?ge.+t)(?:e[rsnm]?)?$/,
+  petTreat: /^(?:snack|stick|leckerl|kau|denta)/,
   cues,
   fillers: 'ein, eine, einen, etwas, der, die, das, von, Stück',
   everyday:

@@ -23,6 +23,7 @@ export const english: Language = {
   base: singular,
   qualify: (name, adjective) => `${adjective} ${name}`,
   adjective: /..(?:ed|less|ly|ian|ish|ese|ful|able|ous|ic|est)$/,
+  petTreat: /^(?:treat|snack|chew|stick|reward)s?$/,
   cues,
   fillers: 'a, an, the, some, any, of, head, piece',
   everyday:

@@ -61,7 +61,7 @@ export const appliancesAndElectronics: Aisle = {
       de: 'Haartrockner, Föhn, Glätteisen, Lockenstab',
     },
     'electric-shaver': {
-      en: 'electric shaver, shaver, beard trimmer, hair clippers, epilator',
+      en: 'electric shaver, shaver, beard trimmer, hair clippers, epilator, ~trimmer',
       de: 'Elektrorasierer, Haarschneider, Bartschneider, Epilierer',
       icon: 'razor',
     },

@@ -65,7 +65,7 @@ export const baby: Aisle = {
     },
     'baby-powder': {
       en: 'baby powder, talcum powder, talc',
-      de: 'Babypuder',
+      de: 'Babypuder, ?Puder',
       usual: '200 g',
       icon: 'lotion-bottle',
     },

@@ -106,7 +106,7 @@ export const baking: Aisle = {
     },
     marzipan: {
       en: 'marzipan, almond paste',
-      de: 'Marzipan, Marzipanrohmasse',
+      de: 'Marzipan, Marzipanrohmasse, Marzipanbrot',
       role: 'ingredient',
     },
     'chocolate-chip': {
@@ -192,8 +192,8 @@ export const baking: Aisle = {
     },
     'poppy-seed': { en: 'poppy seeds', de: 'Mohn, Blaumohn, Graumohn, Mohnsamen', role: 'flavour' },
     chestnut: {
-      en: 'chestnuts, sweet chestnuts, chestnut purée',
-      de: 'Maronen, Maroni, Esskastanien',
+      en: 'chestnuts, sweet chestnuts',
+      de: 'Maronen, Maroni, Esskastanien, Kastanien, Marroni',
       role: 'flavour',
       icon: 'chestnut',
     },

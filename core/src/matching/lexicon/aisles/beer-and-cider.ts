@@ -12,7 +12,7 @@ export const beerAndCider: Aisle = {
       en: 'lager, lager beer, >light beer',
       de: 'Lagerbier, >Märzen, Exportbier, Vollbier, ~Helles',
       brands:
-        "Stella Artois, Heineken, Budweiser, Bud Light, Coors, Miller Lite, Michelob, Busch, Corona, Modelo, Carling, Carlsberg, Foster's, Peroni, Birra Moretti, San Miguel, Madri, Estrella Damm, Kronenbourg, Tennent's, Amstel, Asahi, Yuengling, Molson, Labatt, Victoria Bitter, XXXX, Great Northern Brewing, Tooheys, Augustiner, Gösser, Stiegl, Ottakringer, Zipfer, Puntigamer, Schwechater, Wieselburger, Desperados",
+        "Stella Artois, Heineken, Budweiser, Bud Light, Coors, Miller Lite, Michelob, Busch, Corona, Modelo, Carling, Carlsberg, Foster's, Peroni, Birra Moretti, San Miguel, Madri, Estrella Damm, Kronenbourg, Tennent's, Amstel, Asahi, Yuengling, Molson, Labatt, Victoria Bitter, XXXX, Great Northern Brewing, Tooheys, Augustiner, Gösser, Stiegl, Ottakringer, Zipfer, Puntigamer, Schwechater, Wieselburger, Desperados, Cruzcampo, Tyskie",
       parent: 'beer',
     },
     pilsner: {
@@ -56,11 +56,13 @@ export const beerAndCider: Aisle = {
       de: 'Radler, Alsterwasser, Biermischgetränk, Biermix, ~Alster',
     },
     cider: {
-      en: 'cider @GB @IE @AU @CA, hard cider, apple cider @GB @IE @AU, >pear cider, perry, scrumpy',
-      de: 'Cider, Cidre, Apfelwein',
+      en: 'cider @GB @IE @AU, hard cider, apple cider @GB @IE @AU, >pear cider, perry, scrumpy, ~cyder, apple cyder',
+      de: 'Cider, Cidre, Apfelwein, Most @AT',
       brands:
         'Strongbow, Magners, Bulmers, Thatchers, Kopparberg, Rekorderlig, Somersby, Angry Orchard, Old Mout, Westons',
+      also: ['any-cider'],
     },
+    'any-cider': { en: 'cider @US @CA', de: '?Apfelmost', umbrella: true },
     'hard-seltzer': {
       en: 'hard seltzer, hard lemonade, hard iced tea, hard tea, alcopop',
       de: 'Hard Seltzer, Alkopop',

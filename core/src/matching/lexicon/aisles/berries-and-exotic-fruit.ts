@@ -47,7 +47,7 @@ export const berriesAndExoticFruit: Aisle = {
     },
     blackberry: { en: 'blackberries', de: 'Brombeeren', parent: 'berry', usual: '200 g' },
     redcurrant: {
-      en: 'redcurrants, red currants',
+      en: 'redcurrants, red currants, ?currants @US @CA',
       de: 'Johannisbeeren, rote Johannisbeeren, Ribiseln, Ribisel',
       parent: 'berry',
     },

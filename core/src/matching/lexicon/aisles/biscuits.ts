@@ -5,7 +5,7 @@ export const biscuits: Aisle = {
   kinds: {
     biscuit: {
       en: 'biscuits @GB @IE @AU, cookies, sweet biscuits, bikkies, biscuit assortment, biscuit selection',
-      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks, Biscuits',
+      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks, Biscuits, Guetzli, ?Gebäck @DE @CH',
       brands:
         "McVitie's, Fox's, Arnott's, Bahlsen, Griesson, De Beukelaer, Keebler, Crawford's, Peek Freans, Tiny Teddy, Party Rings",
     },
@@ -87,7 +87,7 @@ export const biscuits: Aisle = {
       parent: 'biscuit',
     },
     'sponge-finger': {
-      en: 'sponge fingers, ladyfingers, savoiardi',
+      en: 'sponge fingers, ladyfingers, savoiardi, trifle sponges',
       de: 'Löffelbiskuits, Biskotten',
       usual: '200 g',
       themes: ['baking'],
@@ -99,8 +99,8 @@ export const biscuits: Aisle = {
       usual: '400 g',
     },
     gingerbread: {
-      en: 'gingerbread, gingerbread men, lebkuchen',
-      de: 'Lebkuchen, Lebkuchenherzen, >Printen, >Dominosteine, >Pfeffernüsse, >Zimtsterne',
+      en: 'gingerbread, gingerbread men, lebkuchen, ?christmas cookies',
+      de: 'Lebkuchen, Lebkuchenherzen, >Printen, >Dominosteine, >Pfeffernüsse, >Zimtsterne, ?Weihnachtsgebäck, ?Weihnachtskekse',
     },
     'snack-bar': {
       en: 'snack bars, ~bar',

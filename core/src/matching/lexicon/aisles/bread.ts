@@ -5,7 +5,7 @@ export const bread: Aisle = {
   kinds: {
     bread: {
       en: 'bread, loaf of bread, bread loaf, ~loaf, ~loaves, bloomer, farmhouse loaf, tin loaf, cob loaf, ~boule, ~cob, batard, ~pave, ~vienna',
-      de: 'Brot, Brote, Brotlaib, ~Laib, Wecken @AT',
+      de: 'Brot, Brote, Brotlaib, ~Laib, Wecken @AT, ~Kruste',
       brands:
         "Hovis, Warburtons, Kingsmill, Nature's Own, Dave's Killer Bread, Dempster's, Tip Top, Helga's, Wonder White, Lieken Urkorn",
       plain: true,
@@ -26,6 +26,11 @@ export const bread: Aisle = {
         'salt',
         'yeast',
         'cereal',
+        'milk',
+        'potato',
+        'walnut',
+        'carrot',
+        'soybean',
       ],
       themes: ['breakfast', 'lunchbox'],
     },
@@ -126,7 +131,7 @@ export const bread: Aisle = {
     },
     focaccia: { en: 'focaccia, focaccia bread', de: 'Focaccia', usual: '300 g', icon: 'flatbread' },
     'garlic-bread': {
-      en: 'garlic bread, garlic baguettes, garlic toast, garlic ciabatta, garlic flatbread, garlic slices, garlic knots, garlic dough balls',
+      en: 'garlic bread, garlic baguettes, garlic toast, garlic ciabatta, garlic flatbread, garlic slices, garlic knots, garlic dough balls, texas toast',
       de: 'Knoblauchbrot, Knoblauchbaguette, Kräuterbaguette, Kräuterbutterbaguette, Baguette Kräuterbutter',
       usual: '350 g',
       themes: ['barbecue'],

@@ -4,7 +4,7 @@ export const butterAndEggs: Aisle = {
   defaults: { category: 'dairy', usual: '250 g', icon: 'butter' },
   kinds: {
     butter: {
-      en: 'butter, sweet cream butter, block butter, butter sticks, butter quarters, cultured butter',
+      en: 'butter, sweet cream butter, block butter, butter sticks, butter quarters, cultured butter, butter foil',
       de: 'Butter, Markenbutter, Teebutter, Süßrahmbutter, Sauerrahmbutter, Weidebutter, Fassbutter, Almbutter',
       brands: 'Lurpak, Kerrygold, Western Star, Plugra',
       role: 'ingredient',
@@ -23,7 +23,7 @@ export const butterAndEggs: Aisle = {
       parent: 'butter',
     },
     'spreadable-butter': {
-      en: 'spreadable butter, butter blend, dairy blend, ~spreadable',
+      en: 'spreadable butter, butter blend, dairy blend, ~spreadable, blend of butter and rapeseed oil',
       de: 'Streichbutter, Mischstreichfett, Butter mit Rapsöl',
       brands: 'Kaergarden, Nordpak, Danpak',
       parent: 'butter',
@@ -102,7 +102,7 @@ export const butterAndEggs: Aisle = {
     },
     'egg-white': {
       en: '=egg whites, liquid egg whites',
-      de: 'Eiklar, Hühnereiweiß',
+      de: 'Eiklar, Hühnereiweiß, ?Eiweiß',
       usual: '500 g',
       icon: 'egg',
     },

@@ -5,12 +5,18 @@ export const cereals: Aisle = {
   kinds: {
     cereal: {
       en: 'cereal, breakfast cereal, honey hoops, choco hoops, multigrain hoops, honey nut flakes, wheat flakes',
-      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes',
+      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes, Haferfleks',
       brands:
-        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips",
+        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips, Rice Chex, Corn Chex, Crunchy Nut",
       forms: ['dried'],
     },
-    cornflake: { en: 'cornflakes, corn flakes', de: 'Cornflakes, Corn Flakes', parent: 'cereal' },
+    cornflake: {
+      en: 'cornflakes, corn flakes',
+      de: 'Cornflakes, Corn Flakes',
+      parent: 'cereal',
+      plain: true,
+      madeOf: ['sweetcorn'],
+    },
     'frosted-flake': {
       en: 'frosted flakes',
       de: 'gezuckerte Cornflakes',
@@ -30,7 +36,7 @@ export const cereals: Aisle = {
       parent: 'cereal',
     },
     'shredded-wheat': {
-      en: 'shredded wheat, mini wheats, malted wheats, malt wheats',
+      en: 'shredded wheat, mini wheats, malted wheats, malt wheats, malted wheaties, wheat shreds',
       de: 'Weizenkissen',
       brands: 'Toppas',
       parent: 'cereal',
@@ -49,13 +55,13 @@ export const cereals: Aisle = {
     muesli: {
       en: 'muesli, bircher muesli, museli',
       de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy, ~Crunchy',
-      brands: 'Vitalis Knusper, Seitenbacher',
+      brands: 'Vitalis Knusper',
       parent: 'cereal',
     },
     granola: { en: 'granola, oat clusters', de: 'Granola', parent: 'cereal' },
     oat: {
       en: 'oats, porridge oats, rolled oats, oatmeal, porridge, quick oats, steel cut oats, jumbo oats, old fashioned oats',
-      de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken',
+      de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken, Köllnflocken',
       role: 'ingredient',
       usual: '750 g',
       forms: ['dried'],

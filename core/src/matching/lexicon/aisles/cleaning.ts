@@ -30,7 +30,7 @@ export const cleaning: Aisle = {
       parent: 'cleaner',
     },
     'glass-cleaner': {
-      en: 'glass cleaner, window cleaner',
+      en: 'glass cleaner, window cleaner, glass cleaning spray, window spray',
       de: 'Glasreiniger, Fensterreiniger',
       brands: 'Windex, Windolene, Sidolin',
       parent: 'cleaner',
@@ -127,8 +127,8 @@ export const cleaning: Aisle = {
       usual: '6 piece',
     },
     'cleaning-cloth': {
-      en: 'cleaning cloths, dishcloths, microfibre cloths, microfiber cloths, dusters, ~cloths',
-      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel, Universaltücher, Allzwecktuch, Bodentuch, Spüllappen',
+      en: 'cleaning cloths, dishcloths, microfibre cloths, microfiber cloths, dusters, ~cloths, cleaning rags',
+      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel, Universaltücher, Allzwecktuch, Bodentuch, Spüllappen, Wischtuch, Wischtücher',
       brands: 'Chux, J Cloth',
       usual: '5 piece',
     },

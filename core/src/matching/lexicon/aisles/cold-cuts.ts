@@ -10,7 +10,7 @@ export const coldCuts: Aisle = {
   },
   kinds: {
     'cold-cut': {
-      en: 'cold cuts, deli meat, lunch meat, lunchmeat, cooked meat, sliced meat, sandwich meat, cold meat, charcuterie, cured meat',
+      en: 'cold cuts, deli meat, lunch meat, lunchmeat, sliced meat, sandwich meat, cold meat, charcuterie, cured meat, =cooked meat, =cooked meats',
       de: 'Aufschnitt, Wurstaufschnitt, Wurstwaren, Frischwurst, Stangenwurst',
       umbrella: true,
     },
@@ -27,14 +27,14 @@ export const coldCuts: Aisle = {
       usual: '100 g',
     },
     'whole-ham': {
-      en: 'whole ham, half ham, spiral ham, spiral sliced ham, half leg ham, ham portion',
+      en: 'whole ham, half ham, spiral ham, spiral sliced ham, half leg ham, ham portion, ham steak',
       de: 'Osterschinken, Rollschinken',
       parent: 'ham',
       usual: '2 kg',
     },
     salami: {
       en: 'salami, salame, >saucisson, >soppressata, >sopressa, >summer sausage, >cervelat, >fuet',
-      de: 'Salami, >Cervelatwurst, >Dauerwurst, >Plockwurst, >Kantwurst, >Schlackwurst, >Fuet, >Rohwurst',
+      de: 'Salami, >Cervelatwurst, >Dauerwurst, >Plockwurst, >Kantwurst, >Schlackwurst, >Fuet, >Rohwurst, Salame',
       parent: 'cold-cut',
     },
     pepperoni: { en: 'pepperoni', de: 'Peperonisalami, Peperoniwurst', parent: 'cold-cut' },
@@ -49,7 +49,7 @@ export const coldCuts: Aisle = {
       parent: 'cold-cut',
     },
     'cooked-chicken': {
-      en: 'cooked chicken, sliced chicken, =chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices',
+      en: 'cooked chicken, sliced chicken, =chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices, shaved chicken breast',
       de: 'Hähnchenaufschnitt, Hähnchenbrustaufschnitt, Geflügelaufschnitt, Hähnchenbrustfiletroulade',
       parent: 'cold-cut',
     },
@@ -59,7 +59,7 @@ export const coldCuts: Aisle = {
       parent: 'cold-cut',
     },
     'roast-beef': {
-      en: 'roast beef, salt beef',
+      en: 'roast beef, salt beef, =beef slices',
       de: 'Roastbeef, Roastbeefaufschnitt',
       parent: 'cold-cut',
     },
@@ -76,7 +76,7 @@ export const coldCuts: Aisle = {
     },
     coppa: { en: 'coppa, capicola, capocollo', de: 'Coppa', parent: 'cold-cut' },
     'corned-beef': {
-      en: 'corned beef',
+      en: 'corned beef, corned beef slices',
       de: 'Corned Beef',
       parent: 'cold-cut',
       usual: '340 g',
@@ -92,6 +92,7 @@ export const coldCuts: Aisle = {
       de: 'Leberkäse, Leberkäs, Fleischkäse',
       parent: 'cold-cut',
       usual: '300 g',
+      brands: 'Neuburger',
     },
     carpaccio: { en: 'carpaccio', de: 'Carpaccio', parent: 'cold-cut' },
     'luncheon-meat': {
@@ -124,7 +125,7 @@ export const coldCuts: Aisle = {
       de: '>Teewurst, >Mettwurst, >Zwiebelmettwurst, >Zwiebelmett',
     },
     kabanos: {
-      en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks',
+      en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks, peperami salami',
       de: 'Kabanos, Cabanossi, Kabanossi, >Landjäger, >Pfefferbeißer, >Minisalami, >Salami Sticks, >Kaminwurzen',
       brands: 'Peperami, BiFi, Knabbernossi',
     },

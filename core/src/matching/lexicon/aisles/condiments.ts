@@ -127,6 +127,7 @@ export const condiments: Aisle = {
       role: 'ingredient',
       usual: '200 g',
       themes: ['barbecue'],
+      brands: 'Löwensenf',
     },
     'dijon-mustard': { en: 'dijon mustard, ~dijon', de: 'Dijonsenf', parent: 'mustard' },
     'wholegrain-mustard': {
@@ -175,13 +176,13 @@ export const condiments: Aisle = {
     'mango-chutney': { en: 'mango chutney', de: 'Mangochutney', parent: 'chutney' },
     relish: { en: 'relish, pickle relish', de: 'Relish' },
     'sandwich-pickle': {
-      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle",
+      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle, original pickle @GB",
       de: 'Piccalilli',
       brands: 'Branston Pickle',
     },
     gherkin: {
-      en: 'gherkins, pickles, dill pickles, cornichons, pickled cucumbers, pickle spears, dill spears, pickle chips, dill chips, bread and butter chips',
-      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken',
+      en: 'gherkins, pickles, dill pickles, cornichons, pickled cucumbers, pickle spears, dill spears, pickle chips, dill chips, bread and butter chips, bread and butter pickles, bread and butter pickle chips',
+      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken, Gurkensticks',
       role: 'ingredient',
       usual: '500 g',
       icon: 'cucumber',
@@ -213,6 +214,11 @@ export const condiments: Aisle = {
       usual: '500 g',
     },
     kimchi: { en: 'kimchi', de: 'Kimchi', role: 'ingredient' },
-    caper: { en: 'capers, caperberries', de: 'Kapern', role: 'ingredient', usual: '100 g' },
+    caper: {
+      en: 'capers, caperberries',
+      de: 'Kapern, Kapernäpfel',
+      role: 'ingredient',
+      usual: '100 g',
+    },
   },
 };

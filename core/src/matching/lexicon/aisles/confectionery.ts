@@ -17,7 +17,7 @@ export const confectionery: Aisle = {
     },
     chocolate: {
       en: 'chocolate, chocolate block, block chocolate, ~choc',
-      de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko',
+      de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko, Schoggi',
       brands:
         "Milka, Cadbury, Lindt, Ritter Sport, Hershey's, Toblerone, Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's",
       role: 'ingredient',
@@ -104,7 +104,7 @@ export const confectionery: Aisle = {
       icon: 'christmas-tree',
     },
     gummy: {
-      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies',
+      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies, >hard gums, >midget gems, ~=gums',
       de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären',
       brands:
         "Haribo, Trolli, Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",
@@ -145,7 +145,7 @@ export const confectionery: Aisle = {
     },
     toffee: {
       en: 'toffees, chocolate caramels, soft caramels',
-      de: 'Toffees, Karamellbonbons, Karamellen',
+      de: 'Toffees, Karamellbonbons, =Karamellen',
       brands: 'Storck Riesen',
       parent: 'sweet',
       role: 'ingredient',
@@ -200,7 +200,7 @@ export const confectionery: Aisle = {
       usual: '50 g',
     },
     'chewing-gum': {
-      en: 'chewing gum, gum, bubble gum',
+      en: 'chewing gum, bubble gum, =gum',
       de: 'Kaugummi',
       brands: "Wrigley's, Orbit, Airwaves, Trident, Hubba Bubba, Dentyne, Juicy Fruit",
       usual: '60 g',

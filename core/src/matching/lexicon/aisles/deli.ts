@@ -107,7 +107,7 @@ export const deli: Aisle = {
     'lunch-kit': {
       en: 'lunch kit, cracker stackers',
       de: 'Pausensnack',
-      brands: 'Lunchables',
+      brands: 'Lunchables, Lunchable',
       themes: ['lunchbox'],
       icon: 'bento-box',
     },

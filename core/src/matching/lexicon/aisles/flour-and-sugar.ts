@@ -78,6 +78,7 @@ export const flourAndSugar: Aisle = {
       usual: '300 g',
       icon: 'bread',
     },
+    'bread-cube': { en: 'bread cubes', de: 'Semmelwürfel, Knödelbrot', usual: '500 g' },
     panko: {
       en: 'panko, panko breadcrumbs, panko bread crumbs',
       de: 'Panko',
@@ -124,6 +125,8 @@ export const flourAndSugar: Aisle = {
       de: 'Puderzucker, Staubzucker',
       usual: '500 g',
       icon: 'spoon',
+      plain: true,
+      madeOf: ['sugar'],
     },
     'jam-sugar': {
       en: 'jam sugar, preserving sugar',

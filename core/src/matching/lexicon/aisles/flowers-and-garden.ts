@@ -72,8 +72,8 @@ export const flowersAndGarden: Aisle = {
       de: 'Blumentopf, Pflanzkübel, Übertopf, Blumenkasten, Hochbeet, ?Töpfe',
     },
     'garden-tool': {
-      en: 'garden tools, >secateurs, >pruner, >spade, >shovel, >trowel, >hedge trimmer, >wheelbarrow, ~>rake',
-      de: 'Gartengeräte, >Gartenschere, >Heckenschere, >Spaten, >Schaufel, >Rechen, >Schubkarre',
+      en: 'garden tools, >secateurs, >pruner, >spade, >shovel, >trowel, >hedge trimmer, >wheelbarrow, ~>rake, >garden hoe',
+      de: 'Gartengeräte, >Gartenschere, >Heckenschere, >Spaten, >Schaufel, >Rechen, >Schubkarre, =>Hacke',
     },
     'garden-hose': {
       en: 'garden hose, hose reel, >sprinkler, >watering can',

@@ -24,8 +24,8 @@ export const frozenFood: Aisle = {
       parent: 'pizza',
     },
     'pizza-snack': {
-      en: 'pizza snacks, pizza rolls, pizza pockets, pizza bites, pizza baguette, pizza subs',
-      de: 'Pizzabaguette, Pizzatasche, Pizzaschnecke, Bistro Baguette',
+      en: 'pizza snacks, pizza rolls, pizza pockets, pizza bites, pizza baguette, pizza subs, calzone',
+      de: 'Pizzabaguette, Pizzatasche, Pizzaschnecke, Bistro Baguette, Calzone',
       brands: 'Hot Pockets, Bagel Bites, Piccolinis, Pizza Pops, Intermezzo',
       usual: '250 g',
       icon: 'pizza',

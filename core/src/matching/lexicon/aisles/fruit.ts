@@ -142,7 +142,7 @@ export const fruit: Aisle = {
     },
     mandarin: {
       en: 'mandarins, mandarin oranges, mandarines, easy peelers, clementines, >satsumas, tangerines',
-      de: 'Mandarinen, Clementinen, Klementinen, Satsumas',
+      de: 'Mandarinen, Clementinen, Klementinen, Satsumas, Mandarin-Orangen',
       brands: 'Cuties, Halos, Afourer, Nadorcott',
       parent: 'citrus-fruit',
       pieceGrams: 80,
@@ -224,7 +224,7 @@ export const fruit: Aisle = {
     },
     cherry: {
       en: 'cherries, sweet cherries',
-      de: 'Kirschen, Süßkirschen, Herzkirschen',
+      de: 'Kirschen, Süßkirschen, Herzkirschen, >Sauerkirschen, >Weichseln, >Schattenmorellen',
       parent: 'stone-fruit',
       icon: 'cherries',
     },
@@ -269,7 +269,7 @@ export const fruit: Aisle = {
     },
     rhubarb: { en: 'rhubarb', de: 'Rhabarber', usual: '500 g', icon: 'leafy-green' },
     'fruit-salad': {
-      en: 'fruit salad, fruit platter, fruit tray, fruit medley, cut fruit',
+      en: 'fruit salad, fruit platter, fruit tray, fruit medley, cut fruit, fruit salad mix',
       de: 'Obstsalat, Fruchtsalat, Obstbecher, Schnittobst',
       role: 'product',
       plain: false,

@@ -44,7 +44,12 @@ export const greensAndMushrooms: Aisle = {
       forms: ['fresh', 'frozen'],
       icon: 'broccoli',
     },
-    romanesco: { en: 'romanesco', de: 'Romanesco', parent: 'vegetable', pieceGrams: 600 },
+    romanesco: {
+      en: 'romanesco, romanesco cauliflower, romanesco broccoli',
+      de: 'Romanesco',
+      parent: 'vegetable',
+      pieceGrams: 600,
+    },
     cabbage: {
       en: 'cabbage',
       de: 'Kohl, Kraut, Kopfkohl, Kabis',
@@ -66,7 +71,7 @@ export const greensAndMushrooms: Aisle = {
     },
     'savoy-cabbage': {
       en: 'savoy cabbage',
-      de: 'Wirsing, Wirsingkohl',
+      de: 'Wirsing, Wirsingkohl, Wirz',
       parent: 'cabbage',
       pieceGrams: 800,
     },
@@ -176,7 +181,7 @@ export const greensAndMushrooms: Aisle = {
     },
     chard: {
       en: 'chard, swiss chard, rainbow chard, silverbeet',
-      de: 'Mangold',
+      de: 'Mangold, Krautstiel',
       parent: 'vegetable',
       pieceGrams: 400,
       icon: 'leafy-green',
@@ -215,7 +220,7 @@ export const greensAndMushrooms: Aisle = {
       icon: 'brown-mushroom',
     },
     'button-mushroom': {
-      en: 'button mushrooms, white mushrooms, closed cup mushrooms, cup mushrooms',
+      en: 'button mushrooms, white mushrooms, closed cup mushrooms, cup mushrooms, mushroom cups',
       de: 'Champignons, weiße Champignons',
       parent: 'mushroom',
     },
@@ -272,6 +277,11 @@ export const greensAndMushrooms: Aisle = {
       de: 'Waldpilze, Mischpilze, Pilzmischung, Edelpilze',
       parent: 'mushroom',
       usual: '200 g',
+    },
+    truffle: {
+      en: '?truffles, whole truffles, summer truffles',
+      de: '?Trüffel, Sommertrüffel',
+      usual: '25 g',
     },
   },
 };

@@ -36,8 +36,8 @@ export const hairAndBody: Aisle = {
       de: 'Schaumfestiger, Haarschaum',
     },
     'hair-dye': {
-      en: 'hair dye, hair colour, hair color, root touch up',
-      de: 'Haarfarbe, Coloration, Haartönung, Blondierung',
+      en: 'hair dye, hair colour, hair color, root touch up, permanent colour, permanent color, colouration',
+      de: 'Haarfarbe, Coloration, Haartönung, Blondierung, Aufheller',
       brands: "Nice'n Easy, Nutrisse, Just For Men, Poly Palette",
       usual: '1 piece',
     },
@@ -178,8 +178,8 @@ export const hairAndBody: Aisle = {
       usual: '100 ml',
     },
     sunscreen: {
-      en: 'sunscreen, sun cream, sun lotion, sunblock, sun spray, sun milk, sunscreen lotion',
-      de: 'Sonnencreme, Sonnenmilch, Sonnenspray, Sonnenschutz, Sonnenöl',
+      en: 'sunscreen, sun cream, sun lotion, sunblock, sun spray, sun milk, sunscreen lotion, ~spf',
+      de: 'Sonnencreme, Sonnenmilch, Sonnenspray, Sonnenschutz, Sonnenöl, ~LSF',
       brands: 'Ambre Solaire, Banana Boat, Coppertone, Piz Buin, Hawaiian Tropic',
       usual: '200 ml',
       icon: 'sun',
@@ -198,13 +198,18 @@ export const hairAndBody: Aisle = {
       icon: 'sun',
     },
     'cotton-wool': {
-      en: 'cotton wool, cotton pads, cotton balls, cotton rounds',
-      de: 'Wattepads, Wattebällchen, ~Watte',
+      en: 'cotton wool, cotton balls',
+      de: 'Wattebällchen, ~Watte',
       usual: '80 piece',
       icon: 'cloud',
     },
+    'cotton-pad': {
+      en: 'cotton pads, cotton wool pads, cotton rounds',
+      de: 'Wattepads, Watterondellen',
+      parent: 'cotton-wool',
+    },
     'cotton-bud': {
-      en: 'cotton buds, cotton swabs, cotton tips',
+      en: 'cotton buds, cotton swabs, cotton tips, cotton wool buds',
       de: 'Wattestäbchen',
       brands: 'Q-tips',
       usual: '200 piece',

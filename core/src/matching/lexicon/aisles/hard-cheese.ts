@@ -16,7 +16,7 @@ export const hardCheese: Aisle = {
       usual: '300 g',
     },
     'grated-cheese': {
-      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend',
+      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds',
       de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse',
       parent: 'cheese',
       usual: '250 g',
@@ -32,13 +32,13 @@ export const hardCheese: Aisle = {
     'semi-hard-cheese': {
       en: 'semi-hard cheese',
       de: 'Schnittkäse',
-      brands: 'Port Salut, Bonbel, Esrom, Geheimratskäse, Mondseer',
+      brands: 'Port Salut, Bonbel, Esrom, Geheimratskäse, Mondseer, Grünländer',
       parent: 'cheese',
     },
     cheddar: {
-      en: 'cheddar, cheddar cheese, tasty cheese',
+      en: 'cheddar, cheddar cheese, tasty cheese, cheddar loaf, dubliner',
       de: 'Cheddar, Cheddarkäse',
-      brands: 'Cathedral City, Pilgrims Choice, Davidstow',
+      brands: 'Cathedral City, Pilgrims Choice, Davidstow, Cracker Barrel',
       parent: 'cheese',
       also: ['hard-cheese'],
       usual: '400 g',

@@ -15,7 +15,7 @@ export const homeAndClothes: Aisle = {
     },
     pillow: {
       en: 'bed pillow, cushion, ~pillow',
-      de: 'Kissen, Kopfkissen, Kopfpolster',
+      de: 'Kopfkissen, Kopfpolster, ?Kissen, Dekokissen, Sofakissen',
       icon: 'bed',
     },
     blanket: {

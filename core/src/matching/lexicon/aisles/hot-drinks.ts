@@ -7,7 +7,7 @@ export const hotDrinks: Aisle = {
       en: 'coffee, ~dark roast, ~medium roast, ~french roast',
       de: 'Kaffee, Röstkaffee, Bohnenkaffee',
       brands:
-        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob, Jacobs @DE @AT @CH, Meinl, Darboven, Costa Coffee, Dunkin', Eight O'Clock, Van Houtte",
+        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob, Jacobs @DE @AT @CH, Meinl, Darboven, Costa Coffee, Dunkin', Eight O'Clock, Van Houtte, Hornig, Café Intención",
       role: 'ingredient',
       plain: true,
       madeOf: ['bean'],
@@ -19,11 +19,13 @@ export const hotDrinks: Aisle = {
       de: 'Filterkaffee, gemahlener Kaffee, Kaffee gemahlen, Kaffeepulver, Mahlkaffee',
       brands: 'Prodomo',
       parent: 'coffee',
+      role: 'product',
     },
     'coffee-bean': {
-      en: 'coffee beans, whole bean coffee, espresso beans, coffee whole bean',
+      en: 'coffee beans, whole bean coffee, espresso beans, coffee whole bean, =whole bean',
       de: 'Kaffeebohnen, ganze Bohne, Espressobohnen, Caffè Crema',
       parent: 'coffee',
+      role: 'product',
     },
     'instant-coffee': {
       en: 'instant coffee, coffee granules, soluble coffee, freeze dried coffee',
@@ -31,6 +33,7 @@ export const hotDrinks: Aisle = {
       brands: "Nescafé, Kenco, Moccona, Azera, Taster's Choice",
       parent: 'coffee',
       usual: '200 g',
+      role: 'product',
     },
     'coffee-pod': {
       en: 'coffee pods, coffee capsules, k-cups, k-cup pods, espresso capsules, espresso pods, ~lungo, ~ristretto',
@@ -57,12 +60,12 @@ export const hotDrinks: Aisle = {
       usual: '250 g',
     },
     'coffee-mix': {
-      en: 'coffee sachets, cappuccino sachets, latte sachets, mocha sachets, coffee mix, ~cappuccino, ~mocha',
-      de: 'Cappuccinopulver, Kaffeesticks, ~Cappuccino',
+      en: 'coffee sachets, cappuccino sachets, latte sachets, mocha sachets, coffee mix, ~cappuccino, ~mocha, chai latte, 3 in 1 coffee, 3in1 coffee',
+      de: 'Cappuccinopulver, Kaffeesticks, ~Cappuccino, Chai Latte',
       usual: '200 g',
     },
     'iced-coffee': {
-      en: 'iced coffee, ice coffee, cold brew, cold brew coffee, coffee drink, iced latte, caffe latte, frappuccino, ~latte',
+      en: 'iced coffee, ice coffee, cold brew, cold brew coffee, coffee drink, iced latte, caffe latte, frappuccino, ~latte, chilled coffee',
       de: 'Eiskaffee, Kaffeegetränk, ~Latte Macchiato',
       usual: '330 ml',
       icon: 'cup-with-straw',
@@ -79,7 +82,7 @@ export const hotDrinks: Aisle = {
       usual: '150 g',
     },
     tea: {
-      en: 'tea, tea bags',
+      en: 'tea, tea bags, tea cup bags',
       de: 'Tee, Teebeutel',
       brands: 'Twinings, Teekanne, Meßmer, Bigelow, Dilmah, Teapigs, Tazo, Milford',
       usual: '40 piece',

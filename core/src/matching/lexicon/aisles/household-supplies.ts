@@ -12,7 +12,7 @@ export const householdSupplies: Aisle = {
     },
     'moist-toilet-tissue': {
       en: 'moist toilet tissue, flushable wipes, toilet wipes, toilet tissue wipes, washlets',
-      de: 'feuchtes Toilettenpapier, Toilettenpapier feucht',
+      de: 'feuchtes Toilettenpapier, Toilettenpapier feucht, feuchte Toilettentücher',
       usual: '40 piece',
     },
     'kitchen-roll': {
@@ -22,11 +22,17 @@ export const householdSupplies: Aisle = {
       usual: '4 piece',
     },
     tissue: {
-      en: 'tissues, facial tissues, pocket tissues, hankies',
-      de: 'Taschentücher, Taschentuch, Papiertaschentücher, Kosmetiktücher, Gesichtstücher',
-      brands: 'Kleenex, Tempo, Scotties, Softis',
+      en: 'tissues, facial tissues',
+      de: 'Papiertücher, >Kosmetiktücher, >Gesichtstücher',
+      brands: 'Kleenex, Scotties',
       usual: '100 piece',
       icon: 'sneezing-face',
+    },
+    'pocket-tissue': {
+      en: 'pocket tissues, hankies',
+      de: 'Taschentücher, Taschentuch, Papiertaschentücher, Nastücher',
+      brands: 'Tempo, Softis',
+      parent: 'tissue',
     },
     napkin: {
       en: 'napkins, serviettes, paper napkins',
@@ -45,10 +51,11 @@ export const householdSupplies: Aisle = {
       brands: 'Saran, Glad Wrap',
     },
     'baking-paper': {
-      en: 'baking paper, parchment paper, baking parchment, greaseproof paper, wax paper, air fryer liners',
-      de: 'Backpapier, >Butterbrotpapier',
+      en: 'baking paper, parchment paper, baking parchment, greaseproof paper, air fryer liners',
+      de: 'Backpapier',
       themes: ['baking'],
     },
+    'wax-paper': { en: 'wax paper', de: 'Butterbrotpapier', usual: '1 piece' },
     'baking-case': {
       en: 'baking cases, cupcake cases, muffin cases, cake cases, baking cups, cupcake liners',
       de: 'Muffinförmchen, Papierförmchen',
@@ -64,7 +71,7 @@ export const householdSupplies: Aisle = {
     },
     'food-bag': {
       en: 'food bags, >freezer bags, >sandwich bags, storage bags, zipper bags, >ice cube bags, >roasting bags, oven bags',
-      de: 'Gefrierbeutel, Frischhaltebeutel, Frühstücksbeutel, Butterbrottüten, Zipperbeutel, >Bratschlauch, Jausensackerl, >Eiswürfelbeutel, >Eiskugelbeutel',
+      de: 'Frischhaltebeutel, >Gefrierbeutel, >Frühstücksbeutel, >Butterbrottüten, Zipperbeutel, >Bratschlauch, Jausensackerl, >Eiswürfelbeutel, >Eiskugelbeutel',
       brands: 'Ziploc, Toppits',
       usual: '40 piece',
       icon: 'package',
@@ -201,7 +208,7 @@ export const householdSupplies: Aisle = {
     },
     'gas-cylinder': {
       en: 'gas cylinder, gas cartridge, propane, butane, CO2 cylinder',
-      de: 'Gasflasche, Gaskartusche, CO2-Zylinder',
+      de: 'Gasflasche, Gaskartusche, CO2-Zylinder, Propangas',
       icon: 'fire',
     },
     'smoking-chip': {

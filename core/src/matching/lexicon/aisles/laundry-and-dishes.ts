@@ -88,7 +88,7 @@ export const laundryAndDishes: Aisle = {
       usual: '1 kg',
     },
     'dishwasher-tablet': {
-      en: 'dishwasher tablets, dishwasher tabs, dishwasher pods, dishwasher capsules, dishwashing tablets, dishwasher pacs, dishwasher detergent pods, dishwashing capsules, dishwasher detergent pacs',
+      en: 'dishwasher tablets, dishwasher tabs, dishwasher pods, dishwasher capsules, dishwashing tablets, dishwasher pacs, dishwasher detergent pods, dishwashing capsules, dishwasher detergent pacs, dish pacs, dish tabs, dishwasher packs, actionpacs',
       de: 'Spülmaschinentabs, Geschirrspültabs, Geschirrreinigertabs, Spültabs, Spülmaschinencaps, Multitabs, Geschirrtabs, ?Tabs',
       brands: 'Finish Powerball, Finish Quantum, Finish Ultimate, Somat, Cascade',
       parent: 'dishwasher-detergent',
@@ -96,7 +96,7 @@ export const laundryAndDishes: Aisle = {
     },
     'dishwasher-salt': {
       en: 'dishwasher salt',
-      de: 'Spülmaschinensalz, Spezialsalz, Regeneriersalz, Geschirrspülsalz, Geschirrsalz',
+      de: 'Spülmaschinensalz, Spezialsalz, Regeneriersalz, Geschirrspülsalz, Geschirrsalz, Maschinensalz',
       usual: '2 kg',
     },
     'rinse-aid': { en: 'rinse aid', de: 'Klarspüler', brands: 'Jet-Dry', usual: '500 ml' },

@@ -28,7 +28,7 @@ export const meatSubstitutes: Aisle = {
       icon: 'hot-dog',
     },
     'veggie-mince': {
-      en: 'veggie mince, vegan mince, vegetarian mince, plant based mince, meat free mince, soya mince, quorn mince, meatless crumbles, plant based ground, textured vegetable protein',
+      en: 'veggie mince, vegan mince, vegetarian mince, plant based mince, meat free mince, soya mince, quorn mince, meatless crumbles, plant based ground, textured vegetable protein, >soya chunks',
       de: 'veganes Hack, Veggie Hack, Sojahack, Sojagranulat, Sojaschnetzel, Mühlen Hack',
       parent: 'meat-substitute',
     },
@@ -40,6 +40,11 @@ export const meatSubstitutes: Aisle = {
     'vegan-chicken': {
       en: "vegan chicken, plant based chicken, meat free chicken, chicken style pieces, quorn pieces, chick'n",
       de: 'veganes Hähnchen, veganes Geschnetzeltes, vegane Filetstreifen',
+      parent: 'meat-substitute',
+    },
+    'vegan-fish': {
+      en: 'vegan fish, vegan fish fingers, fishless fingers',
+      de: 'vegane Fischstäbchen, Fischalternative',
       parent: 'meat-substitute',
     },
     'veggie-meatball': {

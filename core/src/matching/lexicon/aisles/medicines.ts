@@ -128,8 +128,8 @@ export const medicines: Aisle = {
       icon: 'cup-with-straw',
     },
     plaster: {
-      en: 'plasters, bandages, adhesive bandages, band aids, >gauze, wound dressing',
-      de: 'Pflaster, Wundpflaster, >Mullbinden, >Kompressen, >Verband',
+      en: 'plasters, bandages, adhesive bandages, band aids, >gauze, wound dressing, >blister plasters, >compresses',
+      de: 'Pflaster, Wundpflaster, >Mullbinden, >Kompressen, >Verband, >Blasenpflaster',
       brands: 'Elastoplast, Hansaplast, Compeed',
       icon: 'adhesive-bandage',
     },

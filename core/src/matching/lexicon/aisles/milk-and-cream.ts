@@ -185,7 +185,7 @@ export const milkAndCream: Aisle = {
     },
     'whipping-cream': {
       en: 'whipping cream, thickened cream',
-      de: 'Schlagsahne, Schlagobers, Schlagrahm',
+      de: 'Schlagsahne, Schlagobers, Schlagrahm, Vollrahm',
       parent: 'cream',
     },
     'double-cream': {
@@ -195,7 +195,7 @@ export const milkAndCream: Aisle = {
     },
     'single-cream': {
       en: 'single cream, light cream, table cream, pouring cream',
-      de: 'leichte Sahne',
+      de: 'leichte Sahne, Halbrahm',
       parent: 'cream',
     },
     'cooking-cream': {

@@ -117,7 +117,7 @@ export const nutsAndSeeds: Aisle = {
       icon: 'grapes',
     },
     raisin: {
-      en: 'raisins, dried currants, zante currants',
+      en: 'raisins, dried currants, zante currants, >currants @GB @IE @AU',
       de: 'Rosinen, Korinthen, Weinbeeren, Zibeben',
       brands: 'Sun-Maid',
       parent: 'dried-fruit',
@@ -137,13 +137,13 @@ export const nutsAndSeeds: Aisle = {
       icon: 'palm-tree',
     },
     'dried-apricot': {
-      en: 'dried apricots, soft apricots',
+      en: 'dried apricots, soft apricots, ready to eat apricots',
       de: 'getrocknete Aprikosen, getrocknete Marillen, Softaprikosen',
       parent: 'dried-fruit',
       icon: 'peach',
     },
     'dried-fig': {
-      en: 'dried figs, soft figs',
+      en: 'dried figs, soft figs, ready to eat figs',
       de: 'getrocknete Feigen, Softfeigen',
       parent: 'dried-fruit',
     },
@@ -155,6 +155,7 @@ export const nutsAndSeeds: Aisle = {
       also: ['cranberry'],
       forms: ['dried'],
     },
+    'goji-berry': { en: 'goji berries', de: 'Gojibeeren', parent: 'dried-fruit' },
     'dried-mango': {
       en: 'dried mango',
       de: 'getrocknete Mango, Mangostreifen',

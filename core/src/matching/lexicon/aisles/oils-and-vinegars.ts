@@ -29,7 +29,11 @@ export const oilsAndVinegars: Aisle = {
       parent: 'cooking-oil',
     },
     'sunflower-oil': { en: 'sunflower oil', de: 'Sonnenblumenöl', parent: 'vegetable-oil' },
-    'rapeseed-oil': { en: 'rapeseed oil, canola oil', de: 'Rapsöl', parent: 'vegetable-oil' },
+    'rapeseed-oil': {
+      en: 'rapeseed oil, canola oil',
+      de: 'Rapsöl, Rapskernöl',
+      parent: 'vegetable-oil',
+    },
     'corn-oil': { en: 'corn oil', de: 'Maiskeimöl, Keimöl', parent: 'vegetable-oil' },
     'peanut-oil': { en: 'peanut oil, groundnut oil', de: 'Erdnussöl', parent: 'cooking-oil' },
     'rice-bran-oil': { en: 'rice bran oil', de: 'Reiskeimöl', parent: 'cooking-oil' },
@@ -119,7 +123,7 @@ export const oilsAndVinegars: Aisle = {
       parent: 'vinegar',
     },
     'apple-cider-vinegar': {
-      en: 'apple cider vinegar, cider vinegar',
+      en: 'apple cider vinegar, cider vinegar, cyder vinegar, apple cyder vinegar',
       de: 'Apfelessig, Obstessig',
       parent: 'vinegar',
     },

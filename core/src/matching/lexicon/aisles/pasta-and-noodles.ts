@@ -28,7 +28,7 @@ export const pastaAndNoodles: Aisle = {
     },
     fusilli: {
       en: 'fusilli, rotini, pasta spirals, pasta twists, spirali, ~spirals, fusilli pasta',
-      de: 'Fusilli, Spiralnudeln, Spirelli, Spiralen, Eliche, Fusilloni',
+      de: 'Fusilli, Spiralnudeln, Spirelli, Spiralen, Eliche, Fusilloni, Korkenziehernudeln',
       parent: 'pasta',
     },
     macaroni: {
@@ -98,7 +98,12 @@ export const pastaAndNoodles: Aisle = {
       de: 'Ravioli, Girasoli',
       parent: 'filled-pasta',
     },
-    gnocchi: { en: 'gnocchi', de: 'Gnocchi', role: 'product', madeOf: ['potato', 'pasta'] },
+    gnocchi: {
+      en: 'gnocchi, gnocchi pasta',
+      de: 'Gnocchi',
+      role: 'product',
+      madeOf: ['potato', 'pasta'],
+    },
     spaetzle: {
       en: 'spaetzle',
       de: 'Spätzle, Knöpfle, Eierspätzle, Nockerl',

@@ -100,7 +100,7 @@ export const pastries: Aisle = {
     },
     'hot-cross-bun': { en: 'hot cross buns', de: 'Hot Cross Buns', pieceGrams: 70, icon: 'bread' },
     'sweet-bun': {
-      en: 'iced buns, iced fingers, belgian buns, chelsea buns, sticky buns, honey buns, finger buns',
+      en: 'iced buns, iced fingers, belgian buns, chelsea buns, sticky buns, honey buns, finger buns, monkey bread',
       de: 'Hefegebäck, Buchteln, Rohrnudeln',
       pieceGrams: 70,
       icon: 'bread',

@@ -137,7 +137,7 @@ export const personalCare: Aisle = {
       usual: '50 ml',
     },
     makeup: {
-      en: 'makeup, cosmetics',
+      en: 'makeup, cosmetics, >makeup sponges, >complexion sponges, >cosmetic sponges',
       de: 'Make-up, Schminke, Kosmetik',
       brands: 'Maybelline, Rimmel, Max Factor, CoverGirl, Revlon, Catrice',
       umbrella: true,

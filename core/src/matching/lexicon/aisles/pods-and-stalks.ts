@@ -19,7 +19,7 @@ export const podsAndStalks: Aisle = {
     },
     mangetout: {
       en: 'mangetout, mange tout, snow peas',
-      de: 'Zuckerschoten, Kaiserschoten, Zuckererbsen, Erbsenschoten',
+      de: 'Zuckerschoten, Kaiserschoten, Zuckererbsen, Erbsenschoten, Kefen',
       parent: 'vegetable',
       usual: '200 g',
       icon: 'pea-pod',
@@ -52,7 +52,7 @@ export const podsAndStalks: Aisle = {
       icon: 'pea-pod',
     },
     edamame: {
-      en: 'edamame, edamame beans',
+      en: 'edamame, edamame beans, edamame soya beans',
       de: 'Edamame',
       parent: 'vegetable',
       forms: ['frozen', 'fresh'],
@@ -75,7 +75,7 @@ export const podsAndStalks: Aisle = {
     },
     'baby-corn': {
       en: 'baby corn, babycorn, baby sweetcorn',
-      de: 'Babymais, Minimais',
+      de: 'Babymais, Minimais, Maiskölbchen',
       parent: 'vegetable',
       usual: '150 g',
       forms: ['fresh', 'tinned'],
@@ -102,7 +102,9 @@ export const podsAndStalks: Aisle = {
       parent: 'vegetable',
       pieceGrams: 500,
       icon: 'leafy-green',
+      also: ['any-celery'],
     },
+    'any-celery': { en: '?celery or celeriac', de: '?Sellerie', umbrella: true },
     fennel: {
       en: 'fennel, fennel bulbs',
       de: 'Fenchel, Fenchelknollen',

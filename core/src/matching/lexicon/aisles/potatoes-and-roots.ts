@@ -140,7 +140,7 @@ export const potatoesAndRoots: Aisle = {
       de: 'Rote Bete, Rote Beete, Rote Rüben, Randen, Rohnen',
       parent: 'root-vegetable',
       pieceGrams: 150,
-      forms: ['fresh', 'cooked'],
+      forms: ['fresh', 'cooked', 'tinned'],
     },
     turnip: {
       en: 'turnips',
@@ -160,6 +160,7 @@ export const potatoesAndRoots: Aisle = {
       de: 'Sellerie, Knollensellerie, Sellerieknollen, Zeller @AT',
       parent: 'root-vegetable',
       pieceGrams: 700,
+      also: ['any-celery'],
     },
     radish: {
       en: 'radishes, red radishes',

@@ -19,7 +19,7 @@ export const poultry: Aisle = {
     },
     chicken: {
       en: 'chicken, chook',
-      de: 'Hähnchen, Huhn, Hühner, Hühnchen, Hendl, Hähnchenfleisch, Hühnerfleisch, Poulet',
+      de: 'Hähnchen, Huhn, Hühner, Hühnchen, Hendl, Hähnchenfleisch, Hühnerfleisch, Poulet, Maishendl, Maishähnchen, Maishuhn',
       parent: 'poultry',
       usual: '750 g',
     },
@@ -29,10 +29,11 @@ export const poultry: Aisle = {
       parent: 'chicken',
       usual: '1.5 kg',
       pieceGrams: 1500,
+      madeOf: ['offal'],
     },
     'chicken-breast': {
-      en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet',
-      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust',
+      en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet, thin sliced chicken breast, thinly sliced chicken breast fillets, thin sliced chicken breast fillets',
+      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet',
       parent: 'chicken',
       usual: '600 g',
       pieceGrams: 180,
@@ -88,12 +89,12 @@ export const poultry: Aisle = {
       usual: '4 kg',
     },
     'turkey-breast': {
-      en: 'turkey breast, turkey steak, turkey breast steak, turkey fillet, turkey cutlet, turkey tenderloin, diced turkey',
+      en: 'turkey breast, turkey steak, turkey breast steak, turkey fillet, turkey cutlet, turkey tenderloin, diced turkey, turkey breast fillets',
       de: 'Putenbrust, Putenbrustfilet, >Putenschnitzel, >Putensteak, >Putenfilet, >Putengeschnetzeltes, >Putengulasch, >Putenmedaillon',
       parent: 'turkey',
     },
     'turkey-mince': {
-      en: 'turkey mince, minced turkey, ground turkey, turkey breast mince, turkey thigh mince',
+      en: 'turkey mince, minced turkey, ground turkey, turkey breast mince, turkey thigh mince, ground turkey breast',
       de: 'Putenhackfleisch, Putenhack, Putenfaschiertes',
       parent: 'turkey',
       also: ['mince'],

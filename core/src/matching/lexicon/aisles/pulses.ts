@@ -9,7 +9,7 @@ export const pulses: Aisle = {
       umbrella: true,
       forms: ['tinned', 'dried', 'cooked'],
     },
-    bean: { en: 'beans', de: 'Bohnen', parent: 'pulse' },
+    bean: { en: 'beans, >gungo peas, >pigeon peas', de: 'Bohnen', parent: 'pulse' },
     'kidney-bean': {
       en: 'kidney beans, red kidney beans, red beans',
       de: 'Kidneybohnen, rote Bohnen',
@@ -44,6 +44,12 @@ export const pulses: Aisle = {
     },
     'mung-bean': { en: 'mung beans, moong dal', de: 'Mungbohnen, Mungobohnen', parent: 'bean' },
     'adzuki-bean': { en: 'adzuki beans, aduki beans', de: 'Adzukibohnen', parent: 'bean' },
+    soybean: {
+      en: 'soybeans, soya beans, soya, soy',
+      de: 'Sojabohnen',
+      parent: 'pulse',
+      role: 'flavour',
+    },
     'mixed-bean': { en: 'mixed beans, bean mix', de: 'Bohnenmix', parent: 'bean' },
     'baked-bean': {
       en: 'baked beans, beans in tomato sauce, pork and beans, beanz, beans and sausages',
@@ -60,7 +66,7 @@ export const pulses: Aisle = {
       plain: false,
     },
     chickpea: {
-      en: 'chickpeas, chick peas, garbanzo beans, garbanzos',
+      en: 'chickpeas, chick peas, garbanzo beans, garbanzos, kala chana',
       de: 'Kichererbsen',
       parent: 'pulse',
     },

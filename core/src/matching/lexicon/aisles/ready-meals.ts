@@ -42,7 +42,7 @@ export const readyMeals: Aisle = {
     },
     lasagne: { en: 'lasagne, lasagna', de: 'Lasagne, Lasagne Bolognese', parent: 'pasta-meal' },
     'macaroni-cheese': {
-      en: 'macaroni cheese, mac and cheese, macaroni and cheese, mac n cheese',
+      en: 'macaroni cheese, mac and cheese, macaroni and cheese, mac n cheese, shells and cheese, shells and cheddar, shells and white cheddar',
       de: 'Käsemakkaroni, Mac and Cheese',
       brands: 'Kraft Dinner',
       parent: 'pasta-meal',
@@ -82,7 +82,7 @@ export const readyMeals: Aisle = {
       parent: 'ready-meal',
     },
     'chow-mein': {
-      en: 'chow mein, lo mein, ~pad thai, >singapore noodles, >chop suey, >yakisoba',
+      en: 'chow mein, lo mein, ~pad thai, >singapore noodles, >chop suey, >yakisoba, yakisoba noodles',
       de: 'Bami Goreng, gebratene Nudeln, Bratnudeln, Pad Thai, Chop Suey',
       parent: 'ready-meal',
       also: ['chinese-meal'],
@@ -140,13 +140,13 @@ export const readyMeals: Aisle = {
       icon: 'sushi',
     },
     dumpling: {
-      en: 'dumplings, >gyoza, >potstickers, >dim sum, >dim sim, >wonton, >pierogi, >perogies, >pork buns',
+      en: 'dumplings, >gyoza, >potstickers, >dim sum, >dim sim, >wonton, >pierogi, >perogies, >pork buns, >bao buns',
       de: 'Teigtaschen, >Gyoza, >Maultaschen, >Piroggen, >Pelmeni, >Dim Sum, >Kasnudeln, >Schlutzkrapfen',
       icon: 'dumpling',
     },
     'potato-dumpling': {
       en: 'potato dumplings, bread dumplings',
-      de: 'Knödel, Kloß, Klöße, >Kartoffelknödel, >Semmelknödel, >Kloßteig, >Serviettenknödel',
+      de: 'Knödel, Kloß, Klöße, >Kartoffelknödel, >Semmelknödel, >Kloßteig, >Serviettenknödel, >Knödelteig',
       icon: 'dumpling',
     },
     'sweet-dumpling': {
@@ -188,7 +188,7 @@ export const readyMeals: Aisle = {
     },
     'mashed-potato': {
       en: 'mashed potatoes, mash, instant mash, potato mash, instant potatoes, potato flakes',
-      de: 'Kartoffelpüree, Kartoffelbrei, Erdäpfelpüree, ~Püree',
+      de: 'Kartoffelpüree, Kartoffelbrei, Erdäpfelpüree, ~=Püree',
       brands: 'Idahoan',
       icon: 'potato',
     },

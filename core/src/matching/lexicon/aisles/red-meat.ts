@@ -23,7 +23,7 @@ export const redMeat: Aisle = {
     },
     'mixed-mince': {
       en: 'mixed mince, beef and pork mince, pork and beef mince, ground beef and pork, pork and veal mince, meatloaf mix',
-      de: 'gemischtes Hackfleisch, Hackfleisch gemischt, gemischtes Hack, gemischtes Faschiertes, Faschiertes gemischt',
+      de: 'gemischtes Hackfleisch, Hackfleisch gemischt, gemischtes Hack, gemischtes Faschiertes, Faschiertes gemischt, Faschiertes Rind und Schwein, Hackfleisch Rind und Schwein',
       parent: 'mince',
     },
     chop: {

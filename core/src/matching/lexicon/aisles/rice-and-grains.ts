@@ -67,7 +67,13 @@ export const riceAndGrains: Aisle = {
       themes: ['quick-dinner'],
       icon: 'cooked-rice',
     },
-    couscous: { en: 'couscous, cous cous', de: 'Couscous', role: 'product', forms: ['dried'] },
+    couscous: {
+      en: 'couscous, cous cous',
+      de: 'Couscous',
+      role: 'product',
+      forms: ['dried'],
+      madeOf: ['pasta', 'semolina'],
+    },
     bulgur: { en: 'bulgur, bulgur wheat, bulgar wheat, burghul', de: 'Bulgur', forms: ['dried'] },
     quinoa: { en: 'quinoa', de: 'Quinoa', forms: ['dried'] },
     'pearl-barley': {

@@ -5,7 +5,7 @@ export const rollsAndDough: Aisle = {
   kinds: {
     'bread-roll': {
       en: 'bread rolls, ~rolls, ~buns, baps, white rolls, soft rolls, crusty rolls, dinner rolls, morning rolls, sandwich rolls, hawaiian rolls, barm cakes, petit pain',
-      de: 'Brötchen, Semmeln, Weckerl, Schrippen, Weizenbrötchen, Wecken @DE, Rundstück, Kleingebäck',
+      de: 'Brötchen, Semmeln, Weckerl, Schrippen, Weizenbrötchen, Wecken @DE, Rundstück, Kleingebäck, Weggli, Brötli, Krüstchen, ?Gebäck @AT',
       pieceGrams: 60,
       themes: ['breakfast', 'lunchbox'],
     },
@@ -159,6 +159,9 @@ export const rollsAndDough: Aisle = {
       de: 'Teigblätter',
       brands: 'Jus-Rol',
       parent: 'dough',
+      role: 'ingredient',
+      plain: true,
+      madeOf: ['butter', 'flour'],
     },
     'puff-pastry': {
       en: 'puff pastry, puff pastry sheets, puff pastry block',

@@ -87,7 +87,7 @@ export const saladLeaves: Aisle = {
       icon: 'leafy-green',
     },
     'lambs-lettuce': {
-      en: "lamb's lettuce, lambs lettuce, corn salad @GB, mâche",
+      en: "lamb's lettuce, lambs lettuce, mâche, ?corn salad @GB",
       de: 'Feldsalat, Vogerlsalat, Ackersalat, Rapunzelsalat, Nüsslisalat',
       parent: 'salad',
       role: 'flavour',

@@ -14,7 +14,7 @@ export const saltAndSeasonings: Aisle = {
     'table-salt': { en: 'table salt', de: 'Tafelsalz, Markensalz', parent: 'salt' },
     'iodised-salt': {
       en: 'iodised salt, iodized salt, iodised table salt, iodized table salt',
-      de: 'Jodsalz, jodiertes Salz',
+      de: 'Jodsalz, jodiertes Salz, Spezialsalz jodiert',
       parent: 'table-salt',
     },
     'sea-salt': {

@@ -24,7 +24,7 @@ export const sausagesAndBacon: Aisle = {
     chipolata: { en: 'chipolatas', de: 'Chipolata', parent: 'sausage', pieceGrams: 30 },
     bratwurst: {
       en: 'bratwurst, brats',
-      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke, Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst',
+      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke, Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst, Schweinebratwurst, Schweinsbratwurst, Schweinsbratwürstel',
       brands: 'Bratmaxe, Bruzzzler',
       parent: 'sausage',
       pieceGrams: 100,
@@ -39,7 +39,7 @@ export const sausagesAndBacon: Aisle = {
     },
     'hot-dog': {
       en: 'hot dogs, hotdog, frankfurters, =franks, wieners, beef franks, frankfurts, hot dog sausage, vienna sausage, saveloy',
-      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog',
+      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli',
       parent: 'sausage',
       pieceGrams: 50,
     },
@@ -50,7 +50,7 @@ export const sausagesAndBacon: Aisle = {
       pieceGrams: 12,
     },
     'smoked-sausage': {
-      en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, smokies, knackwurst',
+      en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, knackwurst, =smokies',
       de: '>Krakauer, >Käsekrainer, >Krainer, >Debreziner, >Knacker, >Knackwurst, >Mettenden, >Mettendchen, >Kohlwurst, >Burenwurst, >Berner Würstel, >Rauchenden',
       parent: 'sausage',
       pieceGrams: 100,
@@ -110,7 +110,7 @@ export const sausagesAndBacon: Aisle = {
       icon: 'bacon',
     },
     gammon: {
-      en: 'gammon, gammon joint, gammon steak, ham joint, bacon joint, ham steak, bacon chop, smoked pork chop',
+      en: 'gammon, gammon joint, gammon steak, ham joint, bacon joint, bacon chop, smoked pork chop, kassler, kasseler',
       de: 'Kasseler, Kassler, Geselchtes, Selchfleisch, Selchroller, Kasseler Lachs, Teilsames',
       usual: '750 g',
       icon: 'cut-of-meat',

@@ -17,7 +17,7 @@ export const savourySnacks: Aisle = {
       themes: ['party'],
     },
     'tortilla-chip': {
-      en: 'tortilla chips, corn chips, =nachos, nacho chips, tortilla strips, tortilla rounds, tortilla crisps',
+      en: 'tortilla chips, corn chips, =nachos, nacho chips, tortilla strips, tortilla rounds, tortilla crisps, nacho crisps',
       de: 'Tortillachips, =Nachos, Maischips',
       brands: "Doritos, Tostitos, Fritos, Takis, Santitas, CC's",
       parent: 'snack',
@@ -75,7 +75,7 @@ export const savourySnacks: Aisle = {
       parent: 'popcorn',
     },
     pretzel: {
-      en: 'pretzels, pretzel sticks, pretzel twists, pretzel crisps, pretzel thins, pretzel rods',
+      en: 'pretzels, pretzel sticks, pretzel twists, pretzel crisps, pretzel thins, pretzel rods, salt sticks',
       de: 'Salzstangen, Salzbrezeln, Salzsticks',
       brands: "Saltletts, Soletti, Snyder's, Rold Gold",
       parent: 'snack',
@@ -135,7 +135,7 @@ export const savourySnacks: Aisle = {
     },
     oatcake: { en: 'oatcakes', de: 'Hafercracker', brands: "Nairn's", parent: 'cracker' },
     'rice-cake': {
-      en: 'rice cakes, rice thins',
+      en: 'rice cakes, rice thins, rice wafers',
       de: 'Reiswaffeln',
       brands: 'Snack a Jacks',
       usual: '130 g',
@@ -148,7 +148,7 @@ export const savourySnacks: Aisle = {
       icon: 'rice-cracker',
     },
     crispbread: {
-      en: 'crispbread, crackerbread',
+      en: 'crispbread, crackerbread, crispbread crackers',
       de: 'Knäckebrot, Knäcke, Knusperbrot',
       brands: 'Ryvita, Wasa, Finn Crisp, Cruskits, Filinchen, Leicht & Cross',
       usual: '250 g',

@@ -5,7 +5,7 @@ export const softDrinks: Aisle = {
   kinds: {
     'soft-drink': {
       en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
-      de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade',
+      de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade, Limonadengetränk',
       brands:
         'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade, Sinalco',
       also: ['beverage'],

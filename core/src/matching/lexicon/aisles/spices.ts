@@ -149,7 +149,7 @@ export const spices: Aisle = {
       themes: ['baking'],
     },
     vanilla: {
-      en: '?vanilla',
+      en: '?vanilla, ?bourbon vanilla',
       de: '?Vanille, ?Bourbon Vanille, gemahlene Vanille',
       role: 'product',
       plain: false,

@@ -24,11 +24,12 @@ export const spirits: Aisle = {
       parent: 'spirit',
     },
     rum: {
-      en: 'rum, cachaça',
+      en: 'rum',
       de: 'Rum',
-      brands: 'Bacardi, Captain Morgan, Havana Club, Kraken, Pitú',
+      brands: 'Bacardi, Captain Morgan, Havana Club, Kraken',
       parent: 'spirit',
     },
+    cachaca: { en: 'cachaça', de: 'Cachaça', brands: 'Pitú', parent: 'spirit' },
     whisky: {
       en: 'whisky, whiskey',
       de: 'Whisky, Whiskey',
@@ -62,7 +63,7 @@ export const spirits: Aisle = {
     },
     schnapps: {
       en: 'schnapps, >grappa, >aquavit, >fruit brandy',
-      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa',
+      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa, >Obstwasser',
       parent: 'spirit',
       plain: false,
     },
@@ -127,7 +128,7 @@ export const spirits: Aisle = {
     },
     'premixed-cocktail': {
       en: 'premixed cocktail, canned cocktail, gin and tonic, gin & tonic, rum and cola, vodka soda, espresso martini, ~cocktail, ~margarita, ~mojito, ~pina colada, ~spritz',
-      de: 'Longdrink, Gin Tonic, Fertigcocktail, ~Cocktail, ~Mojito, ~Caipirinha, ~Pina Colada, ~Spritz, ~Hugo',
+      de: 'Longdrink, Gin Tonic, Fertigcocktail, ~Cocktail, ~Mojito, ~Caipirinha, ~Pina Colada, ~Spritz, ~Hugo, Hugo Frizzante, Gin & Tonic, Gin und Tonic',
       brands: 'BuzzBallz, Cutwater',
       usual: '250 ml',
       icon: 'cocktail-glass',

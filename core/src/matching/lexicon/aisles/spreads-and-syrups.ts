@@ -48,8 +48,8 @@ export const spreadsAndSyrups: Aisle = {
     },
     'apple-butter': { en: 'apple butter', de: 'Apfelkraut' },
     honey: {
-      en: 'honey, runny honey, clear honey, set honey',
-      de: 'Honig, Blütenhonig, Bienenhonig, >Waldhonig, >Akazienhonig',
+      en: 'honey, runny honey, clear honey, set honey, honey bear',
+      de: 'Honig, Blütenhonig, Bienenhonig, >Waldhonig, >Akazienhonig, Obstblütenhonig',
       role: 'flavour',
       plain: true,
       madeOf: ['orange', 'herb', 'chestnut', 'lime'],
@@ -77,7 +77,7 @@ export const spreadsAndSyrups: Aisle = {
     },
     'chocolate-spread': {
       en: 'chocolate spread, hazelnut spread, chocolate hazelnut spread, cocoa spread, ?nougat cream',
-      de: 'Nuss-Nougat-Creme, Nussnougatcreme, Schokoaufstrich, Schokocreme, Haselnusscreme, Nougatcreme',
+      de: 'Nuss-Nougat-Creme, Nussnougatcreme, Schokoaufstrich, Schokocreme, Haselnusscreme, Nougatcreme, Kakaocreme',
       brands: 'Nutella, Nudossi, Nusspli',
       role: 'ingredient',
       usual: '400 g',
@@ -97,7 +97,7 @@ export const spreadsAndSyrups: Aisle = {
       usual: '200 g',
     },
     'yeast-extract': {
-      en: 'yeast extract, yeast spread, beef extract',
+      en: 'yeast extract, yeast spread, beef extract, yeast extract spread',
       de: 'Hefeextrakt',
       brands: 'Marmite, Vegemite, Promite, Bovril',
       usual: '250 g',
@@ -110,9 +110,10 @@ export const spreadsAndSyrups: Aisle = {
       role: 'ingredient',
       usual: '250 ml',
       icon: 'maple-leaf',
+      plain: true,
     },
     'pancake-syrup': {
-      en: 'pancake syrup, table syrup, waffle syrup, maple flavoured syrup, maple flavour syrup',
+      en: 'pancake syrup, table syrup, waffle syrup, maple flavoured syrup, maple flavour syrup, carob syrup, maple and carob syrup',
       de: 'Pfannkuchensirup',
       parent: 'syrup',
       usual: '700 ml',

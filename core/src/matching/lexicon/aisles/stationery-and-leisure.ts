@@ -4,7 +4,7 @@ export const stationeryAndLeisure: Aisle = {
   defaults: { category: 'other', usual: '1 piece', icon: 'shopping-bags' },
   kinds: {
     pen: {
-      en: 'pens, ballpoint, biro, =markers, felt tips',
+      en: 'pens, ballpoint, biro, =markers, felt tips, ?>highlighters',
       de: 'Kugelschreiber, Filzstifte, Textmarker, Füller, ~Stifte',
       brands: 'Sharpie, Stabilo',
       icon: 'pen',
@@ -172,10 +172,11 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'cigarette',
     },
     vape: {
-      en: 'vape, e-cigarette, e-liquid, vape pods, nicotine pouches',
+      en: 'vape, e-cigarette, e-liquid, vape pods, nicotine pouches, prefilled pods, pod kit, nic salts',
       de: 'E-Zigarette, Nikotinbeutel',
       brands: 'Elf Bar, Lost Mary, Vuse, IQOS',
       icon: 'cigarette',
+      role: 'kit',
     },
     'nicotine-replacement': {
       en: 'nicotine gum, nicotine patches, nicotine lozenges',

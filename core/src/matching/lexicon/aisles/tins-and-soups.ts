@@ -12,7 +12,7 @@ export const tinsAndSoups: Aisle = {
     },
     'chopped-tomato': {
       en: 'chopped tomatoes, diced tomatoes, crushed tomatoes, polpa',
-      de: 'gehackte Tomaten, stückige Tomaten, Pizzatomaten, Tomatenstücke, Tomaten gehackt, Tomaten in Stücken, Polpa',
+      de: 'gehackte Tomaten, stückige Tomaten, Pizzatomaten, Tomatenstücke, Tomaten gehackt, Tomaten in Stücken, Polpa, gewürfelte Tomaten, Tomaten gewürfelt, Tomatenwürfel',
       parent: 'tinned-tomato',
     },
     'peeled-tomato': {
@@ -25,12 +25,20 @@ export const tinsAndSoups: Aisle = {
       de: 'passierte Tomaten, Passata, Tomaten passiert',
       plain: true,
       usual: '500 g',
+      also: ['pureed-tomato'],
+    },
+    'pureed-tomato': {
+      en: '?tomato purée @US @CA @AU',
+      de: '?pürierte Tomaten',
+      umbrella: true,
+      plain: true,
     },
     'tomato-paste': {
-      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate',
+      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate, ?tomato purée @GB @IE, concentrate purée',
       de: 'Tomatenmark, Tomatenkonzentrat, ?Tomatenpüree',
       plain: true,
       usual: '200 g',
+      also: ['pureed-tomato'],
     },
     'sun-dried-tomato': {
       en: 'sun-dried tomatoes, sundried tomatoes, semi dried tomatoes',

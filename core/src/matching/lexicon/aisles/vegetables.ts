@@ -108,7 +108,7 @@ export const vegetables: Aisle = {
     },
     'bell-pepper': {
       en: '=peppers, bell peppers, sweet peppers, mixed peppers, capsicums',
-      de: 'Paprika, Paprikaschoten, Gemüsepaprika, Paprikamix, Blockpaprika',
+      de: 'Paprika, Paprikaschoten, Gemüsepaprika, Paprikamix, Blockpaprika, Peperoni @CH',
       parent: 'vegetable',
       pieceGrams: 170,
       icon: 'bell-pepper',
@@ -154,8 +154,8 @@ export const vegetables: Aisle = {
       icon: 'bell-pepper',
     },
     'chilli-pepper': {
-      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies',
-      de: 'Chili, Chilischoten, Peperoni, Pfefferoni',
+      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies, bird eye chillies, finger chillies',
+      de: 'Chili, Chilischoten, Pfefferoni, Peperoni @DE @AT',
       usual: '60 g',
       pieceGrams: 15,
       icon: 'hot-pepper',
@@ -205,10 +205,16 @@ export const vegetables: Aisle = {
       icon: 'jack-o-lantern',
     },
     'butternut-squash': {
-      en: 'butternut squash, butternut pumpkin, butternut',
-      de: 'Butternutkürbis, Butternusskürbis, Butternut',
+      en: 'butternut squash, butternut, ?butternut pumpkin',
+      de: '?Butternutkürbis, ?Butternusskürbis, ?Butternut',
       parent: 'winter-squash',
       pieceGrams: 1100,
+    },
+    'butternut-pumpkin': {
+      en: 'butternut pumpkin',
+      de: 'Butternutkürbis, Butternusskürbis, Butternut',
+      parent: 'butternut-squash',
+      also: ['pumpkin'],
     },
     'spaghetti-squash': {
       en: 'spaghetti squash',

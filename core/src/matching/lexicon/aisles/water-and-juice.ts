@@ -49,18 +49,24 @@ export const waterAndJuice: Aisle = {
     },
     'orange-juice': {
       en: 'orange juice, OJ',
-      de: 'Orangensaft, O-Saft',
+      de: 'Orangensaft, O-Saft, Direktsaft Orange, Orangendirektsaft',
       brands: "Simply Orange, Florida's Natural",
       parent: 'fruit-juice',
       plain: true,
       icon: 'tangerine',
     },
     'apple-juice': {
-      en: 'apple juice, apple cider @US @CA, cider @US',
-      de: 'Apfelsaft',
+      en: 'apple juice',
+      de: 'Apfelsaft, Direktsaft Apfel, Apfeldirektsaft',
       parent: 'fruit-juice',
       plain: true,
       icon: 'red-apple',
+    },
+    'sweet-cider': {
+      en: 'apple cider @US @CA, sweet cider @US @CA',
+      de: 'Süßmost',
+      parent: 'apple-juice',
+      also: ['any-cider'],
     },
     'pineapple-juice': {
       en: 'pineapple juice',
@@ -156,13 +162,13 @@ export const waterAndJuice: Aisle = {
       en: 'fruit juice, exotic juice, breakfast juice',
       de: 'Fruchtsaft, Fruchtsäfte, Obstsaft, ~Direktsaft',
       brands:
-        'Tropicana, Hohes C, Granini, Valensina, Minute Maid, Happy Day, Copella, Amecke, Pago, Nudie, Rotbäckchen',
+        'Tropicana, Hohes C, Granini, Valensina, Minute Maid, Happy Day, Copella, Amecke, Pago, Nudie, Rotbäckchen, Cappy, Beckers Bester',
       parent: 'juice',
       umbrella: true,
     },
     'lemon-juice': {
       en: 'lemon juice',
-      de: 'Zitronensaft',
+      de: 'Zitronensaft, Zitronendirektsaft',
       brands: 'ReaLemon',
       usual: '250 ml',
       category: 'pantry',
@@ -176,7 +182,7 @@ export const waterAndJuice: Aisle = {
       icon: 'lime',
     },
     'juice-drink': {
-      en: 'juice drink, fruit drink, juice cocktail, juice beverage, ?juice boxes, fruit punch, fruit nectar, ~nectar, sparkling juice drink',
+      en: 'juice drink, fruit drink, juice cocktail, juice beverage, ?juice boxes, fruit punch, fruit nectar, ~nectar, sparkling juice drink, ?punch',
       de: 'Fruchtsaftgetränk, Fruchtgetränk, Nektar, Trinkpäckchen',
       brands:
         'Capri-Sun, Fruit Shoot, SunnyD, Ribena, Rubicon, J2O, Hi-C, Hawaiian Punch, Durstlöscher',
@@ -194,7 +200,7 @@ export const waterAndJuice: Aisle = {
       usual: '100 ml',
     },
     'squash-drink': {
-      en: 'squash @GB @IE, cordial, fruit squash, >orange squash, high juice, diluting juice',
+      en: 'squash @GB @IE, cordial, fruit squash, >orange squash, diluting juice, =high juice, =hi juice',
       de: 'Getränkesirup, Fruchtsirup, Verdünnsaft, Dicksaft, >Holunderblütensirup, >Himbeersirup, ?>Sirup',
       brands: "Robinsons, Vimto, Cottee's, MiWadi, Tri Top",
     },

@@ -8,6 +8,7 @@ export const wine: Aisle = {
       de: 'Wein, Qualitätswein, Landwein, Tafelwein',
       brands:
         "Barefoot, Yellow Tail, Hardys, Echo Falls, Blossom Hill, Jacob's Creek, Casillero del Diablo, 19 Crimes, McGuigan, Wolf Blass, Lindeman's, Penfolds, Sutter Home, Woodbridge, Josh Cellars, Kendall-Jackson, Franzia, Gallo Family, Blanchet",
+      umbrella: true,
     },
     'red-wine': {
       en: "red wine, red blend, >claret, >côtes du rhône, >beaujolais, >châteauneuf-du-pape, >grenache, >garnacha, >pinotage, >carmenere, >montepulciano, >valpolicella, >barolo, >amarone, >barbera, >nero d'avola, >lambrusco, ~>bordeaux",
@@ -73,12 +74,13 @@ export const wine: Aisle = {
     },
     'sparkling-wine': {
       en: 'sparkling wine, >cava, crémant, spumante, sparkling rosé, brut rosé, cava rosé, ~brut',
-      de: 'Sekt, Schaumwein, Perlwein, Frizzante, Secco, Sekt Rosé',
+      de: 'Sekt, Schaumwein, Perlwein, Frizzante, Secco, Sekt Rosé, Riesling Sekt',
       brands:
         'Rotkäppchen, Freixenet, Henkell, Mumm, Söhnlein, Schlumberger, Hochriegl, Fürst von Metternich, Korbel',
       parent: 'wine',
       themes: ['party'],
       icon: 'bottle-with-popping-cork',
+      umbrella: true,
     },
     prosecco: {
       en: 'prosecco, prosecco rosé',
@@ -94,7 +96,7 @@ export const wine: Aisle = {
     },
     'fortified-wine': {
       en: 'fortified wine, dessert wine, madeira wine, ~marsala',
-      de: 'Likörwein, Dessertwein, Süßwein, Eiswein',
+      de: 'Likörwein, Dessertwein, Eiswein, =Süßwein',
     },
     port: {
       en: 'port wine, ~port, ~tawny',
@@ -119,6 +121,7 @@ export const wine: Aisle = {
       en: "sangria, wine spritzer, wine cocktail, buck's fizz",
       de: 'Sangria, Weinschorle, weinhaltiges Getränk',
       usual: '1 l',
+      role: 'kit',
     },
     'fruit-wine': {
       en: 'fruit wine, ginger wine, plum wine, mead',
@@ -126,7 +129,7 @@ export const wine: Aisle = {
     },
     sake: { en: 'sake, soju', de: 'Sake', icon: 'sake' },
     'alcohol-free-wine': {
-      en: 'alcohol free wine, non alcoholic wine',
+      en: 'alcohol free wine, non alcoholic wine, alcohol removed wine',
       de: 'alkoholfreier Wein, alkoholfreier Sekt, Kinderpunsch',
       brands: 'Nozeco',
     },

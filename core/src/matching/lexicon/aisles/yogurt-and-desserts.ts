@@ -73,7 +73,7 @@ export const yogurtAndDesserts: Aisle = {
       icon: 'cup-with-straw',
     },
     'probiotic-drink': {
-      en: 'probiotic drink, fermented milk drink',
+      en: 'probiotic drink, fermented milk drink, probiotic dairy drink, cultured dairy beverage',
       de: 'probiotischer Drink',
       brands: 'Actimel, Yakult, DanActive',
       parent: 'yogurt-drink',
@@ -81,7 +81,7 @@ export const yogurtAndDesserts: Aisle = {
     ayran: { en: 'ayran', de: 'Ayran', parent: 'yogurt-drink' },
     lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
     quark: {
-      en: 'quark, curd cheese, twarog',
+      en: 'quark, curd cheese, twarog, ?curd',
       de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark',
       role: 'ingredient',
       plain: true,
@@ -115,12 +115,12 @@ export const yogurtAndDesserts: Aisle = {
     },
     'cream-pudding': {
       en: 'pudding @US @CA, pudding cups, pudding snacks, dairy dessert, chocolate pots',
-      de: 'Pudding, Sahnepudding, Schokopudding, Schokoladenpudding, Vanillepudding, Dessertcreme',
+      de: 'Pudding, Sahnepudding, Schokopudding, Schokoladenpudding, Vanillepudding, Dessertcreme, Vla',
       brands: 'Dany Sahne, Danette, Grand Dessert, Zott Monte, YoGo',
       parent: 'dessert',
     },
     custard: {
-      en: 'custard, pouring custard, crème anglaise',
+      en: 'custard, pouring custard, crème anglaise, vanilla sauce',
       de: 'Vanillesoße, Vanillesauce',
       parent: 'dessert',
       role: 'ingredient',
@@ -128,7 +128,7 @@ export const yogurtAndDesserts: Aisle = {
       usual: '500 g',
     },
     'rice-pudding': {
-      en: 'rice pudding, creamed rice, rice dessert',
+      en: 'rice pudding, creamed rice, rice dessert, rice pudding cups',
       de: 'Milchreis',
       brands: 'Müller Rice',
       parent: 'dessert',
@@ -198,7 +198,7 @@ export const yogurtAndDesserts: Aisle = {
       parent: 'dessert',
     },
     'fruit-crumble': {
-      en: 'fruit crumble, apple crumble, rhubarb crumble, cobbler, ~crumble',
+      en: 'fruit crumble, apple crumble, rhubarb crumble, cobbler, ~=crumble',
       de: 'Crumble',
       parent: 'dessert',
     },
