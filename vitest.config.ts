@@ -15,6 +15,15 @@ export default defineConfig({
           ...timeouts,
         },
       },
+      {
+        test: {
+          name: 'faults',
+          include: ['e2e/faults/*.test.ts', 'server/test/http/malformed.test.ts'],
+          globalSetup: ['server/test/support/template.ts', 'e2e/faults/support/build-server.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
       { test: { name: 'release', include: ['e2e/release/*.test.ts'], testTimeout: 900_000 } },
     ],
   },

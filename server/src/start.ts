@@ -55,10 +55,10 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   await prepareDatabase(settings.databaseUrl);
 
   const monitor = await startMonitor(settings, parts.logStream);
-  const db = connect(settings.databaseUrl, { silenceMs: 20_000 });
+  const db = connect(settings.databaseUrl, { timeoutMs: 20_000 });
   const app = await buildApp({ db, settings, clock, mailer, monitor });
   parts.moreRoutes?.(app);
-  const stopWorker = await startWatchWorker(settings.databaseUrl, { clock, pushSender, monitor });
+  const stopWorker = startWatchWorker(settings.databaseUrl, { clock, pushSender, monitor });
 
   const closing = new AbortController();
   const reclassifying = reclassifyStores(db, closing.signal).catch((error: unknown) =>

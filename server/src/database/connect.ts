@@ -14,10 +14,18 @@ const naming = { casing: 'snake_case' } as const;
 // The query that meets a broken connection reports it; unheard, the event would end the process.
 const ignore = (): void => undefined;
 
-/** With `silenceMs`, both ends give up a connection that says nothing for so long, and its locks. */
-export function connect(url: string, { silenceMs = 0 } = {}): Database {
-  // PostgreSQL would spend far longer compiling a search than running it.
-  const sessionSettings = `set jit = off; set idle_in_transaction_session_timeout = ${silenceMs}`;
+/**
+ * Creates a connection pool. After `timeoutMs` without traffic the client destroys a connection, and
+ * PostgreSQL aborts its idle transaction or lock wait. The default of 0 disables these timeouts.
+ */
+export function connect(url: string, { timeoutMs = 0 } = {}): Database {
+  const sessionSettings = [
+    // JIT compilation of a search takes far longer than its execution.
+    'set jit = off',
+    `set idle_in_transaction_session_timeout = ${timeoutMs}`,
+    // A backend that waits for a lock does not notice a disconnect, and keeps its connection slot.
+    `set lock_timeout = ${timeoutMs}`,
+  ].join('; ');
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
@@ -27,7 +35,7 @@ export function connect(url: string, { silenceMs = 0 } = {}): Database {
     onConnect: (client) => client.query(sessionSettings),
     stream() {
       const socket = new Socket();
-      return socket.setTimeout(silenceMs, () => socket.destroy());
+      return socket.setTimeout(timeoutMs, () => socket.destroy());
     },
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

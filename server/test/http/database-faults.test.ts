@@ -10,7 +10,7 @@ let direct, proxy, server, shopper, store;
 beforeEach(async () => {
   direct = await createTestDatabase();
   proxy = await startDatabaseProxy(direct.url);
-  const database = { url: proxy.url, db: connect(proxy.url, { silenceMs: 3000 }) };
+  const database = { url: proxy.url, db: connect(proxy.url, { timeoutMs: 3000 }) };
   server = await createTestServer({ database, env: { LOG_LEVEL: 'silent' } });
   shopper = await server.signIn();
   store = await addStore(direct.db, [anOffer('Butter', 199)]);

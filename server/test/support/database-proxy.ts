@@ -6,22 +6,43 @@ import pg from 'pg';
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
-  const clients = new Set();
+  const connections = new Set();
   const proxy = {
-    /** A connection is cut when its client sends something that this matches. */
+    /** A connection is cut when its client sends bytes that match this regular expression. */
     cutOn: null,
-    cut: () => clients.forEach((client) => client.destroy()),
-    /** The open connections stay open, and carry nothing any more. */
-    stall: () => clients.forEach((client) => client.removeAllListeners('data')),
+    cut: () => connections.forEach((connection) => connection.destroy()),
+    /** The open connections forward nothing more in either direction, not even a disconnect. */
+    stall: () => connections.forEach((connection) => (connection.isStalled = true)),
   };
-  const server = createServer((client) => {
+
+  function handleConnection(client) {
     const upstream = connect(target);
-    const end = () => [clients.delete(client), client.destroy(), upstream.destroy()];
-    clients.add(client);
-    for (const socket of [client, upstream]) socket.on('error', end).on('close', end);
-    upstream.pipe(client);
-    client.on('data', (bytes) => (proxy.cutOn?.test(bytes) ? end() : upstream.write(bytes)));
-  }).listen(0, '127.0.0.1');
+    const connection = {
+      isStalled: false,
+      destroy() {
+        connections.delete(connection);
+        client.destroy();
+        upstream.destroy();
+      },
+    };
+    connections.add(connection);
+
+    function forwardDisconnect() {
+      if (!connection.isStalled) connection.destroy();
+    }
+    for (const socket of [client, upstream]) {
+      socket.on('error', forwardDisconnect).on('close', forwardDisconnect);
+    }
+    upstream.on('data', (bytes) => {
+      if (!connection.isStalled) client.write(bytes);
+    });
+    client.on('data', (bytes) => {
+      if (proxy.cutOn?.test(bytes)) connection.destroy();
+      else if (!connection.isStalled) upstream.write(bytes);
+    });
+  }
+
+  const server = createServer(handleConnection).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   const url = new URL(databaseUrl);
