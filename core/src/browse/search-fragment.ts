@@ -16,28 +16,24 @@ export function fragmentOf(
   return query.trim().replace(/\s+/g, ' ').toLowerCase() || null;
 }
 
-function labelAt({ cells }: StoreIndex, row: number): string {
-  return `${cells.brand(row) ?? ''} ${cells.name(row)}`.toLowerCase();
-}
-
-const distinctWordsOf = perIndex((index) => {
-  const words = new Set<string>();
-  for (let row = 0; row < index.size; row++) {
-    for (const word of labelAt(index, row).split(' ')) words.add(word);
-  }
-  return [...words].join(' ');
+/** The distinct words of a store's names and brands, as one lower-case text. */
+const getVocabularyText = perIndex(({ size, names, cells }) => {
+  const brands = new Set(Array.from({ length: size }, (_, row) => cells.brand(row)));
+  return [...names.words, ...brands].join(' ').toLowerCase();
 });
 
-/** Most fragments are slips of the thumb, which this rules out without a look at every row. */
-export function mayHold(index: StoreIndex, fragment: string): boolean {
-  return fragment.split(' ').every((piece) => distinctWordsOf(index).includes(piece));
+/** False if no row can contain `fragment`. Most fragments are typos, which then need no scan. */
+export function mayContain(index: StoreIndex, fragment: string): boolean {
+  return fragment.split(' ').every((part) => getVocabularyText(index).includes(part));
 }
 
-/** The rows whose brand and name hold the fragment. */
-export function rowsHolding(index: StoreIndex, fragment: string): number[] {
+/** The rows whose brand and name contain `fragment`. */
+export function findRowsContaining(index: StoreIndex, fragment: string): number[] {
   const rows: number[] = [];
-  if (!mayHold(index, fragment)) return rows;
-  for (let row = 0; row < index.size; row++)
-    if (labelAt(index, row).includes(fragment)) rows.push(row);
+  if (!mayContain(index, fragment)) return rows;
+  for (let row = 0; row < index.size; row++) {
+    const label = `${index.cells.brand(row) ?? ''} ${index.names.getText(row)}`;
+    if (label.toLowerCase().includes(fragment)) rows.push(row);
+  }
   return rows;
 }

@@ -2,74 +2,128 @@ import type { Offer } from '../catalog/offer';
 import { meetsQuery, queryThing, readQuery, searchTokens, type Query } from '../matching/search';
 import type { Term } from '../matching/term';
 import { Memo } from '../memo';
-import { listOrder, offerOf, type Listing } from './listing';
-import { fragmentOf, rowsHolding } from './search-fragment';
+import { compareText } from '../order';
+import { findRowsContaining, fragmentOf } from './search-fragment';
 import type { StoreIndex, When } from './store-index';
-import { rowsMatching } from './term-rows';
-import { rowsInAll, wordFinder } from './word-index';
+import { findMatchingRows, termAt } from './term-rows';
+import { createTokenLookup, intersectMasks } from './word-index';
 
-const findWord = wordFinder(searchTokens);
-
-function rowsMeeting(index: StoreIndex, { words, prefix }: Query): number[] {
-  return rowsInAll([
-    ...words.map((word) => findWord(index, word, (tokens) => tokens.includes(word))),
-    findWord(index, prefix, (tokens) => meetsQuery({ words: [], prefix }, tokens)),
-  ]);
-}
-
-interface Search extends When {
+export interface Search extends When {
   query: string;
   locale: string;
   limit: number;
 }
 
-interface Found {
-  index: StoreIndex;
-  rows: number[];
-  thingRows?: ReadonlySet<number>;
+/** One store's candidates for a group of results. */
+interface Selection {
+  rows: readonly number[];
+  /** Called in result order and only until the limit is reached. */
+  filter?: (offer: Offer) => boolean;
 }
 
-const afterTheThing = 10_000;
-
-/** Ties go by id, as they do in the server's query. Only the ranks that are reached pay for that. */
-function best(found: Found[], search: Search): Offer[] {
-  const listings = found.flatMap(({ index, rows, thingRows }): Listing[] => {
+/** The first `search.limit` valid offers by name length and then by id, as the server's SQL orders them. */
+function takeShortest(
+  indexes: readonly StoreIndex[],
+  search: Search,
+  selectRows: (index: StoreIndex) => Selection,
+): Offer[] {
+  const hitsByLength = new Map<
+    number,
+    { index: StoreIndex; row: number; selection: Selection }[]
+  >();
+  for (const index of indexes) {
     const day = index.dayOf(search);
-    const running = rows.filter((row) => index.runsOn(row, day));
-    const rankOf = (row: number) =>
-      (thingRows?.has(row) ? 0 : afterTheThing) + index.cells.name(row).length;
-    const lastRank = new Int32Array(running.map(rankOf)).sort()[search.limit - 1] ?? Infinity;
-    return running
-      .filter((row) => rankOf(row) <= lastRank)
-      .map((row) => ({ index, row, rank: rankOf(row), key: index.digitsAt(row) }));
-  });
-  return listings.sort(listOrder).slice(0, search.limit).map(offerOf);
+    const selection = selectRows(index);
+    for (const row of selection.rows) {
+      if (!index.runsOn(row, day)) continue;
+      const length = index.names.getLength(row);
+      const hits = hitsByLength.get(length);
+      if (hits) hits.push({ index, row, selection });
+      else hitsByLength.set(length, [{ index, row, selection }]);
+    }
+  }
+
+  const offers: Offer[] = [];
+  for (const [, hits] of [...hitsByLength].sort(([a], [b]) => a - b)) {
+    if (offers.length >= search.limit) break;
+    for (const { index, row, selection } of hits) {
+      const offer = index.offerAt(row);
+      if (selection.filter?.(offer) ?? true) offers.push(offer);
+    }
+  }
+  return offers.sort(compareByNameLength).slice(0, search.limit);
 }
 
-function byWords(indexes: readonly StoreIndex[], { query: text, locale }: Search): Found[] {
-  const query = readQuery(text);
+export function compareByNameLength(a: Offer, b: Offer): number {
+  return a.name.length - b.name.length || compareText(a.id, b.id);
+}
+
+/** Appends the offers of `next` that `offers` lacks, up to `limit` in all. */
+export function appendDistinct(offers: Offer[], next: Offer[], limit: number): Offer[] {
+  const ids = new Set(offers.map(({ id }) => id));
+  return [...offers, ...next.filter(({ id }) => !ids.has(id))].slice(0, limit);
+}
+
+/**
+ * The offers of the product that the query names, in any language or by a synonym. For a partly
+ * typed query, the offers of its likeliest completion that contain what was typed.
+ */
+export function searchByProduct(indexes: readonly StoreIndex[], search: Search): Offer[] {
+  const query = readQuery(search.query);
   if (!query) return [];
-  const things = new Memo<string, Term | null>(indexes.length);
-  return indexes.map((index) => {
-    const thing = things.get(index.store.locale, (storeLocale) =>
-      queryThing(text, { storeLocale, shopperLocale: locale }),
+  const completionByLocale = new Memo<string, Term | null>(Infinity);
+  return takeShortest(indexes, search, (index) => {
+    const term = termAt(index, search.query, search.locale);
+    if (term.kind && !term.corrected) return { rows: findMatchingRows(index, term) };
+    const completion = completionByLocale.get(index.store.locale, (storeLocale) =>
+      queryThing(search.query, { storeLocale, shopperLocale: search.locale }),
     );
     return {
-      index,
-      rows: rowsMeeting(index, query),
-      thingRows: new Set(thing ? rowsMatching(index, thing) : []),
+      rows: completion ? findMatchingRows(index, completion) : [],
+      filter: (offer) => meetsQuery(query, searchTokens(offer)),
     };
   });
 }
 
-function byFragment(indexes: readonly StoreIndex[], { query, locale }: Search): Found[] {
-  const stores = indexes.map(({ store }) => store);
-  const fragment = fragmentOf(query, stores, locale);
-  return fragment ? indexes.map((index) => ({ index, rows: rowsHolding(index, fragment) })) : [];
+/** The matches of a query with a typo or an amount, which as a basket term finds more than its words do. */
+export function searchByTerm(indexes: readonly StoreIndex[], search: Search): Offer[] {
+  return takeShortest(indexes, search, (index) => {
+    const term = termAt(index, search.query, search.locale);
+    return { rows: term.corrected || term.amount ? findMatchingRows(index, term) : [] };
+  });
 }
 
-/** The running offers that have the query's words, the last as a prefix: the thing itself first, then short names. */
+const findToken = createTokenLookup(searchTokens);
+
+function findRowsWithWords(index: StoreIndex, { words, prefix }: Query): number[] {
+  return intersectMasks([
+    ...words.map((word) => findToken(index, word, (tokens) => tokens.includes(word))),
+    findToken(index, prefix, (tokens) => meetsQuery({ words: [], prefix }, tokens)),
+  ]);
+}
+
+function searchByWords(indexes: readonly StoreIndex[], search: Search): Offer[] {
+  const query = readQuery(search.query);
+  if (!query) return [];
+  return takeShortest(indexes, search, (index) => ({ rows: findRowsWithWords(index, query) }));
+}
+
+function searchByFragment(indexes: readonly StoreIndex[], search: Search): Offer[] {
+  const stores = indexes.map(({ store }) => store);
+  const fragment = fragmentOf(search.query, stores, search.locale);
+  if (!fragment) return [];
+  return takeShortest(indexes, search, (index) => ({ rows: findRowsContaining(index, fragment) }));
+}
+
+/**
+ * The valid offers for a query: the product itself, then those that contain its words (the last as a
+ * prefix), then its other matches as a basket term. With none of these, a substring search.
+ */
 export function searchOffers(indexes: readonly StoreIndex[], search: Search): Offer[] {
-  const offers = best(byWords(indexes, search), search);
-  return offers.length > 0 ? offers : best(byFragment(indexes, search), search);
+  let offers: Offer[] = [];
+  for (const searchGroup of [searchByProduct, searchByWords, searchByTerm]) {
+    if (offers.length === search.limit) break;
+    offers = appendDistinct(offers, searchGroup(indexes, search), search.limit);
+  }
+  return offers.length > 0 ? offers : searchByFragment(indexes, search);
 }

@@ -3,9 +3,10 @@ import { daySchema, type Day } from '../catalog/day';
 import type { Offer } from '../catalog/offer';
 import { compareText } from '../order';
 import { encodeColumn, type Column } from './column';
+import { encodeTextColumn, type TextColumn } from './text-column';
 
 /** Raise it when the form changes, so that phones fetch their copies anew. */
-export const storeCopyVersion = 1;
+export const storeCopyVersion = 2;
 
 /** The `validTo` of each source's shelf prices. Every import moves it, so it travels apart from the copy. */
 export const renewalsSchema = z.record(z.string(), daySchema);
@@ -13,7 +14,7 @@ export type Renewals = z.infer<typeof renewalsSchema>;
 
 export type Validity = { from: Day; to: Day } | { from: Day; renewedBy: string };
 
-export type Cells = Omit<Offer, 'id' | 'storeId' | 'validFrom' | 'validTo'> & {
+export type Cells = Omit<Offer, 'id' | 'storeId' | 'name' | 'validFrom' | 'validTo'> & {
   validity: Validity;
 };
 
@@ -26,6 +27,7 @@ export interface StoreCopy {
   idTails: string;
   /** Rows with the same kinds stand together. These are the rows at which each run ends. */
   kindRunEnds: number[];
+  names: TextColumn;
   columns: { [Field in keyof Cells]: Column<Cells[Field]> };
 }
 
@@ -59,9 +61,9 @@ export function encodeStoreCopy(unsorted: readonly SourcedOffer[]): StoreCopy {
     idPrefix,
     idTails: offers.map(({ id }) => id.slice(idPrefix.length).replace(/-/g, '')).join(''),
     kindRunEnds: rows.flatMap(({ kinds }, row) => (kinds === rows[row + 1]?.kinds ? [] : row + 1)),
+    names: encodeTextColumn(offers.map(({ name }) => name)),
     columns: {
       flyerId: column('flyerId'),
-      name: column('name'),
       brand: column('brand'),
       category: column('category'),
       themes: column('themes'),
@@ -93,6 +95,7 @@ const outlineSchema = z.object({
   size: z.int(),
   idPrefix: z.string(),
   idTails: z.string(),
+  names: z.record(z.enum(['words', 'wordCodes', 'wordCounts']), z.custom(Array.isArray)),
   columns: z.record(z.string(), z.object({ values: z.custom(Array.isArray) })),
 });
 

@@ -1,8 +1,10 @@
 import { addDays, dayIn, type Day } from '../catalog/day';
 import type { Offer } from '../catalog/offer';
 import type { Store } from '../catalog/store';
+import { Memo } from '../memo';
 import { columnReader, type Column } from './column';
 import { idDigits, type Cells, type Renewals, type StoreCopy, type Validity } from './store-copy';
+import { TextColumnReader } from './text-column';
 
 export type IndexedStore = Pick<Store, 'id' | 'locale' | 'currency' | 'timeZone'>;
 
@@ -12,15 +14,19 @@ export interface When {
   day?: Day | null;
 }
 
+// `dayIn` calls Intl, which costs as much as pricing a cached basket. A day starts on a whole minute.
+const dayByMinute = new Memo<string, Day>(100);
+
 /** Neighbouring rows with the same kinds. */
 interface Run {
   start: number;
   end: number;
 }
 
-/** A store's copy, opened for reading by row. Opening costs nothing, and offers are made on demand. */
+/** A store's copy, opened for reading by row. Offers are made on demand. */
 export class StoreIndex {
   readonly size: number;
+  readonly names: TextColumnReader;
   /** Reads one field of a row, for scans that need no whole offer. */
   readonly cells: { [Field in keyof Cells]: (row: number) => Cells[Field] };
   private runsByKind: Map<string, Run[]> | null = null;
@@ -31,6 +37,7 @@ export class StoreIndex {
     private lastDays: Renewals = {},
   ) {
     this.size = copy.size;
+    this.names = new TextColumnReader(copy.names);
     const columns: Record<string, Column<unknown>> = copy.columns;
     const readers = Object.entries(columns).map(([field, column]) => [field, columnReader(column)]);
     this.cells = Object.fromEntries(readers) as StoreIndex['cells'];
@@ -47,7 +54,10 @@ export class StoreIndex {
   }
 
   dayOf({ now, day }: When): Day {
-    return day ?? dayIn(this.store.timeZone, now);
+    if (day) return day;
+    const { timeZone } = this.store;
+    const minute = Math.floor(now.getTime() / 60_000);
+    return dayByMinute.get(`${timeZone} ${minute}`, () => dayIn(timeZone, now));
   }
 
   runsOn(row: number, day: Day): boolean {
@@ -58,7 +68,8 @@ export class StoreIndex {
   /** In order, the rows that have any of these stored kinds. */
   rowsOfKinds(kinds: Iterable<string>): number[] {
     const runsByKind = (this.runsByKind ??= this.findRuns());
-    const runs = new Set([...kinds].flatMap((kind) => runsByKind.get(kind) ?? []));
+    const runs = new Set<Run>();
+    for (const kind of kinds) runsByKind.get(kind)?.forEach((run) => runs.add(run));
     const rows: number[] = [];
     for (const { start, end } of [...runs].sort((a, b) => a.start - b.start)) {
       for (let row = start; row < end; row++) rows.push(row);
@@ -98,7 +109,7 @@ export class StoreIndex {
       id: `${id.slice(0, 8)}-${id.slice(8, 12)}-${id.slice(12, 16)}-${id.slice(16, 20)}-${id.slice(20)}`,
       storeId: this.store.id,
       flyerId: cells.flyerId(row),
-      name: cells.name(row),
+      name: this.names.getText(row),
       brand: cells.brand(row),
       category: cells.category(row),
       themes: cells.themes(row),

@@ -1,10 +1,11 @@
 import { matches, offerWords } from '../matching/match';
 import { readTerm, type Term } from '../matching/term';
+import type { Qualifier } from '../matching/terms/qualifiers';
 import { Memo } from '../memo';
 import type { StoreIndex } from './store-index';
-import { rowsInAll, wordFinder } from './word-index';
+import { createTokenLookup, intersectMasks } from './word-index';
 
-const terms = new Memo<string, Term>(5000);
+const terms = new Memo<string, Term>(20_000);
 
 /** A shopper's words as this store reads them. */
 export function termAt(
@@ -18,10 +19,10 @@ export function termAt(
 }
 
 /** The fields of a row that the matcher reads. */
-export function textAt({ cells }: StoreIndex, row: number) {
+export function getOfferText({ names, cells }: StoreIndex, row: number) {
   return {
     row,
-    name: cells.name(row),
+    name: names.getText(row),
     brand: cells.brand(row),
     keywords: cells.keywords(row),
     category: cells.category(row),
@@ -29,13 +30,36 @@ export function textAt({ cells }: StoreIndex, row: number) {
   };
 }
 
-const findWord = wordFinder(offerWords);
+const findToken = createTokenLookup(offerWords);
 
-/** The rows that match a term, whether or not they run. */
-export function rowsMatching(index: StoreIndex, term: Term): number[] {
-  const rows = term.kind
-    ? index.rowsOfKinds(term.accepts)
-    : rowsInAll(term.words.map((word) => findWord(index, word, (tokens) => tokens.includes(word))));
+/** Up to this many rows, tokenising each is cheaper than a lookup in the word index. */
+const maxUnindexedRowCount = 8;
+
+/** Keeps the rows that have the longest token of one of the qualifier's spellings: a superset of those that meet it. */
+function prefilterRows(index: StoreIndex, rows: number[], qualifier: Qualifier): number[] {
+  if (rows.length <= maxUnindexedRowCount) return rows;
+  const masks = qualifier.map((spelling) => {
+    const [longest = ''] = spelling.split(' ').sort((a, b) => b.length - a.length);
+    return findToken(index, longest, (tokens) => tokens.some((token) => token.includes(longest)));
+  });
+  return rows.filter((row) => masks.some((mask) => mask[row]));
+}
+
+function findCandidateRows(index: StoreIndex, term: Term): number[] {
+  if (!term.kind) {
+    return intersectMasks(
+      term.words.map((word) => findToken(index, word, (tokens) => tokens.includes(word))),
+    );
+  }
+  return term.qualifiers.reduce(
+    (rows, qualifier) => prefilterRows(index, rows, qualifier),
+    index.rowsOfKinds(term.accepts),
+  );
+}
+
+/** The rows that match a term, whether or not they are valid today. */
+export function findMatchingRows(index: StoreIndex, term: Term): number[] {
+  const rows = findCandidateRows(index, term);
   if (term.kind && term.qualifiers.length === 0) return rows;
-  return rows.filter((row) => matches(term, textAt(index, row)));
+  return rows.filter((row) => matches(term, getOfferText(index, row)));
 }

@@ -1,58 +1,83 @@
 import type { OfferText } from '../matching/match';
 import { foldUmlauts, normalise } from '../matching/text';
 import { Memo } from '../memo';
+import { firstPassing } from '../order';
 import { perIndex, type StoreIndex } from './store-index';
 
-const marks = /['’`´.,%]/g;
+/** One byte for each row of a store: 1 if the row is selected, else 0. */
+type RowMask = Uint8Array;
 
-/** Each distinct word as the feed wrote it, with its plain spelling and its rows. */
-const writtenWordsOf = perIndex(({ size, cells }) => {
-  const rowsByWord = new Map<string, number[]>();
-  for (let row = 0; row < size; row++) {
-    const brand = cells.brand(row);
-    const keywords = cells.keywords(row);
-    const category = cells.category(row);
-    let text = cells.name(row);
-    if (brand) text += ` ${brand}`;
-    if (keywords.length > 0) text += ` ${keywords.join(' ')}`;
-    const words = text.replaceAll(' %', '%').split(' ');
-    if (category !== 'other') words.push(category);
-    for (const word of words) {
-      const rows = rowsByWord.get(word);
-      if (rows) rows.push(row);
-      else rowsByWord.set(word, [row]);
-    }
+/** Characters that may occur in a word but not in its token, or the reverse. */
+const ignoredCharacters = /['’`´.,%]/g;
+/** No stored text contains a NUL. */
+const separator = '\0';
+
+/** The rows of each entry. An entry is a word of a name, or a whole brand, keyword or category. */
+function buildPostings({ size, names, cells }: StoreIndex) {
+  const rowsByWordCode = names.words.map((): number[] => []);
+  const rowsByValue = new Map<string, number[]>();
+  function addValue(value: string, row: number): void {
+    const rows = rowsByValue.get(value);
+    if (rows) rows.push(row);
+    else rowsByValue.set(value, [row]);
   }
-  const words = [...rowsByWord.keys()];
-  // One call for all the words is several times faster where there is no JIT. No stored text holds a NUL.
-  const spellings = foldUmlauts(normalise(words.join('\0')).replace(marks, '')).split('\0');
-  return { words, spellings, rowsByWord };
-});
 
-/**
- * Looks tokens up by one of the matcher's tokenisers. A token differs from the word that gives it
- * only in its ending, so just the few words that contain its start are ever tokenised.
- */
-export function wordFinder(tokensOf: (offer: OfferText) => string[]) {
-  const tokensByWord = new Memo<string, string[]>(100_000);
-  const tokenise = (name: string) =>
-    tokensOf({ name, brand: null, keywords: [], category: 'other' });
-  return (index: StoreIndex, token: string, passes: (tokens: string[]) => boolean): Set<number> => {
-    const { words, spellings, rowsByWord } = writtenWordsOf(index);
-    const plain = token.replace(marks, '');
-    const start = plain.slice(0, Math.max(1, Math.min(4, plain.length - 1)));
-    const found = words.filter(
-      (word, at) => spellings[at]?.includes(start) && passes(tokensByWord.get(word, tokenise)),
-    );
-    return new Set(found.flatMap((word) => rowsByWord.get(word) ?? []));
+  for (let row = 0; row < size; row++) {
+    names.getWordCodes(row).forEach((code) => rowsByWordCode[code]?.push(row));
+    cells.keywords(row).forEach((keyword) => addValue(keyword, row));
+    const brand = cells.brand(row);
+    if (brand) addValue(brand, row);
+    const category = cells.category(row);
+    if (category !== 'other') addValue(category, row);
+  }
+  return {
+    entries: [...names.words, ...rowsByValue.keys()],
+    // `slice` releases the spare capacity that `push` reserved.
+    postings: [...rowsByWordCode, ...rowsByValue.values()].map((rows) => rows.slice()),
   };
 }
 
-/** In order, the rows that are in every one of the sets. */
-export function rowsInAll(sets: Set<number>[]): number[] {
-  const [rarest = [], ...others] = sets.sort((a, b) => a.size - b.size);
-  return others.reduce(
-    (rows, other) => rows.filter((row) => other.has(row)),
-    [...new Int32Array(rarest).sort()],
-  );
+const getWordIndex = perIndex((index) => {
+  const { entries, postings } = buildPostings(index);
+  // One text for all entries is normalised and searched natively, with no loop in JavaScript.
+  const text = foldUmlauts(normalise(entries.join(separator)).replace(ignoredCharacters, ''));
+  let offset = 0;
+  const endOffsets = text.split(separator).map(({ length }) => (offset += length + 1));
+  return { entries, postings, text, endOffsets };
+});
+
+/**
+ * Creates a lookup of the rows with an entry whose tokens satisfy `predicate`. A token differs from
+ * its source only in its ending, so only the entries that contain the start of `token` are tokenised.
+ */
+export function createTokenLookup(tokeniseOffer: (offer: OfferText) => string[]) {
+  const tokensByEntry = new Memo<string, string[]>(100_000);
+  const tokeniseEntry = (name: string) =>
+    tokeniseOffer({ name, brand: null, keywords: [], category: 'other' });
+
+  return (index: StoreIndex, token: string, predicate: (tokens: string[]) => boolean): RowMask => {
+    const { entries, postings, text, endOffsets } = getWordIndex(index);
+    const plainToken = token.replace(ignoredCharacters, '');
+    const prefix = plainToken.slice(0, Math.max(1, Math.min(4, plainToken.length - 1)));
+    const mask = new Uint8Array(index.size);
+    let offset = text.indexOf(prefix);
+    while (offset >= 0 && offset < text.length) {
+      const entryIndex = firstPassing(endOffsets, (endOffset) => endOffset > offset);
+      if (predicate(tokensByEntry.get(entries[entryIndex] ?? '', tokeniseEntry))) {
+        postings[entryIndex]?.forEach((row) => (mask[row] = 1));
+      }
+      offset = text.indexOf(prefix, endOffsets[entryIndex]);
+    }
+    return mask;
+  };
+}
+
+/** The rows that every mask selects, in ascending order. */
+export function intersectMasks([firstMask, ...otherMasks]: RowMask[]): number[] {
+  const rows: number[] = [];
+  if (!firstMask) return rows;
+  for (let row = firstMask.indexOf(1); row >= 0; row = firstMask.indexOf(1, row + 1)) {
+    if (otherMasks.every((mask) => mask[row])) rows.push(row);
+  }
+  return rows;
 }

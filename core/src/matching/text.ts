@@ -1,3 +1,5 @@
+import { Memo } from '../memo';
+
 const plainLetters: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -61,8 +63,14 @@ export function trimEnding(word: string): string {
   return word.slice(0, end);
 }
 
-/** What a word shares with its plural and its other spellings, where the language is not known. */
-export function stem(word: string): string {
+const stems = new Memo<string, string>(100_000);
+
+function computeStem(word: string): string {
   const trimmed = trimEnding(foldUmlauts(word).replace(/(lea|loa|hal|kni)ves$/, '$1f'));
   return trimmed.replace(/([^aeiou])(?:y|ie)$/, '$1i');
+}
+
+/** What a word shares with its plural and its other spellings, where the language is not known. */
+export function stem(word: string): string {
+  return stems.get(word, computeStem);
 }

@@ -1,38 +1,44 @@
 import { perRenewal, type StoreIndex } from '../browse/store-index';
 import type { Day } from '../catalog/day';
 import type { Offer } from '../catalog/offer';
-import { Memo } from '../memo';
+import { Memo, ScopedMemo } from '../memo';
 import { candidateOf } from './candidates';
 import type { Match, TripItem } from './comparison';
 import { bestAmong, contendersOf, purchaseAt, type Purchase, type Wish } from './rank';
 import { shelfOf, type Shelf } from './shelf';
 
-/** What a store gives for one item. */
-export type Choice =
-  { purchase: Purchase; match: Match } | { purchase: null; unpriced: Offer | null };
+/** One store's result for one item. */
+type Choice = { purchase: Purchase; match: Match } | { purchase: null; unpriced: Offer | null };
 
-export interface Visit {
+interface Visit {
   index: StoreIndex;
   day: Day;
   locale: string;
   hasCard: boolean;
 }
 
-interface Remembered {
+/** What is cached for one term at one store. */
+interface TermEntry {
   shelf: Shelf;
   contenders: readonly number[];
-  /** By quantity and card. */
+  /** Indexed by `getChoiceSlot`. */
   choices: (Choice | undefined)[];
 }
 
-const maxRememberedQuantity = 6;
-// An entry's choices weigh about as much as 250 rows, so a store keeps at most 2,000 terms in a few megabytes.
-const memoOf = perRenewal(
-  () => new Memo<string, Remembered>(500_000, ({ shelf }) => 250 + shelf.rows.length),
-);
+const maxCachedQuantity = 6;
+const getChoiceSlot = ({ quantity, hasCard }: Wish) => (quantity - 1) * 2 + Number(hasCard);
 
-function chooseFrom(
-  { shelf, contenders }: Remembered,
+/** All stores share one bound, so the busiest get the most of it. */
+const maxCacheBytes = 128_000_000;
+const estimateBytes = ({ shelf: { rows } }: TermEntry) =>
+  rows.length === 0 ? 500 : 1500 + 16 * rows.length;
+const termEntries = new ScopedMemo<string, TermEntry>(maxCacheBytes, estimateBytes);
+
+/** One scope of `termEntries` for each day and locale, until the index is renewed. */
+const getScopes = perRenewal(() => new Memo<string, object>(100));
+
+function computeChoice(
+  { shelf, contenders }: TermEntry,
   term: string,
   wish: Wish,
   swappedRow: number | null,
@@ -58,18 +64,21 @@ function chooseFrom(
   };
 }
 
-/** The offer that she swapped to, while it runs and matches, or else the best one. */
-export function choose(
-  { index, day, locale, hasCard }: Visit,
-  { term, quantity, swaps }: TripItem,
-): Choice {
-  const known = memoOf(index).get(`${day} ${locale} ${term}`, () => {
+/** Creates a function that chooses an item's offer: its swap, while that is valid and matches, or else the best. */
+export function createChooser({ index, day, locale, hasCard }: Visit): (item: TripItem) => Choice {
+  const scope = getScopes(index).get(`${day} ${locale}`, () => ({}));
+
+  function computeEntry(term: string): TermEntry {
     const shelf = shelfOf(index, term, locale, day);
     return { shelf, contenders: contendersOf(shelf), choices: [] };
-  });
-  const wish = { quantity, hasCard };
-  const swap = swaps?.[index.store.id];
-  if (swap) return chooseFrom(known, term, wish, index.rowOf(swap));
-  if (quantity > maxRememberedQuantity) return chooseFrom(known, term, wish, null);
-  return (known.choices[quantity * 2 - (hasCard ? 1 : 2)] ??= chooseFrom(known, term, wish, null));
+  }
+
+  return ({ term, quantity, swaps }) => {
+    const entry = termEntries.get(scope, term, computeEntry);
+    const wish = { quantity, hasCard };
+    const swap = swaps?.[index.store.id];
+    if (swap) return computeChoice(entry, term, wish, index.rowOf(swap));
+    if (quantity > maxCachedQuantity) return computeChoice(entry, term, wish, null);
+    return (entry.choices[getChoiceSlot(wish)] ??= computeChoice(entry, term, wish, null));
+  };
 }

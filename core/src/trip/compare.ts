@@ -1,6 +1,6 @@
 import type { StoreIndex, When } from '../browse/store-index';
 import { compareText } from '../order';
-import { choose } from './choose';
+import { createChooser } from './choose';
 import type { Comparison, StoreCard, TripItem } from './comparison';
 import { likeForLike } from './like-for-like';
 import { bestTwoStops, type Stop } from './two-stops';
@@ -13,10 +13,11 @@ export interface Trip extends When {
   locale: string;
 }
 
-function shopAt(index: StoreIndex, trip: Trip): Stop {
+function priceBasket(index: StoreIndex, trip: Trip): Stop {
   const { id: storeId, currency } = index.store;
   const day = index.dayOf(trip);
-  const visit = { index, day, locale: trip.locale, hasCard: trip.cardStoreIds.includes(storeId) };
+  const hasCard = trip.cardStoreIds.includes(storeId);
+  const chooseOffer = createChooser({ index, day, locale: trip.locale, hasCard });
   const card: StoreCard = {
     storeId,
     currency,
@@ -29,7 +30,7 @@ function shopAt(index: StoreIndex, trip: Trip): Stop {
     likeForLike: null,
   };
   const purchases = trip.items.map((item) => {
-    const choice = choose(visit, item);
+    const choice = chooseOffer(item);
     if (choice.purchase) {
       card.matches.push(choice.match);
       card.total += choice.purchase.cost;
@@ -54,7 +55,7 @@ function cardOrder({ card: a }: Stop, { card: b }: Stop): number {
 
 /** Prices a basket at each store. The result shares its matches with later ones, so it must not be changed. */
 export function compareBasket(indexes: readonly StoreIndex[], trip: Trip): Comparison {
-  const stops = indexes.map((index) => shopAt(index, trip)).sort(cardOrder);
+  const stops = indexes.map((index) => priceBasket(index, trip)).sort(cardOrder);
   const stocked = stops.filter(({ card }) => card.matches.length > 0);
   const currencies = [...new Set(stocked.map(({ card }) => card.currency))];
   const groups = currencies.map((currency) =>

@@ -51,22 +51,27 @@ const stemsOf = ({ entry }: Kind) => new Set(wordsOf(`${entry.en} ${entry.de}`).
 
 /** "Iceberg Lettuce" is one lettuce: produce whose name ends in its kind's own word, in the singular. */
 function isOnePiece(name: string, kind: Kind): boolean {
-  if ((kind.category !== 'fruit' && kind.category !== 'vegetables') || several.test(name))
-    return false;
+  if (several.test(name)) return false;
   return wordsOfKind
     .get(kind, stemsOf)
     .has(stem(wordsOf(name.slice(name.lastIndexOf(' ') + 1)).pop() ?? ''));
 }
 
-/** How much of a measure a pack holds, by its size or failing that by its name. Null where that is unknown. */
-export function packAmountIn(
+/**
+ * A pack's amount in `measure`, from `size` or else from its name. Null if it is unknown.
+ * `getName` is called only when needed, because a store's index decodes each name on demand.
+ */
+export function getPackAmount(
   measure: Measure,
   size: Amount | null,
-  name: string,
+  getName: () => string,
   kind: Kind | null,
 ): number | null {
-  if (!size) return kind && isOnePiece(name, kind) ? amountIn(measure, onePiece, kind) : null;
-  return (
-    amountIn(measure, size, kind) ?? (measure === 'piece' ? (readCount(name)?.value ?? null) : null)
-  );
+  if (!size) {
+    const isProduce = kind?.category === 'fruit' || kind?.category === 'vegetables';
+    return isProduce && isOnePiece(getName(), kind) ? amountIn(measure, onePiece, kind) : null;
+  }
+  const amount = amountIn(measure, size, kind);
+  if (amount !== null || measure !== 'piece') return amount;
+  return readCount(getName())?.value ?? null;
 }

@@ -2,7 +2,7 @@ import type { Amount } from '../catalog/measure';
 import type { Money } from '../catalog/money';
 import { readContainers } from '../catalog/size-text';
 import { costOf, weighedPack, type Pricing } from './cost';
-import { amountIn, kindOf, packAmountIn } from './pack';
+import { amountIn, kindOf, getPackAmount } from './pack';
 import type { Shelf } from './shelf';
 
 /** What buying one offer for an item would come to. */
@@ -59,12 +59,12 @@ export function purchaseAt(
 
   const { measure } = stated ?? shelf.usual;
   const weighed = weighedPack(pricing);
-  const name = shelf.index.cells.name(row);
-  const size = packAmountIn(measure, weighed ?? pricing.size, name, kind);
+  const getName = () => shelf.index.names.getText(row);
+  const size = getPackAmount(measure, weighed ?? pricing.size, getName, kind);
   const usual = amountIn(measure, kind && kind.usual, kind) ?? amountIn(measure, shelf.usual, kind);
   const assumed = size ?? usual ?? stated?.value ?? 1;
 
-  const holds = need.type === 'containers' ? readContainers(name) : 1;
+  const holds = need.type === 'containers' ? readContainers(getName()) : 1;
   const wantedPacks =
     quantity * (need.type === 'amount' ? need.amount.value / assumed : need.count / holds);
   const packs = Math.max(1, Math.ceil(wantedPacks - coverTolerance));

@@ -1,5 +1,5 @@
 import type { StoreIndex } from '../browse/store-index';
-import { rowsMatching, termAt, textAt } from '../browse/term-rows';
+import { findMatchingRows, termAt, getOfferText } from '../browse/term-rows';
 import type { Day } from '../catalog/day';
 import type { Amount } from '../catalog/measure';
 import { kindById, type Kind } from '../matching/lexicon/tree';
@@ -35,13 +35,13 @@ function middleSize({ cells }: StoreIndex, rows: readonly number[]): Amount {
 }
 
 function namedRows(index: StoreIndex, term: Term, rows: readonly number[]): Set<number> {
-  const offers = rows.map((row) => textAt(index, row));
+  const offers = rows.map((row) => getOfferText(index, row));
   return new Set(preferNamed(term, offers).map(({ row }) => row));
 }
 
 export function shelfOf(index: StoreIndex, text: string, locale: string, day: Day): Shelf {
   const term = termAt(index, text, locale);
-  const rows = rowsMatching(index, term).filter((row) => index.runsOn(row, day));
+  const rows = findMatchingRows(index, term).filter((row) => index.runsOn(row, day));
   const kind = term.kind && kindById(term.kind.id);
   const usual = kind?.usual ?? middleSize(index, rows);
   const hasPieces = () =>

@@ -4,7 +4,7 @@ import type { Offer } from '../catalog/offer';
 import type { Store } from '../catalog/store';
 import type { WatchedItem } from '../shopper/records';
 import { costOf } from '../trip/cost';
-import { kindOf, packAmountIn } from '../trip/pack';
+import { kindOf, getPackAmount } from '../trip/pack';
 import { herPrice } from './price';
 
 interface Reader {
@@ -27,7 +27,12 @@ export function meetsTarget(
   if (!target) return true;
   if (target.per === 'pack') return (costOf(offer, 1, reader.hasCard) ?? Infinity) <= target.price;
   const { pricedPer, size, name, kinds } = offer;
-  const amount = packAmountIn(targetMeasure(term, reader), pricedPer ?? size, name, kindOf(kinds));
+  const amount = getPackAmount(
+    targetMeasure(term, reader),
+    pricedPer ?? size,
+    () => name,
+    kindOf(kinds),
+  );
   const price = herPrice(offer, reader.hasCard);
   return price !== null && amount !== null && Math.round(price / amount) <= target.price;
 }

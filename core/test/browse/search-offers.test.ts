@@ -20,6 +20,20 @@ test('the thing itself comes first, also when it is half typed', () => {
   expect(search('🙂')).toEqual([]);
 });
 
+test.each([
+  ['another language', 'Käse', 'de-DE', 'Mature Cheddar 350 g'],
+  ['a synonym', 'zucchini', 'en', 'Courgettes 500 g'],
+  ['a typo', 'bananna', 'en', 'Bananas 5 Pack'],
+  ['an amount', '2 zorbex', 'en', 'Zorbex'],
+])('a query with %s finds what the same basket term matches', (_, query, locale, expectedName) => {
+  const names = ['Mature Cheddar 350 g', 'Courgettes 500 g', 'Bananas 5 Pack', 'Zorbex'];
+  const index = indexOf(names.map((name) => anOffer(name, 100)));
+
+  const offers = searchOffers([index], { ...options, query, locale });
+
+  expect(offers.map(({ name }) => name)).toEqual([expectedName]);
+});
+
 test('any query finds what a plain scan does', () => {
   const anyQuery = fc.constantFrom(
     'm',

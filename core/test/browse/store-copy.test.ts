@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { offersPage } from '../../src/browse/offers-page';
 import { encodeStoreCopy, isStoreCopy, type StoreCopy } from '../../src/browse/store-copy';
 import { StoreIndex } from '../../src/browse/store-index';
+import { encodeTextColumn, TextColumnReader } from '../../src/browse/text-column';
 import { anyOffers } from '../support/any-offers';
 import { anOffer, aStore, indexOf } from '../support/offers';
 import { compare, now } from '../trip/shop';
@@ -23,6 +24,19 @@ test('any offers come back from their stored copy, which is the same in any orde
       expect(index.size).toBe(offers.length);
       expect(offers.map(({ id }) => index.offer(id))).toEqual(offers);
       expect(JSON.stringify(encodeStoreCopy(offers.reverse()))).toBe(text);
+    }),
+    { seed: 3 },
+  );
+});
+
+test('any name is decoded from its words with its exact spacing and length', () => {
+  const anyName = fc.string({ unit: fc.constantFrom('a', 'é', '🎉', ' ', '%') });
+  fc.assert(
+    fc.property(fc.array(anyName), (names) => {
+      const reader = new TextColumnReader(encodeTextColumn(names));
+      expect(names.map((_, row) => [reader.getText(row), reader.getLength(row)])).toEqual(
+        names.map((name) => [name, name.length]),
+      );
     }),
     { seed: 3 },
   );

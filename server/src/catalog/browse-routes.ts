@@ -69,10 +69,10 @@ export function offerRoutes(app: Routes, { db, clock }: Services, catalog: Catal
     async ({ query, userId }) => {
       const [locale, stores] = await Promise.all([
         query.locale ?? localeOf(userId),
-        catalog.states(query.storeIds),
+        catalog.stores(query.storeIds),
       ]);
       const search = { query: query.q, locale, limit: query.limit, now: clock(), day: query.date };
-      return { offers: await searchStores(db, catalog, { ...search, stores }) };
+      return { offers: await searchStores(db, stores, search) };
     },
   );
 

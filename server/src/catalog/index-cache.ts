@@ -12,6 +12,7 @@ import { offers } from './tables';
 export interface LoadedStore {
   version: string;
   revision: number;
+  searchKey: number;
   copy: StoreCopy;
   index: StoreIndex;
 }
@@ -30,7 +31,13 @@ async function load(db: Database, asked: StoreState): Promise<LoadedStore> {
   );
   const copy = encodeStoreCopy(rows);
   const index = new StoreIndex(state, copy, state.renewals);
-  return { version: versionOf(state), revision: state.revision, copy, index };
+  return {
+    version: versionOf(state),
+    revision: state.revision,
+    searchKey: state.searchKey,
+    copy,
+    index,
+  };
 }
 
 /** Gives a store at the revision that is asked for or, if an import came in between, at a later one. */

@@ -1,122 +1,88 @@
-import { fragmentOf, mayHold } from '@grocery/core/browse/search-fragment';
-import type { When } from '@grocery/core/browse/store-index';
-import { dayIn } from '@grocery/core/catalog/day';
+import { fragmentOf, mayContain } from '@grocery/core/browse/search-fragment';
+import {
+  appendDistinct,
+  compareByNameLength,
+  searchByProduct,
+  searchByTerm,
+  type Search,
+} from '@grocery/core/browse/search-offers';
 import type { Offer } from '@grocery/core/catalog/offer';
-import { matches } from '@grocery/core/matching/match';
-import { queryThing, readQuery } from '@grocery/core/matching/search';
-import type { Term } from '@grocery/core/matching/term';
-import { compareText } from '@grocery/core/order';
+import { readQuery } from '@grocery/core/matching/search';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import type { Catalog } from './catalog';
+import type { LoadedStore } from './index-cache';
 import { readOffers } from './offers';
 import { searchCondition } from './search-words';
-import type { StoreState } from './stores';
 
-interface Search extends When {
-  stores: (StoreState & { words?: string })[];
-  query: string;
-  locale: string;
-  limit: number;
-}
-
-/**
- * The running offers that are `found`, cut off as core's `searchOffers` would, with short names first.
- * Both conditions may refer to an offer's `store`.
- */
-async function readHits(
+/** The first `search.limit` valid offers that meet `condition`, which may refer to `store.id` and `store.words`. */
+async function readShortest(
   db: Database,
+  stores: (LoadedStore & { words?: string })[],
   search: Search,
-  found: SQL,
-  isThing = sql`false`,
+  condition: SQL,
 ): Promise<Offer[]> {
-  const { now, day, limit } = search;
-  const stores = search.stores.map(({ id, locale, timeZone, words }) => {
-    return { id, locale, words, day: day ?? dayIn(timeZone, now) };
-  });
+  if (stores.length === 0) return [];
+  const storeRows = stores.map(({ index, words }) => ({
+    id: index.store.id,
+    words,
+    day: index.dayOf(search),
+  }));
   const hits = await readOffers(
     db,
     sql`offers.id = any(array(
       select hit.id
-      from json_to_recordset(${JSON.stringify(stores)})
-        as store(id uuid, locale text, words tsquery, day date),
+      from json_to_recordset(${JSON.stringify(storeRows)}) as store(id uuid, words tsquery, day date),
       lateral (
-        select offers.id, (${isThing}) is true as is_thing, length(name) as length
+        select offers.id, length(name) as length
         from offers
-        where ${found} and valid_from <= store.day and coalesce(
+        where ${condition} and valid_from <= store.day and coalesce(
           valid_to >= store.day,
           source_id = any(array(
             select id from sources where store_id = store.id and current_until >= store.day
           ))
         )
-        order by is_thing desc, length, offers.id limit ${limit}
+        order by length, offers.id limit ${search.limit}
       ) as hit
-      order by is_thing desc, length, hit.id limit ${limit}
+      order by length, hit.id limit ${search.limit}
     ))`,
   );
-  return hits.sort((a, b) => a.name.length - b.name.length || compareText(a.id, b.id));
+  return hits.sort(compareByNameLength);
 }
 
-/** Most offers have one kind, and PostgreSQL hashes a list for `any` but not for `&&`. */
-function isOfKind([locale, thing]: [string, Term | null]): SQL {
-  const accepted = sql.param([...(thing?.accepts ?? [])]);
-  return sql`store.locale = ${locale}
-    and (kinds[1] = any(${accepted}) or cardinality(kinds) > 1 and kinds && ${accepted})`;
-}
-
-async function byWords(db: Database, search: Search): Promise<Offer[]> {
+async function searchByWords(db: Database, stores: LoadedStore[], search: Search) {
   const query = readQuery(search.query);
-  if (!query || search.stores.length === 0) return [];
-  const localeByStore = new Map(search.stores.map(({ id, locale }) => [id, locale]));
-  const things = new Map(
-    [...new Set(localeByStore.values())].map((storeLocale) => [
-      storeLocale,
-      queryThing(search.query, { storeLocale, shopperLocale: search.locale }),
-    ]),
-  );
-
-  const stores = search.stores.map((store) => ({
+  if (!query) return [];
+  const storesWithWords = stores.map((store) => ({
     ...store,
     words: searchCondition(store.searchKey, query),
   }));
-  // Only core can tell whether an offer meets "organic", so it is given more to choose from.
-  const isQualified = [...things.values()].some((thing) => thing?.qualifiers.length);
-  const limit = search.limit * (isQualified ? 3 : 1);
-  const isThing = sql.join([...things].map(isOfKind), sql` or `);
-  const hits = await readHits(
-    db,
-    { ...search, stores, limit },
-    sql`search @@ store.words`,
-    isThing,
-  );
-
-  const first = hits.filter((offer) => {
-    const thing = things.get(localeByStore.get(offer.storeId) ?? '');
-    return thing && matches(thing, offer);
-  });
-  return [...new Set([...first, ...hits])].slice(0, search.limit);
+  return readShortest(db, storesWithWords, search, sql`search @@ store.words`);
 }
 
-async function byFragment(db: Database, catalog: Catalog, search: Search): Promise<Offer[]> {
-  const fragment = fragmentOf(search.query, search.stores, search.locale);
+async function searchByFragment(db: Database, stores: LoadedStore[], search: Search) {
+  const indexedStores = stores.map(({ index }) => index.store);
+  const fragment = fragmentOf(search.query, indexedStores, search.locale);
   if (!fragment) return [];
-  const indexes = await catalog.indexes(search.stores.map(({ id }) => id));
-  const likelyIds = indexes
-    .filter((index) => mayHold(index, fragment))
-    .map(({ store }) => store.id);
-  if (likelyIds.length === 0) return [];
-  const stores = search.stores.filter(({ id }) => likelyIds.includes(id));
+  const likelyStores = stores.filter(({ index }) => mayContain(index, fragment));
   const pattern = `%${fragment.replace(/[\\%_]/g, '\\$&')}%`;
-  const found = sql`store_id = store.id and concat(brand, ' ', name) ilike ${pattern}`;
-  return readHits(db, { ...search, stores }, found);
+  const condition = sql`store_id = store.id and concat(brand, ' ', name) ilike ${pattern}`;
+  return readShortest(db, likelyStores, search, condition);
 }
 
-/** Searches the full-text index and, where that finds nothing, the inside of names. */
+/** Core's `searchOffers`, with PostgreSQL's full-text index for words and `ilike` for substrings. */
 export async function searchStores(
   db: Database,
-  catalog: Catalog,
+  stores: LoadedStore[],
   search: Search,
 ): Promise<Offer[]> {
-  const offers = await byWords(db, search);
-  return offers.length > 0 ? offers : byFragment(db, catalog, search);
+  const { limit } = search;
+  const indexes = stores.map(({ index }) => index);
+  let offers = searchByProduct(indexes, search);
+  if (offers.length < limit) {
+    offers = appendDistinct(offers, await searchByWords(db, stores, search), limit);
+  }
+  if (offers.length < limit) {
+    offers = appendDistinct(offers, searchByTerm(indexes, search), limit);
+  }
+  return offers.length > 0 ? offers : searchByFragment(db, stores, search);
 }

@@ -79,6 +79,8 @@ test.each([
   ['strawberry', ['Strawberries']],
   ['KAESE', ['Bergkäse']],
   ['weisswurst', ['Weißwurst']],
+  ['strawbery', ['Strawberries']],
+  ['cheese', ['Bergkäse']],
   ['awberr', ['Strawberries']],
   ['ham', []],
   ['🎉', ['Party_Mix 🎉']],
