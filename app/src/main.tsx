@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { keepShellOffline } from './device/offline-shell';
+import { resolveServerUrl } from './device/server-url';
 import { deviceServices } from './device/services';
 
-// The web app is served by its own server, so only phone builds need the setting.
-const services = deviceServices(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const services = deviceServices(resolveServerUrl(process.env.EXPO_PUBLIC_SERVER_URL));
 
 registerRootComponent(() => <App services={services} />);
 keepShellOffline();

@@ -53,13 +53,20 @@ export async function request<Value>(
       signal: controller.signal,
       ...(call.unparsed && { cache: 'no-store' }),
     });
-    return interpret(response, await response.text(), call);
+    const text = await response.text();
+    // On Android, Expo's `text()` resolves with a partial body after an abort instead of rejecting.
+    if (controller.signal.aborted) return createTransportFailure(signal);
+    return interpret(response, text, call);
   } catch {
-    return fail(signal?.aborted ? 'cancelled' : 'offline');
+    return createTransportFailure(signal);
   } finally {
     stopTimer();
     signal?.removeEventListener('abort', abort);
   }
+}
+
+function createTransportFailure(callerSignal: AbortSignal | undefined): Result<never> {
+  return fail(callerSignal?.aborted ? 'cancelled' : 'offline');
 }
 
 function interpret<Value>(
