@@ -1,7 +1,7 @@
 import type { Money } from '@grocery/core/catalog/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
@@ -15,7 +15,10 @@ interface Props {
   trip: { total: Money; currency: string; estimated: boolean; unmatched: string[] };
 }
 
-/** Where a trip goes, what it comes to, and how much of the basket that covers. */
+/** Below this window width, a full-size total does not fit beside a typical store name. */
+const compactWindowWidth = 360;
+
+/** A trip's name, total and count of matched terms. */
 export function TripSummary({
   mark,
   name,
@@ -23,6 +26,7 @@ export function TripSummary({
   trip: { total, currency, estimated, unmatched },
 }: Props) {
   const { t } = useTranslation();
+  const totalVariant = useWindowDimensions().width < compactWindowWidth ? 'price' : 'total';
   return (
     <View style={styles.summary}>
       {/* The total moves under a long name, where it would leave it a few letters a line. */}
@@ -38,7 +42,7 @@ export function TripSummary({
         </Row>
         <View style={styles.total}>
           {matchCount > 0 ? (
-            <Cost variant="total" amount={total} currency={currency} estimated={estimated} />
+            <Cost variant={totalVariant} amount={total} currency={currency} estimated={estimated} />
           ) : (
             <Text variant="strong" colour="detail">
               {t('trip.noMatches')}

@@ -43,7 +43,7 @@ export const shelves = {
     Chocolate Milk | 1 l | 145 | Clover Vale
     Buttermilk | 300 ml | 85
     Salted Butter* | 250 g | 199
-    Unsalted Butter | 200 g | 215 | Clover Vale
+    Unsalted Butter* | 200 g | 215 | Clover Vale
     Double Cream | 300 ml | 145
     Soured Cream | 300 ml | 110
     Greek Style Yogurt* | 500 g | 125
@@ -54,7 +54,7 @@ export const shelves = {
     Parmesan | 170 g | 345
     Cream Cheese | 200 g | 105
     Free Range Eggs* | 6 pack | 169
-    Large Free Range Eggs | 12 pack | 309
+    Large Free Range Eggs* | 12 pack | 309
     Chicken Breast Fillets* | 650 g | 479
     Chicken Thighs | 1 kg | 315
     Whole Chicken | 1.5 kg | 489
@@ -71,7 +71,7 @@ export const shelves = {
     Firm Tofu | 300 g | 179 | Fernhill
     Houmous | 200 g | 115
     White Farmhouse Loaf* | 800 g | 129
-    Wholemeal Bread | 800 g | 135 | Millrace
+    Wholemeal Bread* | 800 g | 135 | Millrace
     Sourdough Loaf | 500 g | 215 | Millrace
     Crusty Bread Roll | each | 30
     Garlic Bread | 210 g | 89
@@ -129,7 +129,7 @@ export const shelves = {
     Hazelnut Chocolate Spread* | 400 g | 195
     Ground Coffee* | 227 g | 329 | Ember Roast
     Espresso Coffee Beans | 500 g | 749 | Ember Roast
-    Instant Coffee | 200 g | 375
+    Instant Coffee* | 200 g | 375
     Coffee Pods | 10 pack | 239 | Ember Roast
     Coffee Filters | 40 pack | 119
     English Breakfast Tea Bags* | 80 pack | 165 | Kettle Row
