@@ -4,7 +4,7 @@ import type { Money } from './money';
 import type { Offer } from './offer';
 
 export interface Deal {
-  /** A real cut is below every price of the 30 days before it. A claimed one has only the retailer's word. */
+  /** `real`: below every known price of the preceding 30 days. `claimed`: only below `regularPrice`. */
   type: 'real' | 'claimed';
   was: Money;
   percent: number;

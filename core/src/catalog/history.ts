@@ -4,8 +4,10 @@ import { moneySchema, type Money } from './money';
 import type { Offer } from './offer';
 
 export const historyWindowDays = 30;
-/** With fewer days of earlier prices than this, no price is called a low. */
-export const minHistoryDays = 7;
+/** Days of earlier prices that `priorLow` needs. One suffices to observe a price drop. */
+export const minHistoryDays = 1;
+/** Days of earlier prices that the 30-day low and the `lowest` and `steady` verdicts need. */
+const minVerdictDays = 7;
 const chartDays = 90;
 
 /** A product's price from one day to another, both included. Periods may overlap or leave gaps. */
@@ -48,16 +50,26 @@ function dailyLows(periods: readonly PricePeriod[], last: Day, days: number): nu
   return lows;
 }
 
-/** An offer's `priorLow`: the lowest price in the 30 days before it began, or null with too little history. */
-export function priorLowOf(periods: readonly PricePeriod[], validFrom: Day): Money | null {
-  if (periods.length === 0) return null;
-  const known = dailyLows(periods, addDays(validFrom, -1), historyWindowDays).filter(
-    Number.isFinite,
-  );
-  return known.length >= minHistoryDays ? Math.min(...known) : null;
+/** The lowest price on each of the 30 days before `day` for which a price is known. */
+function getPricesBefore(periods: readonly PricePeriod[], day: Day): Money[] {
+  return dailyLows(periods, addDays(day, -1), historyWindowDays).filter(Number.isFinite);
 }
 
-function judge(periods: readonly PricePeriod[], current: PricePeriod, today: Day): HistoryVerdict {
+/** An offer's `priorLow`: the lowest price in the 30 days before `validFrom`, or null if none is known. */
+export function priorLowOf(periods: readonly PricePeriod[], validFrom: Day): Money | null {
+  const prices = getPricesBefore(periods, validFrom);
+  return prices.length >= minHistoryDays ? Math.min(...prices) : null;
+}
+
+function hasEnoughHistory(periods: readonly PricePeriod[], day: Day): boolean {
+  return getPricesBefore(periods, day).length >= minVerdictDays;
+}
+
+function getVerdict(
+  periods: readonly PricePeriod[],
+  current: PricePeriod,
+  today: Day,
+): HistoryVerdict {
   const daysRun = Math.max(0, daysBetween(current.from, today) + 1);
   const ageDays = Math.max(0, daysRun - 1);
   const earlier = dailyLows(periods, today, historyWindowDays + 1).fill(Infinity, 0, daysRun);
@@ -66,13 +78,13 @@ function judge(periods: readonly PricePeriod[], current: PricePeriod, today: Day
   if (price < current.price) return { type: 'cheaper', daysAgo, price };
   if (price === current.price) return { type: 'same', daysAgo };
   const earlierDays = earlier.filter(Number.isFinite).length;
-  if (earlierDays > 0 && priorLowOf(periods, addDays(today, -ageDays)) !== null) {
+  if (earlierDays > 0 && hasEnoughHistory(periods, addDays(today, -ageDays))) {
     return { type: 'lowest', days: earlierDays + ageDays };
   }
-  return ageDays >= minHistoryDays ? { type: 'steady', days: ageDays } : { type: 'unknown' };
+  return ageDays >= minVerdictDays ? { type: 'steady', days: ageDays } : { type: 'unknown' };
 }
 
-function chartOf(periods: readonly PricePeriod[], current: PricePeriod): HistoryChart | null {
+function buildChart(periods: readonly PricePeriod[], current: PricePeriod): HistoryChart | null {
   const lows = dailyLows(periods, current.to, chartDays)
     .fill(current.price, 0, daysBetween(current.from, current.to) + 1)
     .reverse();
@@ -80,7 +92,7 @@ function chartOf(periods: readonly PricePeriod[], current: PricePeriod): History
   const known = prices.filter(Number.isFinite);
   const low = Math.min(...known);
   const high = Math.max(...known);
-  if (low === high && known.length <= minHistoryDays) return null;
+  if (low === high && known.length <= minVerdictDays) return null;
 
   const from = addDays(current.to, 1 - prices.length);
   const steps: HistoryChart['steps'] = [];
@@ -113,8 +125,10 @@ export function readHistory(
   const hasEnded = validTo < today;
   const latest = hasEnded ? validTo : today;
   const current = { from, to: from > latest ? from : latest, price };
-  const verdict: HistoryVerdict = hasEnded ? { type: 'unknown' } : judge(periods, current, today);
+  const verdict: HistoryVerdict = hasEnded
+    ? { type: 'unknown' }
+    : getVerdict(periods, current, today);
   const low = verdict.type === 'cheaper' ? verdict.price : price;
-  const isKnown = verdict.type !== 'unknown' && priorLowOf([...periods, current], today) !== null;
-  return { verdict, low: isKnown ? low : null, chart: chartOf(periods, current) };
+  const isKnown = verdict.type !== 'unknown' && hasEnoughHistory([...periods, current], today);
+  return { verdict, low: isKnown ? low : null, chart: buildChart(periods, current) };
 }

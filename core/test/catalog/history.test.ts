@@ -83,12 +83,22 @@ test("a coming offer is set against today's price too", () => {
 });
 
 describe('with little history', () => {
-  test('nothing is claimed', () => {
-    expect(offerAfter([period(2, 1, 200)], 150, 0)).toMatchObject({
-      deal: null,
+  test("a drop from yesterday's shelf price is a deal", () => {
+    expect(offerAfter([period(1, 1, 200)], 150, 0).deal).toEqual({
+      type: 'real',
+      was: 200,
+      percent: 25,
+    });
+  });
+
+  test('six days of earlier prices give no verdict and no 30-day low', () => {
+    expect(offerAfter([period(6, 1, 200)], 150, 0)).toMatchObject({
       verdict: { type: 'unknown' },
       low: null,
     });
+  });
+
+  test('a discount without any earlier price is only claimed', () => {
     expect(offerAfter([], 150, 0, 200)).toMatchObject({
       deal: { type: 'claimed' },
       verdict: { type: 'unknown' },
