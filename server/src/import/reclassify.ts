@@ -3,11 +3,12 @@ import { classifierVersion } from '@grocery/core/matching/classify';
 import { eq, ne, sql } from 'drizzle-orm';
 import { stores } from '../catalog/tables';
 import type { Database } from '../database/connect';
-import { lexiconColumns } from './rows/kinds';
+import { computeLexiconColumns } from './rows/kinds';
 import { lockStore, tryLockStore, type StoreRow } from './stores/lock';
 import { inTransaction, type Session } from './transaction';
 
-type Described = Parameters<typeof lexiconColumns>[0] & Record<string, unknown> & { id: string };
+type Described = Parameters<typeof computeLexiconColumns>[0] &
+  Record<string, unknown> & { id: string };
 
 /** Works out a locked store's kinds and search words anew. Tells whether any offer changed. */
 export async function redoKinds(tx: Session, store: StoreRow): Promise<boolean> {
@@ -20,7 +21,7 @@ export async function redoKinds(tx: Session, store: StoreRow): Promise<boolean> 
     // Small batches, since a server does this between requests.
     const { rows } = await tx.execute<Described>(sql`fetch 500 from described`);
     if (rows.length === 0) break;
-    const redone = rows.map((row) => ({ id: row.id, ...lexiconColumns(row, store) }));
+    const redone = rows.map((row) => ({ id: row.id, ...computeLexiconColumns(row, store) }));
     const { rowCount } = await tx.execute(sql`
       update offers o
       set kinds = n.kinds, category = n.category, themes = n.themes, search = n.search

@@ -7,7 +7,6 @@ import { gridSheet, parseJson, readJsonLines } from './json';
 import { findRecords, isTree, type Tree } from './records';
 import type { IsHeader, Sheet } from './sheet';
 import { textPieces, wrongEncoding, type TextFile } from './text';
-import { readXlsx } from './xlsx';
 import { parseXml } from './xml';
 
 const unsupported = {
@@ -22,7 +21,11 @@ export async function parseFile(
 ): Promise<{ sheets: Sheet[] } | { feed: Tree }> {
   const { name, bytes, encoding } = file;
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === '504b0304') return { sheets: await readXlsx(name, bytes) };
+  if (signature === '504b0304') {
+    // Loaded on demand, so that text formats start faster.
+    const { readXlsx } = await import('./xlsx');
+    return { sheets: await readXlsx(name, bytes) };
+  }
   for (const [start, advice] of Object.entries(unsupported)) {
     if (signature.startsWith(start)) throw new Refused('unreadable-file', `${name} ${advice}.`);
   }

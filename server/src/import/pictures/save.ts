@@ -6,7 +6,6 @@ import { messageOf, Refused } from '../refusal';
 import type { Session } from '../transaction';
 import { picturesRoute } from './address';
 import { readBeside } from './folder';
-import sharp from 'sharp';
 
 /** A page is twice a phone's width in pixels, so that its small print can be zoomed into. */
 export const pictureSizes = {
@@ -31,6 +30,11 @@ export function fingerprintOf(content: Buffer | string): string {
   return createHash('sha256').update(content).digest('hex').slice(0, 32);
 }
 
+/** Loaded on demand, since most imports have no pictures. */
+async function loadSharp() {
+  return (await import('sharp')).default;
+}
+
 function refusePicture(name: string) {
   return (error: unknown): never => {
     const [reason = ''] = messageOf(error).split('\n');
@@ -40,6 +44,7 @@ function refusePicture(name: string) {
 
 export async function openPicture(folder: string | null, name: string): Promise<Original> {
   const bytes = await readBeside(folder, name, limits.pictureBytes);
+  const sharp = await loadSharp();
   // From bytes, not a path: that way an SVG has no folder from which to draw in other files.
   const { autoOrient, format } = await sharp(bytes.length > 0 ? bytes : Buffer.alloc(1), {
     limitInputPixels: false,
@@ -74,6 +79,7 @@ export async function savePicture(
     .where(eq(pictures.name, name));
   if (known) return { url, ...known };
 
+  const sharp = await loadSharp();
   const { data, info } = await sharp(await original.bytes(), { autoOrient: true })
     .resize({ width, height, fit: 'inside', withoutEnlargement: !original.isVector })
     .webp({ quality, effort: 3 })

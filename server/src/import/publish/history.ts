@@ -28,7 +28,10 @@ export async function recordEndedPrices(tx: Session): Promise<void> {
           = (o.product_id, o.source_id, o.price, o.valid_from, ended.valid_to))`);
 }
 
-/** Core's `priorLowOf`, for every offer of the products in `changes`. */
+/**
+ * Recomputes `prior_low` for every offer of the products in `changes`. This is core's `priorLowOf`
+ * in SQL, so that no history leaves the database; `prior-low.test.ts` checks that the two agree.
+ */
 export async function refreshPriorLows(tx: Session): Promise<void> {
   await tx.execute(sql`
     with touched as materialized (

@@ -1,6 +1,7 @@
 import { formatMoney } from '@grocery/core/catalog/money';
 import { sql } from 'drizzle-orm';
 import type { Run } from '../run';
+import type { Session } from '../transaction';
 
 type Dropped = Record<'tableNumber' | 'line' | 'keptTable' | 'keptLine', number> &
   Record<'price' | 'keptPrice', number | null> &
@@ -55,10 +56,20 @@ const partProducts = sql`
   where (i.source_id, i.product_id) = (shared.source_id, shared.product_id)
     and i.valid_to is not distinct from shared.valid_to`;
 
-/** Leaves one staged row for each offer, and reports the others. */
-export async function mergeRepeats({ tx, report }: Run): Promise<void> {
+/** Returns the deleted rows. Most files have no duplicate id, which one cheap scan shows. */
+async function deleteDuplicateRows(tx: Session): Promise<Dropped[]> {
+  const duplicates = await tx.execute(
+    sql`select from incoming group by id having count(*) > 1 limit 1`,
+  );
+  if (duplicates.rowCount === 0) return [];
   await tx.execute(partVariants);
   const { rows } = await tx.execute<Dropped>(dropRepeats);
+  return rows;
+}
+
+/** Leaves one staged row for each offer, and reports the others. */
+export async function mergeRepeats({ tx, report }: Run): Promise<void> {
+  const rows = await deleteDuplicateRows(tx);
   await tx.execute(partProducts);
 
   const fileOf = (tableNumber: number) => report.files[tableNumber]?.file ?? '';

@@ -1,10 +1,10 @@
 import { unitPriceOf } from '@grocery/core/catalog/unit-price';
 import { identify } from '../rows/identity';
-import { lexiconColumns } from '../rows/kinds';
+import { computeLexiconColumns, type LexiconCache } from '../rows/kinds';
 import type { StatedOffer } from '../rows/offer';
 import type { Source } from '../sources';
 
-/** The columns of `offers` that come from a file, in the order of `stagedRow`. */
+/** The columns of `offers` that come from a file, in the order of `formatStagedRow`. */
 export const fileColumns = [
   ...['id', 'store_id', 'source_id', 'flyer_id', 'product_id'],
   ...['name', 'brand', 'feed_category', 'feed_themes', 'keywords', 'barcode', 'image_url'],
@@ -38,11 +38,15 @@ interface Origin {
   line: number;
 }
 
-/** An offer as one line of COPY's text format. */
-export function stagedRow(offer: StatedOffer, origin: Origin): string {
+/** Formats an offer as one line of COPY's text format. */
+export function formatStagedRow(
+  offer: StatedOffer,
+  origin: Origin,
+  lexiconCache: LexiconCache,
+): string {
   const { store, id: sourceId } = origin.source;
   const { id, productId, variant } = identify(offer, store.id, sourceId);
-  const { kinds, category, themes, search } = lexiconColumns(offer, store);
+  const { kinds, category, themes, search } = computeLexiconColumns(offer, store, lexiconCache);
   const { unit, unitPrice } = unitPriceOf(offer);
   const { pricedPer, size, validFrom, validTo } = offer;
   const cells = [

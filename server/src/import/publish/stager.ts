@@ -1,15 +1,17 @@
+import { Memo } from '@grocery/core/memo';
 import { Row, type Layout } from '../columns/table';
 import type { Line } from '../files/sheet';
 import type { ImportOptions } from '../options';
 import { webAddress } from '../pictures/address';
 import type { FileReport, SkippedRow } from '../report';
+import type { LexiconCache } from '../rows/kinds';
 import { readRow, type RowRules } from '../rows/offer';
 import { Skip } from '../rows/skip';
 import { styleOf } from '../rows/style';
 import type { Survey } from '../rows/survey';
 import { Sources, type Source } from '../sources';
 import type { OpenStore } from '../stores/open';
-import { stagedRow } from './staged-row';
+import { formatStagedRow } from './staged-row';
 
 /** All that is needed to read one table's lines, as plain data that can be sent to a thread. */
 export interface StagingJob {
@@ -33,9 +35,13 @@ export interface StagedBatch {
 
 export const sampleSize = 5;
 
+/** A table of several stores lists the same branded products in each of them. */
+const lexiconCacheSize = 60_000;
+
 export function createStager(job: StagingJob): (lines: Line[]) => StagedBatch {
   const { layout, options, flyerId, tableNumber } = job;
   const sources = new Sources(options);
+  const lexiconCache: LexiconCache = new Memo(lexiconCacheSize);
   const readers = new Map(
     [...job.stores].map(([text, { store, pictures }]) => [
       text,
@@ -61,7 +67,11 @@ export function createStager(job: StagingJob): (lines: Line[]) => StagedBatch {
       const source = sources.of(store, offer.isDated);
       const imageUrl = webAddress(offer.image) ?? pictures.get(offer.image) ?? null;
       batch.sources.add(source);
-      batch.text += stagedRow(offer, { source, flyerId, imageUrl, tableNumber, line });
+      batch.text += formatStagedRow(
+        offer,
+        { source, flyerId, imageUrl, tableNumber, line },
+        lexiconCache,
+      );
     }
   }
 

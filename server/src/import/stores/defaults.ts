@@ -33,17 +33,23 @@ const markets = [
   { locale: 'ja-JP', currency: 'JPY', timeZone: 'Asia/Tokyo' },
 ];
 
-/** Croatian by its headers, or else the language in which the lexicon knows more of the names. */
-function languageOf(names: string[], nameHeader: string): string | undefined {
+/** Detects the language by the headers, then by the currency, then by the names that the lexicon knows. */
+function detectLanguage(
+  names: string[],
+  nameHeader: string,
+  currencies: readonly string[],
+): string | undefined {
   if (/^naziv/i.test(nameHeader)) return 'hr';
-  const known = (locale: string) =>
+  // This saves building the German lexicon.
+  if (currencies.includes('GBP') || currencies.includes('USD')) return 'en';
+  const countKnownNames = (locale: string) =>
     names.filter(
       (name) =>
         classify({ name, brand: null, keywords: [], category: null }, locale).kinds.length > 0,
     ).length;
-  const lead = known('de-DE') - known('en-GB');
-  if (lead === 0) return undefined;
-  return lead > 0 ? 'de' : 'en';
+  const difference = countKnownNames('de-DE') - countKnownNames('en-GB');
+  if (difference === 0) return undefined;
+  return difference > 0 ? 'de' : 'en';
 }
 
 /**
@@ -58,12 +64,8 @@ export function chooseSettings(
   const [commonest] = file.clues.flatMap(({ signs }) => [...signs]).sort((a, b) => b[1] - a[1]);
   const currencies = given.currency ? [given.currency] : currenciesOf(commonest?.[0] ?? '');
   const region = given.locale && new Intl.Locale(given.locale).maximize().region;
-  const language = given.locale
-    ? undefined
-    : languageOf(
-        file.clues.flatMap(({ someNames }) => someNames),
-        file.nameHeader,
-      );
+  const names = file.clues.flatMap(({ someNames }) => someNames);
+  const language = given.locale ? undefined : detectLanguage(names, file.nameHeader, currencies);
 
   const inRegion = ({ locale }: StoreSettings) => !region || locale.endsWith(`-${region}`);
   const tests: ((market: StoreSettings) => boolean)[] = [
