@@ -1,4 +1,5 @@
 import type { Day } from '@grocery/core/catalog/day';
+import { convertToDisplayPrice, getDisplayUnit } from '@grocery/core/catalog/display-unit';
 import { type Amount, formatAmount, type Measure } from '@grocery/core/catalog/measure';
 import { formatMoney, type Money } from '@grocery/core/catalog/money';
 import { Memo } from '@grocery/core/memo';
@@ -27,8 +28,11 @@ export function useFormats() {
   const money = (amount: Money, currency: string) => formatMoney(amount, currency, locale);
   return {
     money,
-    unitPrice: (amount: Money, measure: Measure, currency: string) =>
-      t(`common.per.${measure}`, { price: money(amount, currency) }),
+    unitPrice: (amount: Money, measure: Measure, currency: string) => {
+      const unit = getDisplayUnit(measure, locale);
+      const price = money(convertToDisplayPrice(amount, unit), currency);
+      return t(`common.per.${unit.name}`, { price });
+    },
     amount: (amount: Amount) =>
       amount.measure === 'piece'
         ? t('common.pieces', { count: amount.value })

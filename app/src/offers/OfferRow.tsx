@@ -1,5 +1,6 @@
 import { dayIn } from '@grocery/core/catalog/day';
 import { dealOf } from '@grocery/core/catalog/deal';
+import { convertToDisplayPrice, getDisplayUnit } from '@grocery/core/catalog/display-unit';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,9 +28,15 @@ interface Props {
 
 const pictureSize = 76;
 
+/** True for goods sold by weight whose displayed unit price would only repeat `price`. */
+function isPricedPerDisplayUnit({ pricedPer, price, unit, unitPrice }: Offer, locale: string) {
+  if (pricedPer === null || unitPrice === null) return false;
+  return convertToDisplayPrice(unitPrice, getDisplayUnit(unit, locale)) === price;
+}
+
 /** An offer in a list. A tap opens it, and the round button saves it. */
 export const OfferRow = memo(function OfferRow({ offer, now, isNew }: Props) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const openOffer = useOpenOffer();
   const packWording = usePackWording();
   const validityWording = useValidityWording();
@@ -39,7 +46,7 @@ export const OfferRow = memo(function OfferRow({ offer, now, isNew }: Props) {
 
   const today = dayIn(store.timeZone, now);
   const deal = dealOf(offer, today);
-  const repeatsPrice = offer.pricedPer !== null && offer.unitPrice === offer.price;
+  const repeatsPrice = isPricedPerDisplayUnit(offer, i18n.language);
   const pack = packWording(repeatsPrice ? { ...offer, unitPrice: null } : offer, store.currency);
   return (
     <View style={styles.row}>

@@ -13,7 +13,7 @@ export function Cost({
   return (
     <View style={styles.cost}>
       {estimated && (
-        <Text variant="tag" colour="detail" style={styles.about}>
+        <Text variant="tag" colour="detail">
           {t('trip.about')}
         </Text>
       )}
@@ -22,4 +22,4 @@ export function Cost({
   );
 }
 
-const styles = StyleSheet.create({ cost: { alignItems: 'flex-end' }, about: { marginBottom: -4 } });
+const styles = StyleSheet.create({ cost: { alignItems: 'flex-end' } });

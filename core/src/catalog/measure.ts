@@ -32,7 +32,9 @@ export function formatAmount(amount: Amount, locale: string): string {
   );
   if (amount.measure === 'piece') return format.format(amount.value);
   const [symbol, size] = shownUnit(amount, locale);
-  return `${format.format(amount.value / size)} ${symbol}`;
+  const value = amount.value / size;
+  const isRounded = (symbol === 'g' || symbol === 'ml') && value >= 100;
+  return `${format.format(isRounded ? Math.round(value) : value)} ${symbol}`;
 }
 
 /** What a price by weight is for, to follow a slash: "kg", "100 g" or "lb", as the store states it. */

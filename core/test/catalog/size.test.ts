@@ -183,6 +183,7 @@ describe('a unit price', () => {
 
 test.each([
   [kg(0.5), 'en-GB', '500 g'],
+  [kg(0.56699), 'en-GB', '567 g'],
   [litres(1.5), 'de-DE', '1,5 l'],
   [kg(0.453592), 'en-US', '1 lb'],
   [litres(0.354882), 'en-US', '12 fl oz'],

@@ -23,7 +23,13 @@ export const common: typeof english = {
   quantityOf: 'Menge von {{name}}',
   more: 'Mehr {{name}}',
   fewer: 'Weniger {{name}}',
-  per: { kg: '{{price}}/kg', l: '{{price}}/l', piece: '{{price}}/Stück' },
+  per: {
+    kg: '{{price}}/kg',
+    l: '{{price}}/l',
+    lb: '{{price}}/lb',
+    qt: '{{price}}/qt',
+    piece: '{{price}}/Stück',
+  },
   pieces_one: '{{count}} Stück',
   pieces_other: '{{count}} Stück',
 };

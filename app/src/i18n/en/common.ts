@@ -15,7 +15,13 @@ export const common = {
   quantityOf: 'Quantity of {{name}}',
   more: 'More {{name}}',
   fewer: 'Less {{name}}',
-  per: { kg: '{{price}}/kg', l: '{{price}}/l', piece: '{{price}} each' },
+  per: {
+    kg: '{{price}}/kg',
+    l: '{{price}}/l',
+    lb: '{{price}}/lb',
+    qt: '{{price}}/qt',
+    piece: '{{price}} each',
+  },
   pieces_one: '{{count}} piece',
   pieces_other: '{{count}} pieces',
 };

@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** One stop of the trip: her term, and under it what the store has. */
+/** A basket term with the store's offer in `children`. Without an offer, it is a single row. */
 export function ItemSection({
   item: { term, quantity },
   stocked,
@@ -27,8 +27,8 @@ export function ItemSection({
     ? { backgroundColor: colours.action, borderColor: colours.action }
     : { borderColor: colours.outline };
   return (
-    <View role="group" aria-label={term} style={styles.section}>
-      <Row wrap>
+    <View role="group" aria-label={term} style={[styles.section, !children && styles.singleRow]}>
+      <Row wrap style={styles.shrink}>
         <Row style={styles.shrink}>
           <View style={[styles.stop, stop]} />
           <Text role="heading" variant="strong" style={styles.shrink}>
@@ -47,6 +47,7 @@ export function ItemSection({
 
 const styles = StyleSheet.create({
   section: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
+  singleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stop: { width: 14, height: 14, borderWidth: 3, borderRadius: radius.pill },
   actions: { justifyContent: 'flex-end' },
   shrink: { flexShrink: 1, minWidth: 0 },

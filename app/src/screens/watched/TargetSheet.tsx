@@ -1,3 +1,8 @@
+import {
+  convertToDisplayPrice,
+  convertToStoredPrice,
+  getDisplayUnit,
+} from '@grocery/core/catalog/display-unit';
 import type { Measure } from '@grocery/core/catalog/measure';
 import { readTypedMoney, typedMoneyText } from '@grocery/core/catalog/money';
 import type { WatchedItem } from '@grocery/core/shopper/records';
@@ -23,9 +28,15 @@ const examplePrice = 399;
 export function TargetSheet({ item: { id, target }, currency, measure, onClose }: Props) {
   const { t, i18n } = useTranslation();
   const { change } = useWatchedActions();
-  const asTyped = (price: number) => typedMoneyText(price, currency, i18n.language);
+  const formatPriceInput = (price: number) => typedMoneyText(price, currency, i18n.language);
+  const unit = getDisplayUnit(measure, i18n.language);
+  const initialPrice =
+    target?.per === 'unit' ? convertToDisplayPrice(target.price, unit) : target?.price;
   const form = useForm({
-    defaultValues: { text: target ? asTyped(target.price) : '', per: target?.per ?? 'pack' },
+    defaultValues: {
+      text: initialPrice ? formatPriceInput(initialPrice) : '',
+      per: target?.per ?? 'pack',
+    },
   });
   const {
     control,
@@ -41,11 +52,13 @@ export function TargetSheet({ item: { id, target }, currency, measure, onClose }
   const save = () =>
     void form.handleSubmit((typed) => {
       const price = readTypedMoney(typed.text, currency);
-      if (price) finish({ price, per: typed.per });
+      if (price && typed.per === 'unit')
+        finish({ price: convertToStoredPrice(price, unit), per: 'unit' });
+      else if (price) finish({ price, per: 'pack' });
       else if (typed.text.trim() === '') finish(null);
       else
         form.setError('text', {
-          message: t('watched.targetFault', { example: asTyped(examplePrice) }),
+          message: t('watched.targetFault', { example: formatPriceInput(examplePrice) }),
         });
     })();
 
@@ -69,7 +82,7 @@ export function TargetSheet({ item: { id, target }, currency, measure, onClose }
           onPress={() => setPer('pack')}
         />
         <Chip
-          label={t(`watched.per.${measure}`)}
+          label={t(`watched.per.${unit.name}`)}
           chosen={per === 'unit'}
           onPress={() => setPer('unit')}
         />
