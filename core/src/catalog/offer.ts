@@ -29,9 +29,7 @@ export const offerSchema = z
     promotion: promotionSchema.nullable(),
     priorLow: moneySchema
       .nullable()
-      .describe(
-        'The lowest price in the 30 days before `validFrom`; null with too little history.',
-      ),
+      .describe('The lowest price in the 30 days before `validFrom`; null if none is known.'),
     barcode: z.string().nullable(),
     imageUrl: z.string().nullable(),
     source: z
