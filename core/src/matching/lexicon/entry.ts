@@ -30,7 +30,10 @@ export interface KindEntry {
   en: string;
   /** German names, written like `en`, with Austrian words. Irregular plurals are listed. */
   de: string;
-  /** Brands and product lines that stand for this kind where no word names the product. */
+  /**
+   * Brands and product lines that stand for this kind where no word names the product.
+   * `!Haribo` sells only this kind, so it overrides every other noun in a product's name.
+   */
   brands?: string;
   /** The wider kind. A shopper who writes the parent's name is content with this one. */
   parent?: string;

@@ -8,13 +8,15 @@ export interface Name {
   strength: 'strong' | 'weak' | 'brand' | 'term';
   exact: boolean;
   narrow: boolean;
+  /** A brand that sells only this kind, whatever else the product's name mentions. */
+  exclusive: boolean;
   /** Empty where the name has this sense everywhere. */
   regions: readonly string[];
 }
 
 export function readName(item: string, id: string, isBrand = false): Name {
   const [marked = '', ...regions] = item.split(' @');
-  const text = marked.replace(/^[~?=>]+/, '');
+  const text = marked.replace(/^[~?=>!]+/, '');
   const marks = marked.slice(0, -text.length);
   return {
     text,
@@ -29,6 +31,7 @@ export function readName(item: string, id: string, isBrand = false): Name {
     // A brand of one word has no other number: "Walkers" is not a walker.
     exact: marks.includes('=') || (isBrand && /^[A-Z][a-z']+[se]$/.test(text)),
     narrow: marks.includes('>'),
+    exclusive: marks.includes('!'),
     regions,
   };
 }

@@ -20,10 +20,15 @@ const tinSizes = /ml$|^(?:14\.5|15|15\.25|15\.5|28|29) oz$|^(?:41[015]|42[05]|44
 const spiceJarKg = 0.1;
 const slicedMeatKg = 0.19;
 
+/** German names state a tin's drained weight, whereas fresh packs are multiples of 25 g. */
+function isDrainedWeight(kg: number): boolean {
+  return kg > 0.1 && kg < 1 && Math.round(kg * 1000) % 25 !== 0;
+}
+
 /** How a perishable food is kept: by the name's own words, or else its shelf, or else its size. */
 export function inferForm(
   usual: readonly Form[],
-  { kind, unused, pieces, department }: Named,
+  { kind, unused, pieces, department, dictionary }: Named,
 ): Form | undefined {
   // Dry goods are roasted and ground, and are something else only when they are sold cold.
   if (usual.length === 1 && usual[0] === 'dried') {
@@ -32,6 +37,8 @@ export function inferForm(
     return isCold ? 'cooked' : 'dried';
   }
   const stated = statedForm(unused);
+  // A jar of herbs holds dried ones.
+  if (stated === 'tinned' && kind.lineage.includes('herb')) return 'dried';
   // Fruit that is ready to eat is only ripe.
   if (stated && stated !== 'fresh' && (stated !== 'cooked' || kind.category !== 'fruit'))
     return stated;
@@ -57,7 +64,8 @@ export function inferForm(
     isProduce &&
     !keeps &&
     !stated &&
-    pieces.some(({ cue, last }) => cue === 'size' && tinSizes.test(last.text))
+    (pieces.some(({ cue, last }) => cue === 'size' && tinSizes.test(last.text)) ||
+      (dictionary.language.code === 'de' && isDrainedWeight(kg) && !kind.lineage.includes('salad')))
   )
     return 'tinned';
   return (keeps ?? stated) && usual.includes('fresh') ? 'fresh' : usual[0];

@@ -190,10 +190,13 @@ export function findBrand({ pieces, department }: Phrase): Mention | null {
 }
 
 /** "Fanta Orange" is Fanta, but "Kerrygold Cheddar" is not butter. */
-function isBrandHead(brand: Kind, named: Mention, { department }: Phrase): boolean {
+function isBrandHead(brandMention: Mention, named: Mention, { department }: Phrase): boolean {
+  const brand = brandMention.kind;
   const { kind, name } = named;
   if (isA(kind, brand)) return false;
-  if (isA(brand, kind)) return true;
+  if (isA(brand, kind) || brandMention.name.exclusive) return true;
+  // British shops append "crisps" to tortilla chips too: "Doritos Crisps".
+  if (kind.id === 'crisp' && brand.id === 'tortilla-chip') return true;
   if (isKin(brand, kind) || (kind.role === 'flavour' && isOwnShelf(kind, department))) return false;
   if (isFood(kind.category) && !holds(department, kind.category)) return true;
   // A flavour is singular, so "Campari Tomatoes" are tomatoes.
@@ -254,5 +257,5 @@ export function findHead(phrase: Phrase): Mention | null {
       phrase,
     );
   const brand = findBrand(phrase);
-  return brand && (!named || isBrandHead(brand.kind, named, phrase)) ? brand : named;
+  return brand && (!named || isBrandHead(brand, named, phrase)) ? brand : named;
 }

@@ -43,11 +43,13 @@ function isOnWrongShelf({ kind, head, department, pieces }: Named): boolean {
 }
 
 /** Tea by the litre is a soft drink, cola by the gram is a sweet, and a can of gin is a mixed drink. */
-function hasWrongMeasure({ kind: { category, usual, lineage }, pieces }: Named): boolean {
+function hasWrongMeasure({ kind: { category, usual, lineage, role }, pieces }: Named): boolean {
   const size = statedSize(pieces);
   const has = (pattern: RegExp) => pieces.some(({ last }) => pattern.test(last.text));
   if (lineage.includes('spirit') && has(/^(?:(?:250|275|330|355|440) ml|0\.(?:25|33) l|cans?)$/))
     return true;
+  // Produce and spices are not sold in bottle sizes.
+  if (role === 'flavour' && has(/^(?:0\.\d+ l|\d+ cl)$/)) return true;
   // Broth in a soup tin is soup.
   if (lineage.includes('stock') && has(/^broth$/) && has(/^(?:3[89]\d|[4-6]\d\d) g$/)) return true;
   if (category === 'fruit' && has(/^x$/) && size) return true;

@@ -123,9 +123,12 @@ function markClauses(pieces: Piece[]): Piece[] {
       if (piece.last.text !== ',') clause = 'main';
     }
     if (cue === 'pack' && before?.cue !== 'number' && !piece.last.bound) segment++;
+    // After a cut of meat, "roast" is a raw joint and not a cooking method: "Pork Belly Roast".
+    if (piece.last.text === 'roast' && cue === 'cooked' && named && !pieces[at + 1]?.kind)
+      piece.cue = 'descriptor';
     // Before any noun, these words belong to a brand or a slogan: "All in One", "Made with Love".
     if (
-      (named || (cue !== 'for' && before && !before.cue)) &&
+      (named || (cue !== 'for' && before && (!before.cue || piece.last.text === 'mit'))) &&
       (cue === 'with' || cue === 'in' || cue === 'for') &&
       after !== 'number'
     )

@@ -4,7 +4,8 @@ import { descriptors } from './descriptors';
 export const cues: Record<Cue, string> = {
   fresh: 'frisch, roh',
   frozen: 'TK, tiefgekühlt, Tiefkühl, gefroren, tiefgefroren',
-  tinned: 'Dose, Konserve, Glas, Abtropfgewicht, ATG, Lake, Salzlake, Aufguss, gezuckert',
+  tinned: `Dose, Konserve, Glas, Abtropfgewicht, ATG, Lake, Salzlake, Aufguss, gezuckert,
+    halbe Frucht, natursüß`,
   dried:
     'getrocknet, gemahlen, gerebelt, gefriergetrocknet, granuliert, geschrotet, kandiert, Streuer',
   pickled: 'eingelegt, fermentiert',

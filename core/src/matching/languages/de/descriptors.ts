@@ -29,7 +29,7 @@ const qualities = `neu, klassisch, Klassik, classic, classico, original, traditi
   vakuumiert, der, die, das, dem, ein, mein, unser, frei von, Rewe, Edeka, Aldi, Lidl, Penny,
   Netto, Kaufland, Billa, Spar, Hofer, Migros, Coop, ja, to go, clever, Budget, Da komm ich her,
   Zurück zum Ursprung, naturale, naturbelassen, grillfertig, bratfertig, im Ganzen, Obstblüten,
-  Kristall, Zuschnitte, Abschnitte, Wahl`;
+  Kristall, Zuschnitte, Abschnitte, Wahl, Deutsche See`;
 
 const origins = `deutsch, Deutschland, österreichisch, Österreich, bayerisch, Allgäuer, Tiroler, steirisch,
   Schweizer, italienisch, Italien, spanisch, Spanien, französisch, griechisch, irisch, holländisch,

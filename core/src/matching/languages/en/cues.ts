@@ -51,8 +51,9 @@ export const cues: Record<Cue, string> = {
     stopper, pourer, coaster, cover, costume, hat, plush, figurine, keyring, magnet, poster, print,
     sticker, decoration, banner, card, game, gift set, hamper, mat, brush, timer, scale, lid, accessory,
     accessories, attachment, adapter, outfit, artificial, wooden, ceramic, silicone, stainless steel`,
-  pack: `pack, pk, packet, multipack, bag, box, bottle, btl, carton, tub, pot, tray, pouch, sachet, tube,
-    case, jug, sleeve, canister, package, pkg, clamshell, sack, container`,
+  pack: `pack, pk, packet, multipack, bag, box, bottle, btl, carton, tub, pot, tray, pouch,
+    sachet, tube, case, jug, sleeve, canister, package, pkg, clamshell, sack, container, chub,
+    brick`,
   loose:
     'each, ea, loose, bunch, bunched, punnet, prepack, prepacked, per, about, approx, approximately, ca, typically, head, net',
   descriptor: descriptors,

@@ -4,13 +4,15 @@ const sizes = `small, medium, large, big, mini, baby, little, petite, giant, jum
   min, minimum, avg, weight, x, s, funsize, assorted, mixed, variety, varieties, selection,
   selected, multi, mega, super, ultra, thin sliced, thin cut`;
 
-const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, cut, halves, portion, strip,
-  stick, baton, floret, spear, tip, heart, leaf, stalk, stem, crown, root, bulb, segment, ring, round,
-  wedge, block, wheel, log, truckle, flake, flaked, kernel, grain, crystal, grated, shredded, shaved,
-  crumbled, minced, crushed, peeled, pitted, trimmed, shelled, blanched, slivered, split, boneless,
-  skinless, bone, bone in, skin, skin on, shell, tail, breast, leg, loin, shoulder, neck, shank, belly, bird, flesh, cap, combo,
-  rump, joint, medallion, filet, side, back, center, centre, top, bottom, lean, rindless, seedless,
-  stoneless, butterflied, deveined, grinder, mill, shaker, refill, squeezy, squeeze, resealable`;
+const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, cut, halves,
+  portion, strip, stick, baton, floret, spear, tip, heart, leaf, stalk, stem, crown, root, bulb,
+  segment, ring, round, wedge, block, wheel, log, truckle, flake, flaked, kernel, grain, crystal,
+  grated, shredded, shaved, crumbled, minced, crushed, peeled, pitted, trimmed, shelled, blanched,
+  slivered, split, boneless, skinless, bone, bone in, skin, skin on, shell, tail, breast, leg,
+  loin, shoulder, neck, shank, belly, bird, flesh, cap, combo, rump, joint, medallion, filet,
+  side, back, center, centre, top, bottom, lean, rindless, seedless, stoneless, butterflied,
+  deveined, grinder, mill, shaker, refill, squeezy, squeeze, resealable, skin off, tail off,
+  tail on, rind on, rind off, midloin, frenched`;
 
 const colours = `red, green, yellow, white, black, brown, blue, purple, pink, golden, gold, ruby, silver, dark,
   light, rainbow, blush, amber, clear, cloudy, tricolore, bianco, blanco, rosso`;
@@ -41,7 +43,7 @@ const qualities = `new, classic, original, traditional, natural, naturally, pure
   some pulp, high pulp, lots of pulp, extra pulp, individually wrapped, cold water, on the bottom,
   on the go, for one, for two, natural juices, water added, with rib meat, upside down, fragrant,
   nutty, peppery, tangy, earthy, delicate, versatile, mellow, bold, any, product of,
-  no antibiotics, robust`;
+  no antibiotics, robust, color added, danish style`;
 
 const origins = `british, english, scottish, welsh, irish, cornish, jersey, yorkshire, french, italian, spanish,
   greek, dutch, german, swiss, polish, european, american, canadian, australian, aussie, tasmanian,

@@ -91,6 +91,8 @@ export const baking: Aisle = {
       de: 'Zuckerstreusel, Schokostreusel, Streudekor, Zuckerperlen, ~Streusel',
       parent: 'cake-decoration',
       role: 'ingredient',
+      plain: true,
+      madeOf: ['chocolate', 'sugar', 'cake'],
     },
     icing: {
       en: 'icing, frosting, buttercream, writing icing',

@@ -112,7 +112,7 @@ export const biscuits: Aisle = {
     'cereal-bar': {
       en: 'cereal bars, granola bars, muesli bars, oat bars, breakfast bars, chewy bars',
       de: 'Müsliriegel, Getreideriegel, Haferriegel, Cerealienriegel',
-      brands: 'Nature Valley, Corny, Rice Krispies Treats, Fibre One, Fiber One, LCMs, Brunch Bar',
+      brands: 'Nature Valley, Corny, Rice Krispies Treats, !Fibre One, Fiber One, LCMs, Brunch Bar',
       parent: 'snack-bar',
     },
     'protein-bar': {

@@ -7,7 +7,7 @@ export const cereals: Aisle = {
       en: 'cereal, breakfast cereal, honey hoops, choco hoops, multigrain hoops, honey nut flakes, wheat flakes',
       de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes, Haferfleks',
       brands:
-        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips, Rice Chex, Corn Chex, Crunchy Nut",
+        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips, Rice Chex, Corn Chex, Crunchy Nut, Cocoa Pebbles, Cocoa Puffs",
       forms: ['dried'],
     },
     cornflake: {
@@ -53,7 +53,7 @@ export const cereals: Aisle = {
       parent: 'cereal',
     },
     muesli: {
-      en: 'muesli, bircher muesli, museli',
+      en: 'muesli, bircher muesli, museli, ~bircher',
       de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy, ~Crunchy',
       brands: 'Vitalis Knusper',
       parent: 'cereal',
@@ -82,7 +82,7 @@ export const cereals: Aisle = {
     'toaster-pastry': {
       en: 'toaster pastries, toaster strudel',
       de: 'Toastergebäck',
-      brands: 'Pop-Tarts',
+      brands: '!Pop-Tarts',
       usual: '380 g',
     },
   },

@@ -104,7 +104,7 @@ export const condiments: Aisle = {
       usual: '180 g',
     },
     mayonnaise: {
-      en: 'mayonnaise, mayo',
+      en: 'mayonnaise, mayo, whole egg mayonnaise, whole egg mayo',
       de: 'Mayonnaise, Mayo, Salatmayonnaise, Majonäse',
       role: 'ingredient',
       usual: '450 g',
@@ -176,13 +176,13 @@ export const condiments: Aisle = {
     'mango-chutney': { en: 'mango chutney', de: 'Mangochutney', parent: 'chutney' },
     relish: { en: 'relish, pickle relish', de: 'Relish' },
     'sandwich-pickle': {
-      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle, original pickle @GB",
+      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle, original pickle @GB, >chilli pickle, >mango pickle",
       de: 'Piccalilli',
       brands: 'Branston Pickle',
     },
     gherkin: {
       en: 'gherkins, pickles, dill pickles, cornichons, pickled cucumbers, pickle spears, dill spears, pickle chips, dill chips, bread and butter chips, bread and butter pickles, bread and butter pickle chips',
-      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken, Gurkensticks',
+      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken, Gurkensticks, Burgergurken, Sandwichgurken',
       role: 'ingredient',
       usual: '500 g',
       icon: 'cucumber',

@@ -19,7 +19,7 @@ export const confectionery: Aisle = {
       en: 'chocolate, chocolate block, block chocolate, ~choc',
       de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko, Schoggi',
       brands:
-        "Milka, Cadbury, Lindt, Ritter Sport, Hershey's, Toblerone, Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's",
+        "Milka, Cadbury, Lindt, !Ritter Sport, Hershey's, Toblerone, !Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, !Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's",
       role: 'ingredient',
       usual: '100 g',
       icon: 'chocolate-bar',
@@ -104,23 +104,23 @@ export const confectionery: Aisle = {
       icon: 'christmas-tree',
     },
     gummy: {
-      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies, >hard gums, >midget gems, ~=gums',
-      de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären',
+      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies, >hard gums, >midget gems, ~=gums, >bubblegum bottles',
+      de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären, >Geleebananen, >Geleefrüchte',
       brands:
-        "Haribo, Trolli, Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",
+        "!Haribo, !Trolli, !Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",
       parent: 'sweet',
     },
     'jelly-bean': {
       en: 'jelly beans',
       de: 'Geleebohnen',
-      brands: 'Jelly Belly, Mike and Ike',
+      brands: '!Jelly Belly, Mike and Ike',
       parent: 'sweet',
     },
     'chewy-sweet': {
       en: 'chewy sweets, chewy candy, fruit chews, taffy, candy corn',
       de: 'Kaubonbons, Kaudragees',
       brands:
-        'Skittles, Starburst, Maoam, Mamba, Fruittella, Hi-Chew, Airheads, Tootsie Roll, Fritt',
+        'Skittles, Starburst, !Maoam, Mamba, !Fruittella, Hi-Chew, Airheads, Tootsie Roll, Fritt',
       parent: 'sweet',
     },
     'boiled-sweet': {
@@ -138,7 +138,7 @@ export const confectionery: Aisle = {
     },
     liquorice: {
       en: 'liquorice, licorice, allsorts',
-      de: 'Lakritz, Lakritze, Lakritzschnecken',
+      de: 'Lakritz, Lakritze, Lakritzschnecken, Lakritzkonfekt',
       brands: 'Twizzlers, Red Vines',
       parent: 'sweet',
       role: 'ingredient',
@@ -195,7 +195,7 @@ export const confectionery: Aisle = {
     'breath-mint': {
       en: 'breath mints, mint sweets, mint imperials, strong mints, sugar free mints, humbugs, softmints',
       de: 'Pfefferminzbonbons, Minzbonbons, Minzpastillen',
-      brands: 'Tic Tac, Mentos, Trebor, Altoids, Ice Breakers, Vivil, Minties',
+      brands: '!Tic Tac, Mentos, Trebor, Altoids, Ice Breakers, Vivil, Minties',
       parent: 'sweet',
       usual: '50 g',
     },

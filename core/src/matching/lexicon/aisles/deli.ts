@@ -67,7 +67,7 @@ export const deli: Aisle = {
       parent: 'deli-salad',
     },
     'egg-salad': {
-      en: 'egg salad, egg mayonnaise, egg mayo',
+      en: 'egg salad, =egg mayonnaise, =egg mayo',
       de: 'Eiersalat, Eiaufstrich',
       parent: 'deli-salad',
     },
@@ -107,7 +107,7 @@ export const deli: Aisle = {
     'lunch-kit': {
       en: 'lunch kit, cracker stackers',
       de: 'Pausensnack',
-      brands: 'Lunchables, Lunchable',
+      brands: '!Lunchables, Lunchable',
       themes: ['lunchbox'],
       icon: 'bento-box',
     },

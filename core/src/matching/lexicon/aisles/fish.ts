@@ -123,7 +123,7 @@ export const fish: Aisle = {
     },
     herring: {
       en: 'herring, >kippers, >rollmops',
-      de: 'Hering, Heringsfilet, >Matjes, >Matjesfilet, >Rollmops, >Rollmöpse, >Brathering, >Bückling',
+      de: 'Hering, Heringsfilet, >Matjes, >Matjesfilet, >Rollmops, >Rollmöpse, >Brathering, >Bückling, Filets vom Hering',
       parent: 'fish',
       plain: false,
       usual: '200 g',

@@ -56,7 +56,7 @@ export const frozenFood: Aisle = {
       icon: 'potato',
     },
     croquette: {
-      en: 'croquettes, potato croquettes, >tater tots, >potato gems, >potato waffles, >potato smiles, >potato puffs, >potato shapes',
+      en: 'croquettes, potato croquettes, >tater tots, >potato gems, >potato waffles, >potato smiles, >potato puffs, >potato shapes, >hash brown waffles',
       de: 'Kroketten, Herzoginkartoffeln, Kartoffeltaschen',
       icon: 'potato',
     },
@@ -111,7 +111,7 @@ export const frozenFood: Aisle = {
       en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae',
       de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato, Glace',
       brands:
-        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Langnese, Edy's, Connoisseur, Streets, Eskimo @AT, Turkey Hill, Dreyer's @US, Mackie's, Kelly's Cornish",
+        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Edy's, Connoisseur, Streets, Eskimo @AT, Turkey Hill, Dreyer's @US, Mackie's, Kelly's Cornish",
       usual: '900 ml',
       icon: 'ice-cream',
     },

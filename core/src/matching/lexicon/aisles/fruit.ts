@@ -269,8 +269,8 @@ export const fruit: Aisle = {
     },
     rhubarb: { en: 'rhubarb', de: 'Rhabarber', usual: '500 g', icon: 'leafy-green' },
     'fruit-salad': {
-      en: 'fruit salad, fruit platter, fruit tray, fruit medley, cut fruit, fruit salad mix',
-      de: 'Obstsalat, Fruchtsalat, Obstbecher, Schnittobst',
+      en: 'fruit salad, fruit platter, fruit tray, fruit medley, fruit salad mix, =cut fruit',
+      de: 'Obstsalat, Fruchtsalat, Obstbecher, =Schnittobst',
       role: 'product',
       plain: false,
       usual: '300 g',

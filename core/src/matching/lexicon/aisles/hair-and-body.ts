@@ -116,7 +116,7 @@ export const hairAndBody: Aisle = {
     'hand-cream': {
       en: 'hand cream, hand lotion',
       de: 'Handcreme, Handbalsam',
-      brands: "Kamill, O'Keeffe's",
+      brands: "O'Keeffe's, =Kamill",
       usual: '75 ml',
     },
     'foot-cream': {

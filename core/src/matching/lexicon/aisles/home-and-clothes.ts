@@ -64,7 +64,7 @@ export const homeAndClothes: Aisle = {
       icon: 'basket',
     },
     'waste-bin': {
-      en: 'waste bin, pedal bin, trash can, garbage can, mop bucket',
+      en: 'waste bin, pedal bin, trash can, garbage can, mop bucket, >compost bin',
       de: 'Mülleimer, Abfalleimer, Treteimer, Putzeimer, Mistkübel',
       icon: 'wastebasket',
     },

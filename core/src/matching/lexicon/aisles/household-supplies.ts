@@ -14,6 +14,7 @@ export const householdSupplies: Aisle = {
       en: 'moist toilet tissue, flushable wipes, toilet wipes, toilet tissue wipes, washlets',
       de: 'feuchtes Toilettenpapier, Toilettenpapier feucht, feuchte Toilettentücher',
       usual: '40 piece',
+      brands: 'Hakle Feucht',
     },
     'kitchen-roll': {
       en: 'kitchen roll, paper towels, kitchen towel @GB @IE @AU, kitchen paper, household towels',
@@ -185,7 +186,7 @@ export const householdSupplies: Aisle = {
       icon: 'fire',
     },
     charcoal: {
-      en: 'charcoal, briquettes, briquets, lumpwood',
+      en: '~charcoal, briquettes, briquets, lumpwood, lump charcoal, lumpwood charcoal, charcoal briquettes, charcoal briquets, bbq charcoal',
       de: 'Grillkohle, Holzkohle, Briketts, Grillbriketts',
       brands: 'Kingsford, Heat Beads',
       usual: '3 kg',
@@ -207,8 +208,8 @@ export const householdSupplies: Aisle = {
       icon: 'wood',
     },
     'gas-cylinder': {
-      en: 'gas cylinder, gas cartridge, propane, butane, CO2 cylinder',
-      de: 'Gasflasche, Gaskartusche, CO2-Zylinder, Propangas',
+      en: 'gas cylinder, gas cartridge, >propane, >butane, >CO2 cylinder',
+      de: 'Gasflasche, Gaskartusche, >CO2-Zylinder, >Propangas',
       icon: 'fire',
     },
     'smoking-chip': {

@@ -82,9 +82,17 @@ export const laundryAndDishes: Aisle = {
       brands: 'Fairy, Dawn, Pril, Morning Fresh',
       usual: '500 ml',
     },
-    'dishwasher-detergent': {
-      en: 'dishwasher detergent, dishwasher powder, dishwasher gel',
-      de: 'Geschirrreiniger, Spülmaschinenpulver, Geschirrspülpulver',
+    'dishwasher-detergent': { en: 'dishwasher detergent', de: 'Geschirrreiniger', usual: '1 kg' },
+    'dishwasher-gel': {
+      en: 'dishwasher gel',
+      de: 'Spülmaschinengel',
+      parent: 'dishwasher-detergent',
+      usual: '1 l',
+    },
+    'dishwasher-powder': {
+      en: 'dishwasher powder, dishwashing powder',
+      de: 'Spülmaschinenpulver, Geschirrspülpulver',
+      parent: 'dishwasher-detergent',
       usual: '1 kg',
     },
     'dishwasher-tablet': {

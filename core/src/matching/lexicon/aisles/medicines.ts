@@ -41,7 +41,7 @@ export const medicines: Aisle = {
     'cough-drop': {
       en: 'cough drops, cough sweets, lozenges, throat drops',
       de: 'Hustenbonbons, Halsbonbons, Halstabletten, Hustenzuckerl, Kräuterbonbons',
-      brands: "Strepsils, Halls, Ricola, Fisherman's Friend, Em-eukal, Lockets",
+      brands: "Strepsils, Halls, !Ricola, !Fisherman's Friend, !Em-eukal, Lockets",
     },
     'nasal-spray': {
       en: 'nasal spray, nose spray',

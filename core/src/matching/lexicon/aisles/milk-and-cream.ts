@@ -73,7 +73,7 @@ export const milkAndCream: Aisle = {
     'flavoured-milk': {
       en: 'flavoured milk, flavored milk, milkshake, milk shake, milk drink, vanilla milk',
       de: 'Milchmischgetränk, Milchgetränk, Milchdrink, Milchshake, Vanillemilch, Fruchtmilch',
-      brands: 'Yazoo, Frijj, Müllermilch, Big M',
+      brands: 'Yazoo, Frijj, !Müllermilch, Big M',
       usual: '500 ml',
       icon: 'cup-with-straw',
     },
@@ -205,7 +205,7 @@ export const milkAndCream: Aisle = {
       parent: 'cream',
     },
     'whipped-cream': {
-      en: 'whipped cream, squirty cream, spray cream, aerosol cream, whipped topping, whipped dairy topping',
+      en: 'whipped cream, squirty cream, spray cream, aerosol cream, whipped topping, whipped dairy topping, cream spray',
       de: 'Sprühsahne, Sprühobers, Sprühschlagobers',
       brands: 'Cool Whip, Reddi-wip',
       usual: '250 g',

@@ -140,7 +140,8 @@ export const pastaAndNoodles: Aisle = {
     'instant-noodle': {
       en: 'instant noodles, ramen, ramen noodles, cup noodles, noodle cup, noodle pot, noodle bowl, ramyun, mi goreng, ramen noodle soup, 2 minute noodles',
       de: 'Instantnudeln, Ramen, Nudelsnack, Cup Nudeln',
-      brands: 'Pot Noodle, Super Noodles, Maruchan, Indomie, Nongshim, Buldak',
+      brands:
+        '!Pot Noodle, !Super Noodles, Maruchan, Indomie, Nongshim, Buldak, !YumYum @DE @AT @CH, !=Naked Noodle',
       parent: 'noodle',
       role: 'product',
       plain: false,

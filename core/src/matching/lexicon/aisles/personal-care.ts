@@ -57,7 +57,7 @@ export const personalCare: Aisle = {
     },
     'razor-blade': {
       en: 'razor blades, blade refills, razor refills, razor cartridges',
-      de: 'Rasierklingen, Ersatzklingen, Klingen',
+      de: 'Rasierklingen, Ersatzklingen, =Klingen',
       usual: '4 piece',
       icon: 'razor',
     },

@@ -42,7 +42,11 @@ export const pulses: Aisle = {
       de: 'Augenbohnen',
       parent: 'bean',
     },
-    'mung-bean': { en: 'mung beans, moong dal', de: 'Mungbohnen, Mungobohnen', parent: 'bean' },
+    'mung-bean': {
+      en: 'mung beans, moong dal, mung dal',
+      de: 'Mungbohnen, Mungobohnen',
+      parent: 'bean',
+    },
     'adzuki-bean': { en: 'adzuki beans, aduki beans', de: 'Adzukibohnen', parent: 'bean' },
     soybean: {
       en: 'soybeans, soya beans, soya, soy',

@@ -74,13 +74,13 @@ export const redMeat: Aisle = {
       parent: 'meat',
     },
     'beef-mince': {
-      en: 'beef mince, minced beef, ground beef, steak mince, minced steak, ground chuck, ground sirloin, ground round, hamburger meat, ground angus beef, beef steak mince, beef lean mince',
+      en: 'beef mince, minced beef, ground beef, steak mince, minced steak, ground chuck, ground sirloin, ground round, hamburger meat, ground angus beef, beef steak mince, beef lean mince, ground beef chuck, ground beef roll, ground beef loaf, ground beef sirloin, ground beef round',
       de: 'Rinderhackfleisch, Rinderhack, Rinderfaschiertes, Rindsfaschiertes, Hackfleisch vom Rind, Faschiertes vom Rind, Rindergehacktes, Schabefleisch',
       parent: 'beef',
       also: ['mince'],
     },
     'beef-steak': {
-      en: 'beef steak, frying steak, minute steak, sizzle steak, sandwich steak, round steak, cube steak, cubed steak, flat iron steak, blade steak, ranch steak, grilling steak, beef medallion',
+      en: 'beef steak, frying steak, minute steak, sizzle steak, sandwich steak, round steak, cube steak, cubed steak, flat iron steak, blade steak, ranch steak, grilling steak, beef medallion, oyster blade, oyster blade steak',
       de: 'Rindersteak, Rindssteak, Rinderminutensteak, Rindsschnitzel, Rindermedaillon',
       parent: 'beef',
       also: ['steak'],
@@ -114,7 +114,7 @@ export const redMeat: Aisle = {
       parent: 'beef-steak',
     },
     'beef-joint': {
-      en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast',
+      en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast, topside roast, silverside roast',
       de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, >Tafelspitz, >Sauerbraten, Schulterscherzel, falsches Filet',
       parent: 'beef',
       also: ['roasting-joint'],
@@ -238,7 +238,7 @@ export const redMeat: Aisle = {
       also: ['mince'],
     },
     'lamb-chop': {
-      en: 'lamb chops, lamb cutlet, lamb loin chop, forequarter chop, rack of lamb, lamb rack',
+      en: 'lamb chops, lamb cutlet, lamb loin chop, forequarter chop, rack of lamb, lamb rack, forequarter bbq chops, lamb bbq chops',
       de: 'Lammkotelett, Lammkarree, Lammkrone',
       parent: 'lamb',
       also: ['chop'],

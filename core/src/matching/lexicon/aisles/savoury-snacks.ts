@@ -12,7 +12,7 @@ export const savourySnacks: Aisle = {
       en: '=crisps, potato crisps, potato chips, chips @US @CA @AU, kettle chips, kettle cooked chips, ripple chips, wavy chips, hand cooked crisps, crinkle cut crisps',
       de: 'Chips @DE @AT, Kartoffelchips, Kesselchips, Stapelchips, Riffelchips',
       brands:
-        "Pringles, Walkers, Lay's, Ruffles, McCoy's, Tyrrells, Seabrook, Smith's, Red Rock Deli, Cape Cod, Miss Vickie's, Utz, Herr's, Old Dutch, Popchips, funny-frisch, Chipsfrisch, Crunchips, Chio",
+        "!Pringles, Walkers, Lay's, Ruffles, McCoy's, Tyrrells, Seabrook, Smith's, Red Rock Deli, Cape Cod, Miss Vickie's, Utz, Herr's, Old Dutch, Popchips, funny-frisch, Chipsfrisch, Crunchips, Chio",
       parent: 'snack',
       themes: ['party'],
     },
@@ -51,7 +51,7 @@ export const savourySnacks: Aisle = {
     'cheese-puff': {
       en: 'cheese puffs, cheese curls, cheese balls, cheesy puffs',
       de: 'Käseflips, Käsebällchen',
-      brands: "Cheetos, Wotsits, Quavers, Twisties, Cheezels, Cheezies, Pirate's Booty",
+      brands: "Cheetos, Quavers, Twisties, Cheezels, Cheezies, Pirate's Booty, Wotsits",
       parent: 'corn-snack',
     },
     'peanut-puff': {

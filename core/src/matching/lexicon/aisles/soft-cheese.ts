@@ -111,7 +111,7 @@ export const softCheese: Aisle = {
     cotija: { en: 'cotija, cotija cheese', de: 'Cotija', parent: 'cheese' },
     'oaxaca-cheese': { en: 'oaxaca cheese, queso oaxaca', de: 'Oaxaca Käse', parent: 'cheese' },
     'cream-cheese': {
-      en: 'cream cheese, soft cheese @GB, cream cheese spread, neufchâtel, neufchâtel cheese',
+      en: 'cream cheese, soft cheese @GB, cream cheese spread, neufchâtel, neufchâtel cheese, whipped cream cheese, whipped cream cheese spread, spreadable cream cheese',
       de: 'Frischkäse, Doppelrahmfrischkäse, Frischkäsezubereitung, Frischkäseaufstrich',
       brands: 'Philadelphia, Boursin, Almette, Exquisa, Bresso, Buko, Miree, Gervais, Kiri',
       plain: true,
@@ -119,7 +119,7 @@ export const softCheese: Aisle = {
       madeOf: ['milk', 'cream', 'yogurt', 'buttermilk', 'cheese'],
     },
     'cottage-cheese': {
-      en: 'cottage cheese',
+      en: 'cottage cheese, creamed cottage cheese, cheese cottage',
       de: 'Hüttenkäse, körniger Frischkäse, Cottage Cheese',
       madeOf: ['milk', 'cream'],
       usual: '300 g',

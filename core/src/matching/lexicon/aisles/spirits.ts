@@ -63,7 +63,7 @@ export const spirits: Aisle = {
     },
     schnapps: {
       en: 'schnapps, >grappa, >aquavit, >fruit brandy',
-      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa, >Obstwasser',
+      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa, =>Obstwasser',
       parent: 'spirit',
       plain: false,
     },
@@ -75,7 +75,7 @@ export const spirits: Aisle = {
     },
     liqueur: {
       en: 'liqueur',
-      de: 'Likör',
+      de: 'Likör, Liqueur',
       brands:
         'Malibu, Southern Comfort, Chambord, Licor 43, Berentzen, Kleiner Feigling, Passoã, Fireball',
       parent: 'spirit',

@@ -7,6 +7,7 @@ export const spreadsAndSyrups: Aisle = {
       en: 'jam, conserve, =preserves, jelly @US @CA, fruit spread',
       de: 'Marmelade, Konfitüre, Fruchtaufstrich, >Gelee',
       role: 'ingredient',
+      brands: 'Schwartau Extra, Schwartau Samt, St Dalfour',
     },
     'strawberry-jam': {
       en: 'strawberry jam, strawberry conserve, strawberry preserves, strawberry jelly @US @CA, strawberry fruit spread',
@@ -54,6 +55,7 @@ export const spreadsAndSyrups: Aisle = {
       plain: true,
       madeOf: ['orange', 'herb', 'chestnut', 'lime'],
       icon: 'honey-pot',
+      brands: 'Flotte Biene',
     },
     'manuka-honey': { en: 'manuka honey', de: 'Manukahonig', parent: 'honey', usual: '250 g' },
     'nut-butter': {

@@ -16,7 +16,7 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'pencil',
     },
     notebook: {
-      en: 'notebook, notepad, exercise book, >sticky notes, refill pad',
+      en: 'notebook, notepad, exercise book, >sticky notes, A4 refill pad',
       de: 'Notizbuch, Notizblock, Schulheft, Collegeblock, Haftnotizen',
       brands: 'Post-it',
       icon: 'notebook',
@@ -28,7 +28,7 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'page-facing-up',
     },
     envelope: {
-      en: 'envelopes',
+      en: '~envelopes',
       de: 'Briefumschläge, Briefumschlag, Kuverts, Versandtaschen',
       usual: '25 piece',
       icon: 'envelope',
@@ -48,7 +48,7 @@ export const stationeryAndLeisure: Aisle = {
     },
     'office-supply': {
       en: 'stationery, office supplies, school supplies, >scissors, >stapler, >paper clips, >ring binder, >folders, >eraser, >ruler, >calculator, >pencil case',
-      de: 'Schreibwaren, Bürobedarf, >Schere, >Ordner, >Locher, >Radiergummi, >Lineal, >Taschenrechner',
+      de: 'Schreibwaren, Bürobedarf, >Ordner, >Locher, >Radiergummi, >Lineal, >Taschenrechner, =>Schere',
       icon: 'paperclip',
     },
     'craft-supply': {
@@ -68,10 +68,11 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'credit-card',
     },
     'gift-wrap': {
-      en: 'gift wrap, wrapping paper, gift bag, tissue paper, roll wrap, gift tags',
-      de: 'Geschenkpapier, Geschenktüte, Geschenkband',
+      en: 'gift wrap, wrapping paper, tissue paper, roll wrap',
+      de: 'Geschenkpapier',
       icon: 'wrapped-gift',
     },
+    'gift-bag': { en: 'gift bag, >gift tags', de: 'Geschenktüte, >Geschenkband' },
     balloon: {
       en: 'balloons, party decorations, party poppers, ~bunting',
       de: 'Luftballons, Girlande, Luftschlangen',
@@ -89,7 +90,7 @@ export const stationeryAndLeisure: Aisle = {
     toy: {
       en: 'toys, doll, playset, action figure, soft toy, teddy bear, water pistol',
       de: 'Spielzeug, Spielwaren, Puppe, Spielset, Plüschtier, Kuscheltier, Knete',
-      brands: 'Lego, Playmobil, Barbie, Hot Wheels, Play-Doh, Nerf, Fisher-Price, Squishmallows',
+      brands: '!Lego, !Playmobil, Barbie, Hot Wheels, Play-Doh, Nerf, Fisher-Price, !Squishmallows',
       icon: 'teddy-bear',
     },
     'board-game': {
@@ -174,7 +175,7 @@ export const stationeryAndLeisure: Aisle = {
     vape: {
       en: 'vape, e-cigarette, e-liquid, vape pods, nicotine pouches, prefilled pods, pod kit, nic salts',
       de: 'E-Zigarette, Nikotinbeutel',
-      brands: 'Elf Bar, Lost Mary, Vuse, IQOS',
+      brands: '!Elf Bar, !Lost Mary, !Vuse, IQOS',
       icon: 'cigarette',
       role: 'kit',
     },

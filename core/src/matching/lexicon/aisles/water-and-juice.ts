@@ -23,14 +23,14 @@ export const waterAndJuice: Aisle = {
     },
     'sparkling-water': {
       en: 'sparkling water, sparkling mineral water, sparkling spring water, carbonated water, fizzy water, seltzer, seltzer water',
-      de: 'Sprudel, Sprudelwasser, Selters, Mineralwasser Classic, Mineralwasser Medium, Mineralwasser prickelnd, Wasser mit Kohlensäure',
+      de: 'Sprudel, Sprudelwasser, Selters, Mineralwasser Classic, Mineralwasser Medium, Mineralwasser prickelnd, Wasser mit Kohlensäure, ~prickelnd',
       brands: 'Perrier, San Pellegrino, S.Pellegrino, LaCroix, Bubly, Topo Chico, Apollinaris',
       parent: 'water',
     },
     'soda-water': { en: 'soda water, club soda', de: 'Sodawasser', icon: 'droplet' },
     'flavoured-water': {
       en: 'flavoured water, flavored water, vitamin water, water beverage',
-      de: 'Wasser mit Geschmack, Near Water, Aromawasser',
+      de: 'Wasser mit Geschmack, Near Water, Aromawasser, Vitaminwasser',
       brands: 'Vitaminwater, Sparkling Ice, Propel, Touch of Fruit',
       icon: 'droplet',
     },

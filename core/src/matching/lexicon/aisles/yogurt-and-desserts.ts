@@ -82,7 +82,7 @@ export const yogurtAndDesserts: Aisle = {
     lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
     quark: {
       en: 'quark, curd cheese, twarog, ?curd',
-      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark',
+      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark, Cremetopfen',
       role: 'ingredient',
       plain: true,
       madeOf: ['milk', 'cream'],
@@ -120,12 +120,13 @@ export const yogurtAndDesserts: Aisle = {
       parent: 'dessert',
     },
     custard: {
-      en: 'custard, pouring custard, crème anglaise, vanilla sauce',
+      en: 'custard, pouring custard, crème anglaise, vanilla sauce, vanilla custard',
       de: 'Vanillesoße, Vanillesauce',
       parent: 'dessert',
       role: 'ingredient',
-      plain: false,
+      plain: true,
       usual: '500 g',
+      madeOf: ['milk', 'cream', 'egg', 'vanilla'],
     },
     'rice-pudding': {
       en: 'rice pudding, creamed rice, rice dessert, rice pudding cups',
