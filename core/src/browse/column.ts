@@ -4,20 +4,36 @@ export interface Column<Value> {
   codes?: number[];
 }
 
-export function encodeColumn<Value>(cells: Value[]): Column<Value> {
-  const values: Value[] = [];
-  const codeByKey = new Map<unknown, number>();
-  const codes = cells.map((cell) => {
-    const key = cell !== null && typeof cell === 'object' ? JSON.stringify(cell) : cell;
-    let code = codeByKey.get(key);
+/** A `Map` key that is equal for equal cells. Most lists are empty, and skip the serialisation. */
+function getCellKey(cell: unknown): unknown {
+  if (cell === null || typeof cell !== 'object') return cell;
+  return Array.isArray(cell) && cell.length === 0 ? '[]' : JSON.stringify(cell);
+}
+
+/** Collects one field's cells, in row order. */
+export class ColumnEncoder<Value> {
+  private readonly values: Value[] = [];
+  private readonly codes: number[] = [];
+  private readonly codeByKey = new Map<unknown, number>();
+
+  add(cell: Value): void {
+    const key = getCellKey(cell);
+    let code = this.codeByKey.get(key);
     if (code === undefined) {
-      code = values.push(cell) - 1;
-      codeByKey.set(key, code);
+      code = this.values.push(cell) - 1;
+      this.codeByKey.set(key, code);
     }
-    return code;
-  });
-  if (values.length === 1) return { values };
-  return values.length * 2 > cells.length ? { values: cells } : { values, codes };
+    this.codes.push(code);
+  }
+
+  getColumn(): Column<Value> {
+    const { values, codes } = this;
+    if (values.length === 1) return { values };
+    const isMostlyDistinct = values.length * 2 > codes.length;
+    return isMostlyDistinct
+      ? { values: codes.map((code) => values[code] as Value) }
+      : { values, codes };
+  }
 }
 
 export function columnReader<Value>({ values, codes }: Column<Value>): (row: number) => Value {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { daySchema, type Day } from '../catalog/day';
 import type { Offer } from '../catalog/offer';
 import { compareText } from '../order';
-import { encodeColumn, type Column } from './column';
+import { ColumnEncoder, type Column } from './column';
 import { encodeTextColumn, type TextColumn } from './text-column';
 
 /** Raise it when the form changes, so that phones fetch their copies anew. */
@@ -39,54 +39,71 @@ type SourcedOffer = Offer & {
 export const idDigits = 32;
 const storeDigits = 8;
 
+const offerFields = [
+  'flyerId',
+  'brand',
+  'category',
+  'themes',
+  'keywords',
+  'kinds',
+  'price',
+  'regularPrice',
+  'cardPrice',
+  'pricedPer',
+  'size',
+  'unit',
+  'unitPrice',
+  'promotion',
+  'priorLow',
+  'barcode',
+  'imageUrl',
+  'source',
+] as const;
+type OfferColumns = Pick<StoreCopy['columns'], (typeof offerFields)[number]>;
+
+/** Visits each offer once. Sorted offers are scattered in memory, so a pass for each field is much slower. */
+function encodeColumns(offers: readonly SourcedOffer[]): StoreCopy['columns'] {
+  const encoders = offerFields.map((field) => ({ field, encoder: new ColumnEncoder() }));
+  const validity = new ColumnEncoder<Validity>();
+  for (const offer of offers) {
+    for (const { field, encoder } of encoders) encoder.add(offer[field]);
+    const { validFrom: from, validTo: to, renewedBy } = offer;
+    validity.add(renewedBy ? { from, renewedBy } : { from, to });
+  }
+  const columns = encoders.map(({ field, encoder }) => [field, encoder.getColumn()]);
+  return { ...(Object.fromEntries(columns) as OfferColumns), validity: validity.getColumn() };
+}
+
 /** The same offers give the same copy in any order. */
 export function encodeStoreCopy(unsorted: readonly SourcedOffer[]): StoreCopy {
-  // Sorting by kind and name also puts like text together, which is what compresses.
-  const rows = unsorted
-    .map((offer) => ({ offer, kinds: offer.kinds.join() }))
-    .sort(
-      (a, b) =>
-        compareText(a.kinds, b.kinds) ||
-        compareText(a.offer.name, b.offer.name) ||
-        compareText(a.offer.id, b.offer.id),
-    );
-  const offers = rows.map(({ offer }) => offer);
-  const column = <Field extends keyof Offer>(field: Field) =>
-    encodeColumn(offers.map((offer) => offer[field]));
+  const offersByKinds = new Map<string, SourcedOffer[]>();
+  for (const offer of unsorted) {
+    const kinds = offer.kinds.join();
+    const run = offersByKinds.get(kinds);
+    if (run) run.push(offer);
+    else offersByKinds.set(kinds, [offer]);
+  }
+  // Sorting by kind and name also puts similar rows together, which compresses better.
+  const runs = [...offersByKinds]
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([, run]) => run.sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id)));
+  const offers = runs.flat();
+  let runEnd = 0;
+  const kindRunEnds = runs.map(({ length }) => (runEnd += length));
+
   const firstPrefix = offers[0]?.id.slice(0, storeDigits) ?? '';
-  const idPrefix = offers.every(({ id }) => id.startsWith(firstPrefix)) ? firstPrefix : '';
+  const idPrefix = unsorted.every(({ id }) => id.startsWith(firstPrefix)) ? firstPrefix : '';
   return {
     version: storeCopyVersion,
     size: offers.length,
     idPrefix,
-    idTails: offers.map(({ id }) => id.slice(idPrefix.length).replace(/-/g, '')).join(''),
-    kindRunEnds: rows.flatMap(({ kinds }, row) => (kinds === rows[row + 1]?.kinds ? [] : row + 1)),
+    idTails: offers
+      .map(({ id }) => id.slice(idPrefix.length))
+      .join('')
+      .replace(/-/g, ''),
+    kindRunEnds,
     names: encodeTextColumn(offers.map(({ name }) => name)),
-    columns: {
-      flyerId: column('flyerId'),
-      brand: column('brand'),
-      category: column('category'),
-      themes: column('themes'),
-      keywords: column('keywords'),
-      kinds: column('kinds'),
-      price: column('price'),
-      regularPrice: column('regularPrice'),
-      cardPrice: column('cardPrice'),
-      pricedPer: column('pricedPer'),
-      size: column('size'),
-      unit: column('unit'),
-      unitPrice: column('unitPrice'),
-      promotion: column('promotion'),
-      priorLow: column('priorLow'),
-      barcode: column('barcode'),
-      imageUrl: column('imageUrl'),
-      source: column('source'),
-      validity: encodeColumn(
-        offers.map(({ validFrom: from, validTo: to, renewedBy }): Validity =>
-          renewedBy ? { from, renewedBy } : { from, to },
-        ),
-      ),
-    },
+    columns: encodeColumns(offers),
   };
 }
 

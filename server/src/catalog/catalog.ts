@@ -9,7 +9,7 @@ import { storeStatesIn } from './stores';
  */
 export function openCatalog(db: Database, maxOffers: number) {
   const states = storeStatesIn(db);
-  const cached = createIndexCache(db, maxOffers);
+  const cache = createIndexCache(db, maxOffers);
 
   /** One import may change several stores, so this asks again until all are of one moment. */
   async function stores(
@@ -19,7 +19,7 @@ export function openCatalog(db: Database, maxOffers: number) {
     const pairs = await Promise.all(
       (await states(storeIds)).map(async (state) => {
         const store = held.find(({ version }) => version === versionOf(state));
-        return { state, store: store ?? (await cached(state)) };
+        return { state, store: store ?? (await cache.getStore(state)) };
       }),
     );
     const found = pairs.map(({ store }) => store);
@@ -33,7 +33,14 @@ export function openCatalog(db: Database, maxOffers: number) {
     return (await stores(storeIds)).map(({ index }) => index);
   }
 
-  return { states, stores, indexes };
+  /** Loads one store that a request would otherwise wait for. False if there is none. */
+  async function preloadNextStore(): Promise<boolean> {
+    const state = cache.findStoreToPreload(await states());
+    if (state) await cache.getStore(state);
+    return state !== undefined;
+  }
+
+  return { states, stores, indexes, preloadNextStore };
 }
 
 export type Catalog = ReturnType<typeof openCatalog>;

@@ -1,39 +1,39 @@
-import { Memo } from '@grocery/core/memo';
-import { comparisonSchema, type Comparison, type Match } from '@grocery/core/trip/comparison';
+import type { Comparison, Match } from '@grocery/core/trip/comparison';
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
 
-const cardSchema = comparisonSchema.shape.stores.element;
+/** Each match's JSON with a leading comma, for as long as core caches the match. */
+const bytesByMatch = new WeakMap<Match, Buffer>();
 
-function jsonBy<Schema extends z.ZodType>(schema: Schema) {
-  const compiled = z.compile(schema);
-  return (value: z.input<Schema>) => JSON.stringify(compiled.parse(value));
+function serialiseMatch(match: Match): Buffer {
+  let bytes = bytesByMatch.get(match);
+  if (!bytes) {
+    bytes = Buffer.from(`,${JSON.stringify(match)}`);
+    bytesByMatch.set(match, bytes);
+  }
+  return bytes;
 }
 
-const maxKeptBytes = 16 * 1024 * 1024;
+/** An object's JSON without its closing brace, so that a property can be appended. */
+const openObject = (value: object) => JSON.stringify(value).slice(0, -1);
 
 /**
- * Sends what the usual serialiser would. Matches are nearly all of a comparison's bytes, and core
- * hands out the same ones again, so each is checked and written only once.
+ * Equivalent to `JSON.stringify(comparison)`. Matches are nearly all of its bytes, and core returns
+ * the same objects to many requests, so each is serialised only once.
  */
-export function comparisonSender() {
-  const matchJson = jsonBy(cardSchema.shape.matches.element);
-  const cardJson = jsonBy(cardSchema.omit({ matches: true }));
-  const summaryJson = jsonBy(comparisonSchema.omit({ stores: true }));
-  const written = new Memo<Match, Buffer>(maxKeptBytes, ({ length }) => length);
-  const write = (match: Match) => Buffer.from(`,${matchJson(match)}`);
-
-  return (reply: FastifyReply, comparison: Comparison): FastifyReply => {
-    const parts: Buffer[] = [Buffer.from('{"stores":[')];
-    comparison.stores.forEach((card, cardAt) => {
-      parts.push(Buffer.from(`${cardAt > 0 ? ',' : ''}${cardJson(card).slice(0, -1)},"matches":[`));
-      card.matches.forEach((match, at) => {
-        const bytes = written.get(match, write);
-        parts.push(at > 0 ? bytes : bytes.subarray(1));
-      });
-      parts.push(Buffer.from(']}'));
+function serialiseComparison({ stores, ...summary }: Comparison): Buffer {
+  const chunks: Buffer[] = [Buffer.from(`${openObject(summary)},"stores":[`)];
+  stores.forEach(({ matches, ...card }, cardIndex) => {
+    chunks.push(Buffer.from(`${cardIndex > 0 ? ',' : ''}${openObject(card)},"matches":[`));
+    matches.forEach((match, matchIndex) => {
+      const bytes = serialiseMatch(match);
+      chunks.push(matchIndex > 0 ? bytes : bytes.subarray(1));
     });
-    parts.push(Buffer.from(`],${summaryJson(comparison).slice(1)}`));
-    return reply.type('application/json; charset=utf-8').send(Buffer.concat(parts));
-  };
+    chunks.push(Buffer.from(']}'));
+  });
+  chunks.push(Buffer.from(']}'));
+  return Buffer.concat(chunks);
+}
+
+export function sendComparison(reply: FastifyReply, comparison: Comparison): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(serialiseComparison(comparison));
 }

@@ -40,33 +40,44 @@ async function load(db: Database, asked: StoreState): Promise<LoadedStore> {
   };
 }
 
-/** Gives a store at the revision that is asked for or, if an import came in between, at a later one. */
+/** Keeps the most recently used stores in memory, up to `maxOffers` offers in all. */
 export function createIndexCache(db: Database, maxOffers: number) {
-  const loaded = new LRUCache<string, LoadedStore>({
+  let hasEvicted = false;
+  const cache = new LRUCache<string, LoadedStore>({
     maxSize: maxOffers,
-    // A store that alone is over the bound is still kept, or each request would read it anew.
+    // A store that alone exceeds `maxOffers` is still cached, or each request would reload it.
     sizeCalculation: ({ index }) => Math.min(Math.max(index.size, 1), maxOffers),
+    dispose: (_store, _id, reason) => void (hasEvicted ||= reason === 'evict'),
   });
-  const loading = new Map<string, Promise<LoadedStore>>();
+  const pendingLoads = new Map<string, Promise<LoadedStore>>();
   // Rows take several times the memory of an index, and each load holds a connection.
-  const inTurn = pLimit(2);
+  const limitConcurrency = pLimit(2);
 
-  async function loadAndKeep(state: StoreState): Promise<LoadedStore> {
+  async function loadAndCache(state: StoreState): Promise<LoadedStore> {
     try {
       const store = await load(db, state);
-      loaded.set(state.id, store);
+      cache.set(state.id, store);
       return store;
     } finally {
-      loading.delete(versionOf(state));
+      pendingLoads.delete(versionOf(state));
     }
   }
 
-  return (state: StoreState): Promise<LoadedStore> => {
+  /** The store at the revision in `state` or, if an import has committed since, at a later one. */
+  function getStore(state: StoreState): Promise<LoadedStore> {
     const version = versionOf(state);
-    const kept = loaded.get(state.id);
-    if (kept?.version === version) return Promise.resolve(kept);
-    const pending = loading.get(version) ?? inTurn(loadAndKeep, state);
-    loading.set(version, pending);
+    const cached = cache.get(state.id);
+    if (cached?.version === version) return Promise.resolve(cached);
+    const pending = pendingLoads.get(version) ?? limitConcurrency(loadAndCache, state);
+    pendingLoads.set(version, pending);
     return pending;
-  };
+  }
+
+  /** A cached store that is stale or else, until the cache has been full once, an uncached one. */
+  function findStoreToPreload(states: readonly StoreState[]): StoreState | undefined {
+    const unloaded = states.filter((state) => cache.peek(state.id)?.version !== versionOf(state));
+    return unloaded.find(({ id }) => cache.has(id)) ?? (hasEvicted ? undefined : unloaded[0]);
+  }
+
+  return { getStore, findStoreToPreload };
 }

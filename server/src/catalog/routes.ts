@@ -2,6 +2,7 @@ import type { Routes, Services } from '../http/routes';
 import { flyerRoutes, offerRoutes } from './browse-routes';
 import { openCatalog } from './catalog';
 import { copyRoute } from './copy-route';
+import { preloadWhenIdle } from './preload';
 import { tripRoutes } from './trip-routes';
 
 export function catalogRoutes(app: Routes, services: Services): void {
@@ -10,4 +11,5 @@ export function catalogRoutes(app: Routes, services: Services): void {
   flyerRoutes(app, services, catalog);
   tripRoutes(app, services, catalog);
   copyRoute(app, catalog);
+  preloadWhenIdle(app, catalog);
 }

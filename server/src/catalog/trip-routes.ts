@@ -11,7 +11,7 @@ import { preferencesIn } from '../accounts/preferences';
 import type { Routes, Services } from '../http/routes';
 import { readBasket } from '../shopper/read';
 import type { Catalog } from './catalog';
-import { comparisonSender } from './comparison-json';
+import { sendComparison } from './comparison-json';
 
 /** At the usual levels, compressing a comparison takes several times as long as making it. */
 const quickCompression = {
@@ -21,7 +21,6 @@ const quickCompression = {
 
 export function tripRoutes(app: Routes, { db, clock }: Services, catalog: Catalog): void {
   const preferencesOf = preferencesIn(db);
-  const sendComparison = comparisonSender();
 
   app.post(
     '/compare-basket',

@@ -82,6 +82,28 @@ test('a store is read once for all who ask together, and let go when others need
   expect((await catalog.indexes([one.id]))[0]).not.toBe(later[0]);
 });
 
+async function preloadAll(catalog) {
+  let loadCount = 0;
+  while (await catalog.preloadNextStore()) loadCount++;
+  return loadCount;
+}
+
+test('after an import, preloading loads only the store that changed', async () => {
+  const catalog = openCatalog(db, 1000);
+  const { id } = await addStore(db, pricedAt(100));
+  await preloadAll(catalog);
+
+  await stock(db, id, pricedAt(90));
+
+  expect(await preloadAll(catalog)).toBe(1);
+});
+
+test('preloading stops at the first eviction', async () => {
+  for (const price of [1, 2, 3]) await addStore(db, pricedAt(price));
+
+  expect(await preloadAll(openCatalog(db, 3))).toBe(2);
+});
+
 test("a store's copy is the same in every encoding, and a 304 until the store changes", async () => {
   const { id } = await addStore(db, pricedAt(100));
   const fetchCopy = (headers?) => shopper.get(`/stores/${id}/copy`, headers);
