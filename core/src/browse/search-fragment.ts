@@ -1,5 +1,6 @@
 import { queryThing } from '../matching/search';
-import { perIndex, type IndexedStore, type StoreIndex } from './store-index';
+import type { IndexedStore, StoreIndex } from './store-index';
+import { findLowerCase, intersectMasks } from './word-index';
 
 /**
  * What to look for inside names when no offer has the query's words. Null where the query names a
@@ -16,24 +17,27 @@ export function fragmentOf(
   return query.trim().replace(/\s+/g, ' ').toLowerCase() || null;
 }
 
-/** The distinct words of a store's names and brands, as one lower-case text. */
-const getVocabularyText = perIndex(({ size, names, cells }) => {
-  const brands = new Set(Array.from({ length: size }, (_, row) => cells.brand(row)));
-  return [...names.words, ...brands].join(' ').toLowerCase();
-});
+/** The rows that contain each word of `fragment`, in any order. */
+function findCandidateRows(index: StoreIndex, fragment: string): number[] {
+  const masks = [];
+  // A longer part is quicker to look up, and more often absent.
+  for (const part of [...new Set(fragment.split(' '))].sort((a, b) => b.length - a.length)) {
+    const mask = findLowerCase(index, part);
+    if (!mask.includes(1)) return [];
+    masks.push(mask);
+  }
+  return intersectMasks(masks);
+}
 
 /** False if no row can contain `fragment`. Most fragments are typos, which then need no scan. */
 export function mayContain(index: StoreIndex, fragment: string): boolean {
-  return fragment.split(' ').every((part) => getVocabularyText(index).includes(part));
+  return findCandidateRows(index, fragment).length > 0;
 }
 
 /** The rows whose brand and name contain `fragment`. */
 export function findRowsContaining(index: StoreIndex, fragment: string): number[] {
-  const rows: number[] = [];
-  if (!mayContain(index, fragment)) return rows;
-  for (let row = 0; row < index.size; row++) {
+  return findCandidateRows(index, fragment).filter((row) => {
     const label = `${index.cells.brand(row) ?? ''} ${index.names.getText(row)}`;
-    if (label.toLowerCase().includes(fragment)) rows.push(row);
-  }
-  return rows;
+    return label.toLowerCase().includes(fragment);
+  });
 }

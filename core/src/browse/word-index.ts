@@ -37,14 +37,42 @@ function buildPostings({ size, names, cells }: StoreIndex) {
   };
 }
 
-const getWordIndex = perIndex((index) => {
-  const { entries, postings } = buildPostings(index);
-  // One text for all entries is normalised and searched natively, with no loop in JavaScript.
-  const text = foldUmlauts(normalise(entries.join(separator)).replace(ignoredCharacters, ''));
-  let offset = 0;
-  const endOffsets = text.split(separator).map(({ length }) => (offset += length + 1));
-  return { entries, postings, text, endOffsets };
-});
+const getPostings = perIndex(buildPostings);
+
+/** Creates a lookup of the rows with an entry that contains `substring` after `transform`, and satisfies `predicate`. */
+function createEntryLookup(transform: (text: string) => string) {
+  // One text for all entries is transformed and searched natively, with no loop in JavaScript.
+  const getSearchText = perIndex((index) => {
+    const text = transform(getPostings(index).entries.join(separator));
+    let offset = 0;
+    return { text, endOffsets: text.split(separator).map(({ length }) => (offset += length + 1)) };
+  });
+
+  return (
+    index: StoreIndex,
+    substring: string,
+    predicate?: (entry: string) => boolean,
+  ): RowMask => {
+    const { entries, postings } = getPostings(index);
+    const { text, endOffsets } = getSearchText(index);
+    const mask = new Uint8Array(index.size);
+    let offset = text.indexOf(substring);
+    while (offset >= 0 && offset < text.length) {
+      const entryIndex = firstPassing(endOffsets, (endOffset) => endOffset > offset);
+      if (predicate?.(entries[entryIndex] ?? '') ?? true) {
+        postings[entryIndex]?.forEach((row) => (mask[row] = 1));
+      }
+      offset = text.indexOf(substring, endOffsets[entryIndex]);
+    }
+    return mask;
+  };
+}
+
+export const findLowerCase = createEntryLookup((text) => text.toLowerCase());
+
+const findNormalised = createEntryLookup((text) =>
+  foldUmlauts(normalise(text).replace(ignoredCharacters, '')),
+);
 
 /**
  * Creates a lookup of the rows with an entry whose tokens satisfy `predicate`. A token differs from
@@ -56,19 +84,12 @@ export function createTokenLookup(tokeniseOffer: (offer: OfferText) => string[])
     tokeniseOffer({ name, brand: null, keywords: [], category: 'other' });
 
   return (index: StoreIndex, token: string, predicate: (tokens: string[]) => boolean): RowMask => {
-    const { entries, postings, text, endOffsets } = getWordIndex(index);
     const plainToken = token.replace(ignoredCharacters, '');
-    const prefix = plainToken.slice(0, Math.max(1, Math.min(4, plainToken.length - 1)));
-    const mask = new Uint8Array(index.size);
-    let offset = text.indexOf(prefix);
-    while (offset >= 0 && offset < text.length) {
-      const entryIndex = firstPassing(endOffsets, (endOffset) => endOffset > offset);
-      if (predicate(tokensByEntry.get(entries[entryIndex] ?? '', tokeniseEntry))) {
-        postings[entryIndex]?.forEach((row) => (mask[row] = 1));
-      }
-      offset = text.indexOf(prefix, endOffsets[entryIndex]);
-    }
-    return mask;
+    const endingLength = plainToken.length > 5 ? 2 : 1;
+    const prefix = plainToken.slice(0, Math.max(1, plainToken.length - endingLength));
+    return findNormalised(index, prefix, (entry) =>
+      predicate(tokensByEntry.get(entry, tokeniseEntry)),
+    );
   };
 }
 
