@@ -4,8 +4,6 @@ import { moneySchema, type Money } from './money';
 import type { Offer } from './offer';
 
 export const historyWindowDays = 30;
-/** Days of earlier prices that `priorLow` needs. One suffices to observe a price drop. */
-export const minHistoryDays = 1;
 /** Days of earlier prices that the 30-day low and the `lowest` and `steady` verdicts need. */
 const minVerdictDays = 7;
 const chartDays = 90;
@@ -58,7 +56,7 @@ function getPricesBefore(periods: readonly PricePeriod[], day: Day): Money[] {
 /** An offer's `priorLow`: the lowest price in the 30 days before `validFrom`, or null if none is known. */
 export function priorLowOf(periods: readonly PricePeriod[], validFrom: Day): Money | null {
   const prices = getPricesBefore(periods, validFrom);
-  return prices.length >= minHistoryDays ? Math.min(...prices) : null;
+  return prices.length > 0 ? Math.min(...prices) : null;
 }
 
 function hasEnoughHistory(periods: readonly PricePeriod[], day: Day): boolean {

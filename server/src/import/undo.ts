@@ -68,7 +68,7 @@ async function undo(tx: Session, storeName: string, sourceName?: string): Promis
   await tx.execute(sql`create temporary table changes (product_id uuid) on commit drop`);
   for (const source of last) if (source.undo) await restore(tx, source, source.undo);
   await tx.execute(sql`analyze changes`);
-  await refreshPriorLows(tx);
+  await refreshPriorLows(tx, sql`select product_id from changes`);
   // The offers that came back may have their kinds from an earlier release.
   await redoKinds(tx, store);
   await tx

@@ -197,6 +197,12 @@ test.each([
   expect((await load(content)).refusal.message).toContain(message);
 });
 
+test('a CRLF that spans two 64 KB chunks counts as one line end', async () => {
+  const padding = 'name,price,note\r\nTea,1.00,'.padEnd(2 ** 16 - 1, 'x');
+  const report = await load(`${padding}\r\nJam,,`);
+  expect(report.skipped).toMatchObject([{ line: 3 }]);
+});
+
 test('a quoted cell may contain line breaks and separators', async () => {
   await load('name,price\n"Apples, red\nclass 1, loose",2.00');
   expect(await prices()).toEqual([['Apples, red class 1, loose', 200]]);

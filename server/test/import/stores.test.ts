@@ -44,6 +44,15 @@ test.each([
   expect(await offers()).toMatchObject([{ price: 100 }]);
 });
 
+test('one name in two stores is classified by each locale', async () => {
+  await load('name,price\nSalt,1.00', { store: 'North' });
+  await load('name,price\nSalt,1.00', { store: 'South', locale: 'en-US' });
+  await load('store,name,price\nNorth,Chips,1.00\nSouth,Chips,2.00', { store: undefined });
+
+  const [british, american] = await offers();
+  expect(british.kinds).not.toEqual(american.kinds);
+});
+
 test('a remark in the store column makes no store', async () => {
   await load('store,name,price\nNorth,Tea,1.00\nPrices include tax', { store: undefined });
   expect(await stores()).toMatchObject([{ name: 'North' }]);

@@ -1,6 +1,6 @@
 import { addDays } from '@grocery/core/catalog/day';
 import { shelfPriceLifeDays } from '@grocery/core/catalog/offer';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { sources, stores, type UndoPoint } from '../../catalog/tables';
 import { queueWatchJob } from '../../watch/queue';
 import type { Run } from '../run';
@@ -96,12 +96,19 @@ async function writeSource({ tx, now }: Run, plan: Plan): Promise<void> {
   }
 }
 
+/** In a new store, only a product with several staged offers can have an earlier price. */
+function selectAffectedProducts(plans: Plan[]): SQL {
+  return plans.every(({ source }) => source.store.isNew)
+    ? sql`select product_id from shared_products`
+    : sql`select product_id from changes`;
+}
+
 /** Carries out the plans. An offer that has not changed is not written. */
 export async function apply(run: Run, plans: Plan[]): Promise<void> {
   const changing = plans.filter(({ hasChanges }) => hasChanges);
   if (changing.length > 0) await writeOffers(run, changing);
   for (const plan of plans) await writeSource(run, plan);
   run.onProgress('Publishing', 3, 4);
-  if (changing.length > 0) await refreshPriorLows(run.tx);
+  if (changing.length > 0) await refreshPriorLows(run.tx, selectAffectedProducts(changing));
   await queueWatchJob(run.tx);
 }

@@ -1,5 +1,5 @@
-import { historyWindowDays, minHistoryDays } from '@grocery/core/catalog/history';
-import { sql } from 'drizzle-orm';
+import { historyWindowDays } from '@grocery/core/catalog/history';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Session } from '../transaction';
 
 /**
@@ -29,32 +29,27 @@ export async function recordEndedPrices(tx: Session): Promise<void> {
 }
 
 /**
- * Recomputes `prior_low` for every offer of the products in `changes`. This is core's `priorLowOf`
+ * Recomputes `prior_low` for every offer of `productIds`, a subquery. This is core's `priorLowOf`
  * in SQL, so that no history leaves the database; `prior-low.test.ts` checks that the two agree.
  */
-export async function refreshPriorLows(tx: Session): Promise<void> {
+export async function refreshPriorLows(tx: Session, productIds: SQL): Promise<void> {
   await tx.execute(sql`
     with touched as materialized (
       select o.id, o.product_id, o.price, o.prior_low, o.valid_from,
         coalesce(o.valid_to, s.current_until) as valid_to
       from offers o join sources s on s.id = o.source_id
-      where o.product_id in (select product_id from changes)
+      where o.product_id in (${productIds})
     ), periods as (
       select product_id, price, valid_from, valid_to from touched where price is not null
       union all
       select product_id, price, valid_from, valid_to from past_prices
-      where product_id in (select product_id from changes)
-    ), earlier as (
-      select t.id, min(p.price) as low, range_agg(daterange(
-        greatest(p.valid_from, t.valid_from - ${historyWindowDays}::int),
-        least(p.valid_to + 1, t.valid_from))) as days
+      where product_id in (${productIds})
+    ), lows as (
+      select t.id, min(p.price) as low
       from touched t join periods p using (product_id)
       where p.valid_from < t.valid_from and p.valid_from <= p.valid_to
         and p.valid_to >= t.valid_from - ${historyWindowDays}::int
       group by t.id
-    ), lows as (
-      select id, low from earlier
-      where (select sum(upper(span) - lower(span)) from unnest(days) span) >= ${minHistoryDays}
     ), stale as materialized (
       select id, low from touched left join lows using (id) where prior_low is distinct from low
     )

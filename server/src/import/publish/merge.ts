@@ -44,12 +44,17 @@ const dropRepeats = sql`
     case when price is distinct from kept_price then store_id end as "storeId",
     case when price is distinct from kept_price then name end as name`;
 
+/** The products with several staged offers. The later passes skip all others where they can. */
+const createSharedProducts = sql`
+  create temporary table shared_products on commit drop as
+  select product_id from incoming where product_id is not null group by product_id having count(*) > 1`;
+
 /** Offers that the retailer tells apart only by its own ids must not share a history. */
 const partProducts = sql`
   update incoming i set product_id = i.id
   from (
     select source_id, product_id, valid_to from incoming
-    where product_id is not null
+    where product_id in (select product_id from shared_products)
     group by source_id, product_id, valid_to, case when valid_to is not null then valid_from end
     having count(*) > 1
   ) shared
@@ -70,6 +75,8 @@ async function deleteDuplicateRows(tx: Session): Promise<Dropped[]> {
 /** Leaves one staged row for each offer, and reports the others. */
 export async function mergeRepeats({ tx, report }: Run): Promise<void> {
   const rows = await deleteDuplicateRows(tx);
+  await tx.execute(createSharedProducts);
+  await tx.execute(sql`analyze shared_products`);
   await tx.execute(partProducts);
 
   const fileOf = (tableNumber: number) => report.files[tableNumber]?.file ?? '';

@@ -1,14 +1,10 @@
-import { availableParallelism } from 'node:os';
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { from as copyFrom } from 'pg-copy-streams';
-import { Piscina } from 'piscina';
 import { fields } from '../columns/fields';
 import { headerOf } from '../columns/table';
 import type { SurveyedTable } from '../delivery';
 import type { PlacedFlyers } from '../feed/flyers';
-import type { Line } from '../files/sheet';
 import { saveOfferPictures } from '../pictures/offers';
 import type { FileReport } from '../report';
 import { refuseIfLikeCents } from '../rows/style';
@@ -67,34 +63,20 @@ async function prepareJob(
 }
 
 /** Each thread builds its own lexicon, which costs as much as reading a small table. */
-const rowsWorthThreads = 50_000;
-const maxThreads = 3;
+const minRowCountForThreads = 50_000;
 
-async function* stagedBatches(
+async function* stageTable(
   { table, survey }: SurveyedTable,
   job: StagingJob,
 ): AsyncGenerator<StagedBatch> {
-  if (survey.rows < rowsWorthThreads) {
+  if (survey.rows < minRowCountForThreads) {
     const stage = createStager(job);
     // The file is in memory, so nothing else would give the socket its turn.
     for await (const lines of table.lines()) yield await setImmediate(stage(lines));
     return;
   }
-  const threads = Math.min(maxThreads, availableParallelism());
-  const pool = new Piscina<Line[], StagedBatch>({
-    filename: new URL('./stager-thread.js', import.meta.url).href,
-    workerData: job,
-    minThreads: threads,
-    maxThreads: threads,
-    concurrentTasksPerWorker: 2,
-  });
-  try {
-    yield* Readable.from(table.lines()).map((lines: Line[]) => pool.run(lines), {
-      concurrency: threads * 4,
-    });
-  } finally {
-    await pool.destroy();
-  }
+  const { stageOnThreads } = await import('./stager-pool');
+  yield* stageOnThreads(table.lines(), job);
 }
 
 /** Streams every row into the temporary table `incoming`. */
@@ -116,7 +98,7 @@ export async function stageOffers(
     const report = fileReport(surveyed);
     const reading = { encoding: surveyed.encoding, mapping: job.layout.mapping };
     run.report.files.push(report);
-    for await (const batch of stagedBatches(surveyed, job)) {
+    for await (const batch of stageTable(surveyed, job)) {
       report.sample.push(...batch.sample.slice(0, sampleSize - report.sample.length));
       for (const row of batch.skipped) run.report.skipped.push({ file: report.file, ...row });
       for (const source of batch.sources) targets.sources.add(source).reading = reading;

@@ -42,7 +42,7 @@ interface Origin {
 export function formatStagedRow(
   offer: StatedOffer,
   origin: Origin,
-  lexiconCache: LexiconCache,
+  lexiconCache?: LexiconCache,
 ): string {
   const { store, id: sourceId } = origin.source;
   const { id, productId, variant } = identify(offer, store.id, sourceId);

@@ -1,4 +1,4 @@
-import { Memo } from '@grocery/core/memo';
+import { LRUCache } from 'lru-cache';
 import { Row, type Layout } from '../columns/table';
 import type { Line } from '../files/sheet';
 import type { ImportOptions } from '../options';
@@ -41,7 +41,8 @@ const lexiconCacheSize = 60_000;
 export function createStager(job: StagingJob): (lines: Line[]) => StagedBatch {
   const { layout, options, flyerId, tableNumber } = job;
   const sources = new Sources(options);
-  const lexiconCache: LexiconCache = new Memo(lexiconCacheSize);
+  const lexiconCache: LexiconCache | undefined =
+    job.stores.size > 1 ? new LRUCache({ max: lexiconCacheSize }) : undefined;
   const readers = new Map(
     [...job.stores].map(([text, { store, pictures }]) => [
       text,

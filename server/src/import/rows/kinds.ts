@@ -1,19 +1,26 @@
 import type { Offer } from '@grocery/core/catalog/offer';
 import { classify } from '@grocery/core/matching/classify';
 import { searchTokens } from '@grocery/core/matching/search';
-import type { Memo } from '@grocery/core/memo';
+import type { LRUCache } from 'lru-cache';
 import { searchVector } from '../../catalog/search-words';
 
 type Product = Parameters<typeof classify>[0] & Pick<Offer, 'keywords' | 'themes'>;
 type Classification = Pick<Offer, 'kinds' | 'category' | 'themes'>;
 
 /** Classifications with their search tokens, by locale and product text. */
-export type LexiconCache = Memo<string, Classification & { tokens: string[] }>;
+export type LexiconCache = LRUCache<string, Classification & { tokens: string[] }>;
 
-function analyzeProduct(product: Product, locale: string) {
+function analyzeProduct(product: Product, locale: string, cache?: LexiconCache) {
   const { name, brand, keywords } = product;
+  const cacheKey = [locale, name, brand, product.category, ...keywords].join('\n');
+  const cached = cache?.get(cacheKey);
+  if (cached) return cached;
+
   const { kinds, category, themes } = classify(product, locale);
-  return { kinds, category, themes, tokens: searchTokens({ name, brand, keywords, category }) };
+  const tokens = searchTokens({ name, brand, keywords, category });
+  const analysis = { kinds, category, themes, tokens };
+  cache?.set(cacheKey, analysis);
+  return analysis;
 }
 
 /** Computes the columns of an offer that depend on the lexicon, and are recomputed when it changes. */
@@ -22,9 +29,7 @@ export function computeLexiconColumns(
   { locale, searchKey }: { locale: string; searchKey: number },
   cache?: LexiconCache,
 ): Classification & { search: string } {
-  const cacheKey = [locale, product.name, product.brand, product.category, ...product.keywords];
-  const analyze = () => analyzeProduct(product, locale);
-  const { kinds, category, themes, tokens } = cache?.get(cacheKey.join('\n'), analyze) ?? analyze();
+  const { kinds, category, themes, tokens } = analyzeProduct(product, locale, cache);
   return {
     kinds,
     category,
