@@ -9,7 +9,7 @@ const storageKey = 'logged-push';
 
 const phoneSchema = z.object({
   permission: z.enum(['unasked', 'denied', 'granted']),
-  token: z.string(),
+  token: z.string().nullable(),
   clearedIds: z.array(z.int()),
 });
 type Phone = z.infer<typeof phoneSchema>;
@@ -39,7 +39,7 @@ export function loggedPush(
     .then((text): Phone =>
       text
         ? phoneSchema.parse(JSON.parse(text))
-        : { permission: 'unasked', token: `ExponentPushToken[${newId()}]`, clearedIds: [] },
+        : { permission: 'unasked', token: null, clearedIds: [] },
     );
   async function change(changes: Partial<Phone>) {
     await storage.setItem(storageKey, JSON.stringify(Object.assign(await stored, changes)));
@@ -54,7 +54,7 @@ export function loggedPush(
 
   async function readLog() {
     const phone = await stored;
-    if (phone.permission !== 'granted') return;
+    if (phone.permission !== 'granted' || phone.token === null) return;
     const reply = await fetch(`${serverUrl}/dev/pushes?token=${encodeURIComponent(phone.token)}`);
     const { pushes } = logSchema.parse(await reply.json());
     const uncleared = pushes.filter(({ id }) => !phone.clearedIds.includes(id));
@@ -78,6 +78,19 @@ export function loggedPush(
     else tappedEarly = notice.data;
   }
 
+  async function getOrCreateToken(): Promise<string> {
+    const phone = await stored;
+    const token = (phone.token ??= `ExponentPushToken[${newId()}]`);
+    await change({ token });
+    return token;
+  }
+
+  async function unregisterDevice(): Promise<void> {
+    if ((await stored).token === null) return;
+    await change({ token: null });
+    notices.set([]);
+  }
+
   const push: Push = {
     nameChannel: () => Promise.resolve(),
     permission: async () => (await stored).permission,
@@ -85,8 +98,9 @@ export function loggedPush(
     async openSettings() {
       await ask();
     },
-    token: async () => (await stored).token,
+    token: getOrCreateToken,
     onTokenChange: () => () => undefined,
+    unregisterDevice,
     onArrive: notices.subscribe,
     onOpen(listener) {
       open = listener;

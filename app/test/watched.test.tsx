@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { anOffer, aStore } from '../../core/test/support/offers';
 import { memoryPush } from './support/memory-push';
+import { memoryServer } from './support/memory-server';
 import { renderApp } from './support/render-app';
 
 const coffee = anOffer('Ground Coffee 500 g', 599);
@@ -44,6 +45,30 @@ test("a denial leads to the phone's settings, and the token is sent when she com
   await act(async () => services.foreground.emit(true));
   await waitFor(() => expect(server.records().profile.pushToken).toBe(push.state.token));
   expect(screen.queryByText('Turn on in settings')).toBeNull();
+});
+
+test('an offline sign-out unregisters the device from pushes', async () => {
+  const email = 'shopper@example.com';
+  const push = memoryPush({ status: 'granted' });
+  const server = memoryServer({ stores: [shop] });
+  const { user } = await renderApp({
+    server,
+    stores: [shop],
+    services: { push },
+    async prepare({ session, watched }) {
+      watched.add('coffee', { notify: true });
+      await session.requestCode({ email });
+      await session.verifyCode({ email, code: server.codeFor(email) });
+    },
+  });
+  await waitFor(() => expect(server.records().profile.pushToken).toBe(push.state.token));
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
+  expect(push.state.isRegistered).toBe(true);
+
+  server.failure = 'offline';
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  await waitFor(() => expect(push.state.isRegistered).toBe(false));
 });
 
 test('a push that started the app opens its offer, with the tabs behind it', async () => {

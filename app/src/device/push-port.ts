@@ -13,6 +13,8 @@ export interface Push {
   /** Null while none can be had, as without a network. */
   token: () => Promise<string | null>;
   onTokenChange: (listener: () => void) => Stop;
+  /** Invalidates the last result of `token`, if any. Never rejects; a later call retries. */
+  unregisterDevice: () => Promise<void>;
   /** Tells of a push that comes while the app is on screen. */
   onArrive: (listener: () => void) => Stop;
   /** Tells once of each tapped push, the one that started the app included. */

@@ -7,6 +7,7 @@ export const unsupportedPush: Push = {
   openSettings: () => Promise.resolve(),
   token: () => Promise.resolve(null),
   onTokenChange: () => () => undefined,
+  unregisterDevice: () => Promise.resolve(),
   onArrive: () => () => undefined,
   onOpen: () => () => undefined,
 };

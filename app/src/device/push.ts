@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 import type { Push, PushPermission } from './push-port';
+import { createPushRegistration } from './push-registration';
 import { unsupportedPush } from './push-unsupported';
 
 const easSchema = z.object({ projectId: z.string() });
@@ -36,7 +37,7 @@ export function createPush(): Push {
       return answer === 'granted' ? answer : 'denied';
     },
     openSettings: () => Linking.openSettings(),
-    ...tokens(projectId),
+    ...createPushRegistration(projectId),
     onArrive(listener) {
       const subscription = Notifications.addNotificationReceivedListener(listener);
       return () => subscription.remove();
@@ -53,40 +54,6 @@ function readPermission({
 }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
   return canAskAgain && !granted ? 'unasked' : 'denied';
-}
-
-function tokens(projectId: string): Pick<Push, 'token' | 'onTokenChange'> {
-  let devicePushToken: Notifications.DevicePushToken | undefined;
-  let known: { of: unknown; token: string } | undefined;
-  return {
-    async token() {
-      try {
-        devicePushToken ??= await Notifications.getDevicePushTokenAsync();
-        const of: unknown = devicePushToken.data;
-        if (!known || known.of !== of) {
-          const { data } = await Notifications.getExpoPushTokenAsync({
-            projectId,
-            devicePushToken,
-          });
-          known = { of, token: data };
-        }
-        return known.token;
-      } catch {
-        return null;
-      }
-    },
-    onTokenChange(listener) {
-      const subscription = Notifications.addPushTokenListener((next) => {
-        // Asking for the token fires this too, so the listener must not ask the device again.
-        devicePushToken = next;
-        listener();
-      });
-      return () => {
-        devicePushToken = undefined;
-        subscription.remove();
-      };
-    },
-  };
 }
 
 const onOpen: Push['onOpen'] = (listener) => {

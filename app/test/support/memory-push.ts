@@ -6,7 +6,13 @@ export function memoryPush({
   status = 'unasked' as PushPermission,
   answer = 'granted' as PushPermission,
 } = {}) {
-  const state = { status, token: 'ExponentPushToken[first]', asked: 0, settingsOpened: 0 };
+  const state = {
+    status,
+    token: 'ExponentPushToken[first]',
+    asked: 0,
+    settingsOpened: 0,
+    isRegistered: false,
+  };
   let tokenListener: (() => void) | undefined;
   let openListener: ((data: PushData) => void) | undefined;
   let tapped: PushData | undefined;
@@ -20,7 +26,13 @@ export function memoryPush({
       return state.status;
     },
     openSettings: async () => void state.settingsOpened++,
-    token: async () => state.token,
+    token: async () => {
+      state.isRegistered = true;
+      return state.token;
+    },
+    unregisterDevice: async () => {
+      state.isRegistered = false;
+    },
     onTokenChange: (listener) => {
       tokenListener = listener;
       return () => (tokenListener = undefined);

@@ -12,6 +12,7 @@ import type { PushPermission } from '../../device/push-port';
 import { useServices } from '../../services';
 import { useShopper } from '../shopper/ShopperProvider';
 import { useTokenInProfile } from './token-in-profile';
+import { useUnregisterAfterSignOut } from './unregister-after-sign-out';
 
 interface Permission {
   /** Null until the device has said. */
@@ -48,6 +49,7 @@ export function PushProvider({ children }: { children: ReactNode }) {
   }, [read, foreground]);
 
   useTokenInProfile(status === 'granted');
+  useUnregisterAfterSignOut();
 
   const { syncer } = useShopper();
   useEffect(() => push.onArrive(() => void syncer.sync()), [push, syncer]);
