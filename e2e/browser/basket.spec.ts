@@ -135,6 +135,15 @@ test('a term is dragged to a new place in a scrolled list', async ({ page, site 
   await expect(terms(page)).toHaveText(ending(29, 27, 28, 26, 30));
 });
 
+test('a short swipe that starts on a drag handle releases the row', async ({ page }) => {
+  await addToBasket(page, 'milk, bread');
+
+  await slide(page, handle(page, 'milk'), { x: -40 });
+  await button(page, 'More bread').tap();
+
+  await expect(quantity(page, 'bread')).toHaveText('2');
+});
+
 test('a sheet renames, moves and removes a term with buttons', async ({ page, site }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await addToBasket(page, 'milk, bread, coffee');
