@@ -16,6 +16,12 @@ const native = {
 };
 const reports = () => native.captureEnvelope.mock.calls.map(([bytes]) => atob(bytes));
 
+// Importing Sentry starts an interval that would keep the Jest worker alive.
+const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => {
+  for (const { value: interval } of setIntervalSpy.mock.results) clearInterval(interval);
+});
+
 let monitor;
 beforeAll(async () => {
   NativeModules.RNSentry = native;

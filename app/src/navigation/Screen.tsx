@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../ui/Divider';
+import { useIsKeyboardVisible } from '../ui/keyboard';
 import { column, space, useColours } from '../ui/theme';
 import { ToastOutlet } from '../ui/Toast';
 import { Header, type HeaderProps } from './Header';
@@ -16,30 +17,40 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
+/** Below this window height divided by font scale, a footer above the keyboard covers the text field. */
+const minHeightForFooterWithKeyboard = 480;
+
 /** The frame of every screen: header, content clear of the keyboard and system bars, and footer. */
 export function Screen({ footer, fullWidth, children, ...header }: Props) {
   const colours = useColours();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const { title, place } = header;
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isFooterHidden = isKeyboardVisible && height / fontScale < minHeightForFooterWithKeyboard;
+  const { title } = header;
+  const isTab = header.place === 'tab';
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, for which SafeAreaView already adds padding.
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.fill, { backgroundColor: colours.ground }]}
     >
       <Header {...header} />
       <StatusBanners />
       <SafeAreaView
         role="main"
-        edges={place === 'tab' ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={styles.fill}
       >
         <View style={[styles.fill, !fullWidth && column]}>
           {children}
           {focused && <ToastOutlet />}
         </View>
-        {footer ? (
+        {footer && !isFooterHidden ? (
           <>
             <Divider />
             <View style={styles.footer}>{footer}</View>

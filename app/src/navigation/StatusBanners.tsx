@@ -1,14 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogStatus } from '../data/catalog/status';
 import { useLateRefusals, useSyncStatus } from '../data/shopper/hooks';
 import { useFormats } from '../i18n/formats';
 import { refusalText } from '../i18n/refusal-text';
+import { useChangeAnnouncement } from '../ui/announcements';
 import { Banner } from '../ui/Banner';
 
-/** What she should know, on any screen, about her connection and her edits. */
+/** Shows storage errors, the connection state and edits that the server refused. */
 export function StatusBanners() {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -24,7 +27,7 @@ export function StatusBanners() {
     },
   };
 
-  function offlineText(): string {
+  function formatOfflineText(): string {
     const { pricesFromMs, missingStores } = catalog;
     const since =
       pricesFromMs === null
@@ -34,44 +37,44 @@ export function StatusBanners() {
     return stores ? `${since}\n${t('status.noSavedPrices', { stores })}` : since;
   }
 
+  const isOffline = links.includes('offline');
+  const storageText = storage ? t(`status.storage.${storage}`) : undefined;
+  const offlineText = isOffline ? formatOfflineText() : undefined;
+  const serverErrorText =
+    !isOffline && links.includes('server-error') ? t('status.serverError') : undefined;
+
   return (
     <>
-      {storage && (
-        <Banner
-          tone="danger"
-          glyph={TriangleAlert}
-          text={t(`status.storage.${storage}`)}
-          action={retry}
-        />
-      )}
-      {links.includes('offline') ? (
-        <Banner glyph={CloudOff} text={offlineText()} />
-      ) : (
-        links.includes('server-error') && (
-          <Banner
-            tone="danger"
-            glyph={TriangleAlert}
-            text={t('status.serverError')}
-            action={retry}
-          />
-        )
-      )}
+      <StatusBanner tone="danger" glyph={TriangleAlert} text={storageText} action={retry} />
+      <StatusBanner glyph={CloudOff} text={offlineText} />
+      <StatusBanner tone="danger" glyph={TriangleAlert} text={serverErrorText} action={retry} />
       <LateRefusals />
     </>
   );
 }
 
-const mostRefusalsShown = 4;
+interface StatusBannerProps extends Omit<ComponentProps<typeof Banner>, 'text'> {
+  /** The banner is hidden while this is empty. */
+  text: string | undefined;
+}
+
+/** Every mounted screen renders the same banners, so only the focused screen announces `text`. */
+function StatusBanner({ text, ...bannerProps }: StatusBannerProps) {
+  const isFocused = useIsFocused();
+  useChangeAnnouncement(text, isFocused);
+  return text ? <Banner {...bannerProps} text={text} /> : null;
+}
+
+const maxRefusalLines = 4;
 
 function LateRefusals() {
   const { t } = useTranslation();
   const { refusals, dismiss } = useLateRefusals();
-  if (refusals.length === 0) return null;
   const lines = [...new Set(refusals.map((refusal) => refusalText(t, refusal)))];
-  const unshown = lines.splice(mostRefusalsShown).length;
-  if (unshown > 0) lines.push(t('status.moreRefused', { count: unshown }));
+  const hiddenCount = lines.splice(maxRefusalLines).length;
+  if (hiddenCount > 0) lines.push(t('status.moreRefused', { count: hiddenCount }));
   return (
-    <Banner
+    <StatusBanner
       tone="info"
       glyph={Info}
       text={lines.join('\n')}

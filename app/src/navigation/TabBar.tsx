@@ -5,7 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -21,6 +21,12 @@ const glyphs: Record<keyof TabRoutes, Glyph> = {
   Watched: Bell,
 };
 
+// iOS maps neither `tablist` nor `tab` to a trait. VoiceOver reads children of `tabbar` as tabs.
+const tabBarRoleProps = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({
   state,
   navigation,
@@ -29,21 +35,27 @@ export function TabBar({
 }: BottomTabBarProps & { atSide: boolean }) {
   const { t } = useTranslation();
   const colours = useColours();
-  const clearance = {
+  const safeAreaPadding = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingTop: atSide ? insets.top + space.s : 0,
   };
   return (
     <View
-      role="tablist"
-      style={[atSide ? styles.side : styles.bottom, clearance, { backgroundColor: colours.bar }]}
+      {...tabBarRoleProps}
+      collapsable={false}
+      style={[
+        atSide ? styles.side : styles.bottom,
+        safeAreaPadding,
+        { backgroundColor: colours.bar },
+      ]}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const current = index === state.index;
-        const open = () => {
-          // Lists listen to this, and scroll to the top when their own tab is tapped.
+        const label = t(`common.tabs.${name}`);
+        const openTab = () => {
+          // `useScrollToTop` in the tab's list listens for this event.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!current) navigation.navigate(name);
         };
@@ -52,7 +64,9 @@ export function TabBar({
             key={route.key}
             role="tab"
             aria-selected={current}
-            onPress={open}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={openTab}
             style={atSide ? styles.sideTab : styles.bottomTab}
           >
             <View
@@ -66,7 +80,7 @@ export function TabBar({
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
             >
-              {t(`common.tabs.${name}`)}
+              {label}
             </Text>
             {name === 'Watched' && <NewsMark style={atSide ? undefined : styles.mark} />}
           </Tap>

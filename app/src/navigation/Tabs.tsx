@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BasketScreen } from '../screens/basket/BasketScreen';
 import { DealsScreen } from '../screens/deals/DealsScreen';
 import { FlyersScreen } from '../screens/flyers/FlyersScreen';
@@ -15,10 +16,16 @@ const sideBarFromWidth = 960;
 export function Tabs() {
   useOpenTappedPushes();
   const atSide = useWindowDimensions().width >= sideBarFromWidth;
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: atSide ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: atSide ? 'left' : 'bottom',
+        // A bottom tab bar pads for the bottom inset; with a side bar the scene has to.
+        sceneStyle: { paddingBottom: atSide ? insets.bottom : 0 },
+      }}
       tabBar={(props) => <TabBar {...props} atSide={atSide} />}
     >
       <Tab.Screen name="Basket" component={BasketScreen} />

@@ -9,6 +9,7 @@ export function Illustration({ icon, size }: { icon: string | null; size: number
       alt=""
       accessibilityLabel=""
       source={illustrations[icon ?? categoryIcons.other]}
+      cachePolicy="memory-disk"
       style={{ width: size, height: size }}
     />
   );

@@ -1,6 +1,7 @@
 import type { Offer } from '@grocery/core/catalog/offer';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Loaded } from '../data/catalog/loaded';
@@ -36,6 +37,8 @@ export function OfferList({ offers, empty, header, newIds, headings }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const refresh = useRefresh();
+  const listRef = useRef<FlashListRef<Offer>>(null);
+  useScrollToTop(listRef);
   const renderItem = useCallback<ListRenderItem<Offer>>(
     ({ item }) => (
       <>
@@ -55,6 +58,7 @@ export function OfferList({ offers, empty, header, newIds, headings }: Props) {
   return (
     <FlashList
       {...refresh}
+      ref={listRef}
       data={data}
       keyExtractor={idOf}
       renderItem={renderItem}

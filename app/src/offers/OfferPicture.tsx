@@ -36,6 +36,8 @@ export function OfferPicture({ offer: { imageUrl, kinds, category }, size, wide 
           accessibilityLabel=""
           source={api.pictureUrl(imageUrl)}
           recyclingKey={imageUrl}
+          // The default, `disk`, decodes the file again each time a list row is recycled.
+          cachePolicy="memory-disk"
           contentFit="contain"
           onLoad={() => setLoadedUrl(imageUrl)}
           style={[StyleSheet.absoluteFill, !loaded && styles.waiting]}

@@ -9,6 +9,7 @@ import { useListActions, useSavedEntry } from '../data/shopper/hooks';
 import { refusalText } from '../i18n/refusal-text';
 import { useOpenTab } from '../navigation/open-tab';
 import { Button } from '../ui/Button';
+import { playHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
 import { useToast } from '../ui/Toast';
 
@@ -44,9 +45,10 @@ export function SaveButton({
   const store = useStore(offer.storeId);
   const saved = useSavedEntry(offer.id) !== undefined;
 
-  const save = () => {
+  const saveOffer = () => {
     if (!store) return;
     const refusal = list.save({ offer, store, quantity, weighed });
+    if (!refusal) playHaptic('toggle');
     if (quiet && !refusal) return;
     toast({
       text: refusal ? refusalText(t, refusal) : t('offers.savedToast'),
@@ -57,7 +59,7 @@ export function SaveButton({
   const control = {
     'aria-label': `${words}: ${offer.name}`,
     disabled: !store,
-    onPress: save,
+    onPress: saveOffer,
     style,
   };
 

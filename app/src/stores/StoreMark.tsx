@@ -36,6 +36,8 @@ export function StoreMark({ store: { name, logoUrl }, size = 40 }: Props) {
           alt=""
           accessibilityLabel=""
           source={api.pictureUrl(logo)}
+          recyclingKey={logo}
+          cachePolicy="memory-disk"
           contentFit="contain"
           onError={() => setFailedUrl(logo)}
           style={StyleSheet.absoluteFill}

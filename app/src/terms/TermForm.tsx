@@ -4,6 +4,7 @@ import { type ReactNode, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   Platform,
   StyleSheet,
   type TextInput,
@@ -58,6 +59,12 @@ export function TermForm({ label, placeholder, onAdd, suggestBesides, children }
     })();
   };
 
+  // The keyboard covers the tab bar, and an iPhone keyboard has no other key that closes it.
+  const submitOrDismissKeyboard = () => {
+    if (value.trim() === '') Keyboard.dismiss();
+    else submit();
+  };
+
   // react-native-web ignores `submitBehavior`, and would break the line.
   const submitOnEnter = (event: TextInputKeyPressEvent) => {
     const key: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
@@ -89,7 +96,7 @@ export function TermForm({ label, placeholder, onAdd, suggestBesides, children }
           }}
           onBlur={onBlur}
           onKeyPress={submitOnEnter}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitOrDismissKeyboard}
           trailing={
             <IconButton
               glyph={Plus}

@@ -2,10 +2,10 @@ import { type Errand, errandEntries, isListed } from '@grocery/core/shopper/trip
 import Check from 'lucide-react-native/icons/check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useBasket, useList, useListActions } from '../data/shopper/hooks';
 import { useOpenTab } from '../navigation/open-tab';
 import { refusalsText } from '../terms/term-faults';
+import { announceText } from '../ui/announcements';
 import { Button } from '../ui/Button';
 import { useToast } from '../ui/Toast';
 
@@ -41,7 +41,7 @@ export function SaveTripButton({ label, errands, busy }: Props) {
     const { refusals } = saveTrip(missing);
     const action = { label: t('offers.openList'), onPress: () => openTab('List') };
     if (refusals.length > 0) toast({ text: refusalsText(t, refusals), action });
-    else AccessibilityInfo.announceForAccessibility(t('offers.savedToast'));
+    else announceText(t('offers.savedToast'));
   };
   return <Button glyph={ListPlus} label={label} busy={busy} onPress={save} />;
 }

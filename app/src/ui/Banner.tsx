@@ -16,11 +16,7 @@ export function Banner({ glyph, text, tone = 'plain', action }: Props) {
   const colours = useColours();
   const { fill, ink } = tones[tone];
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={{ backgroundColor: colours[fill] }}
-    >
+    <View role={tone === 'danger' ? 'alert' : 'status'} style={{ backgroundColor: colours[fill] }}>
       <View style={styles.row}>
         <Icon glyph={glyph} colour={ink} size={18} />
         <Text variant="label" colour={ink} style={styles.text}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
+import { keyboardScrollProps } from './keyboard';
 import { Text } from './Text';
 import { radius, space, useColours } from './theme';
 
@@ -16,7 +17,7 @@ interface Props {
 export function EmptyState({ glyph, title, text, children }: Props) {
   const colours = useColours();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView {...keyboardScrollProps} contentContainerStyle={styles.page}>
       <View style={styles.sign}>
         <View style={[styles.line, { backgroundColor: colours.action }]} />
         <View

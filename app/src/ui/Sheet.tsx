@@ -1,7 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -9,7 +17,7 @@ import { column, radius, space, useColours } from './theme';
 
 interface Props {
   title: string;
-  /** Also called by Android's back button, Escape and a tap outside. */
+  /** Also called by Android's back button, VoiceOver's escape gesture, Escape and a tap outside. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -19,17 +27,22 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const colours = useColours();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView does not account for a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // The iOS default is portrait only, which would rotate a landscape screen.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.scrim,
           { backgroundColor: colours.scrim, paddingTop: insets.top + space.xxl },
@@ -37,6 +50,9 @@ export function Sheet({ title, onClose, children }: Props) {
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          // A flattened view has no native children, so their escape gesture would not reach it.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             {

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 import { radius, useColours } from './theme';
 
 interface Props {
@@ -29,9 +29,9 @@ export function Stepper({ name, value, max, onChange }: Props) {
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="strong" aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      <LiveText variant="strong" style={styles.value}>
+        {String(value)}
+      </LiveText>
       <IconButton
         glyph={Plus}
         label={t('common.more', { name })}

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type Colour, fonts, useColours } from './theme';
+import { type Colour, fonts, maxFontScale, useColours } from './theme';
 
 const variants = StyleSheet.create({
   total: { fontFamily: fonts.strong, fontSize: 30, lineHeight: 36, fontVariant: ['tabular-nums'] },
@@ -25,5 +25,11 @@ export function Text({
   ...props
 }: Props) {
   const color = useColours()[colour];
-  return <NativeText {...props} style={[variants[variant], { color }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[variants[variant], { color }, style]}
+    />
+  );
 }

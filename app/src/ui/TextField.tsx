@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
-import { fonts, space, useColours } from './theme';
+import { fonts, maxFontScale, space, useColours } from './theme';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -17,7 +17,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, hideLabel, error, trailing, onFocus, onBlur, ...props }: Props) {
   const colours = useColours();
   const [focused, setFocused] = useState(false);
-  const edge = focused ? colours.action : colours.outline;
+  const borderColour = focused ? colours.action : colours.outline;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -28,13 +28,16 @@ export function TextField({ label, hideLabel, error, trailing, onFocus, onBlur, 
       <View
         style={[
           styles.pill,
-          { backgroundColor: colours.ground, borderColor: error ? colours.danger : edge },
+          { backgroundColor: colours.ground, borderColor: error ? colours.danger : borderColour },
         ]}
       >
         <TextInput
           {...props}
           aria-label={label}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colours.detail}
+          cursorColor={colours.action}
+          selectionHandleColor={colours.action}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,8 +1,10 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { announceText } from './announcements';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { column, radius, space, target, useColours } from './theme';
+import { getToastDurationMs } from './toast-duration';
 
 interface Message {
   text: string;
@@ -11,9 +13,6 @@ interface Message {
 
 /** Space to leave at the end of a list, so that its last row can be scrolled clear of a message. */
 export const toastRoom = 80;
-
-const plainMs = 4000;
-const withActionMs = 8000;
 
 const MessageContext = createContext<Message | null>(null);
 const ShowContext = createContext<(message: Message | null) => void>(() => undefined);
@@ -24,15 +23,22 @@ export function useToast(): (message: Message) => void {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [message, show] = useState<Message | null>(null);
+  const [message, setMessage] = useState<Message | null>(null);
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => show(null), message.action ? withActionMs : plainMs);
-    return () => clearTimeout(timer);
+    announceText(message.text);
+    let isCurrentMessage = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    void getToastDurationMs(message.action !== undefined).then((durationMs) => {
+      if (isCurrentMessage) timer = setTimeout(() => setMessage(null), durationMs);
+    });
+    return () => {
+      isCurrentMessage = false;
+      clearTimeout(timer);
+    };
   }, [message]);
   return (
-    <ShowContext value={show}>
+    <ShowContext value={setMessage}>
       <MessageContext value={message}>{children}</MessageContext>
     </ShowContext>
   );

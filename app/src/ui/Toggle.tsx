@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { playHaptic } from './haptics';
 import { Tap, type TapProps } from './Tap';
 import { radius, space, useColours } from './theme';
 
@@ -19,7 +20,10 @@ export function Toggle({ label, on, onChange, children, style }: Props) {
       role="switch"
       aria-label={label}
       aria-checked={on}
-      onPress={() => onChange(!on)}
+      onPress={() => {
+        playHaptic('toggle');
+        onChange(!on);
+      }}
       style={[styles.row, style]}
     >
       {children}

@@ -107,6 +107,9 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const radius = { s: 6, m: 12, l: 20, pill: 999 } as const;
 export const fonts = { regular: 'FiraSans-Regular', strong: 'FiraSans-SemiBold' } as const;
 
+/** The default limit of the system font scale: WCAG's 200%. iOS would scale by up to 357%. */
+export const maxFontScale = 2;
+
 /** The least size of anything that can be tapped. */
 export const target = 44;
 

@@ -1,6 +1,7 @@
 // Native code cannot run here, so each library's own mock for Jest takes its place.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -8,6 +9,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// jest-expo's mock of the native module lacks the Android method.
+jest.mock('expo-haptics');
 
 // FlashList 2.0's jestSetup does this, but also replaces FlashList with an export that it lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -19,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+// React Native's mock resolves to `false`; the real default is the argument.
+AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementation(async (timeoutMs) => timeoutMs);
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

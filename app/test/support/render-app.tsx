@@ -1,8 +1,12 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createShopper } from '../../src/data/shopper/shopper';
 import { memoryServer } from './memory-server';
 import { memoryServices } from './memory-services';
+
+/** React Navigation's tab view updates its state 32 ms after its mount animation. */
+const tabViewSettleMs = 50;
 
 /**
  * Opens the whole app on a server in memory, and waits for its first screen.
@@ -23,18 +27,19 @@ export async function renderApp({ stores = [], chosen = stores, prepare, now, ..
   await prepare?.(shopper);
   await shopper.syncer.sync();
 
-  async function open() {
+  async function mountApp() {
     render(<App services={services} />);
     await screen.findAllByRole('heading');
+    await act(() => sleep(tabViewSettleMs));
   }
-  await open();
+  await mountApp();
   return {
     user: userEvent.setup(),
     server,
     services,
     restart() {
       screen.unmount();
-      return open();
+      return mountApp();
     },
   };
 }

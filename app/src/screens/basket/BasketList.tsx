@@ -1,9 +1,12 @@
 import type { BasketItem } from '@grocery/core/shopper/records';
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { useBasketActions } from '../../data/shopper/hooks';
+import { playHaptic } from '../../ui/haptics';
+import { keyboardScrollProps } from '../../ui/keyboard';
 import { toastRoom } from '../../ui/Toast';
 import { BasketRow } from './BasketRow';
 
@@ -22,7 +25,8 @@ const idOf = ({ id }: BasketItem) => id;
 
 export function BasketList({ basket, landing, onLanded, footer, onEdit }: Props) {
   const { move } = useBasketActions();
-  const list = useRef<FlatList<BasketItem>>(null);
+  const listRef = useRef<FlatList<BasketItem>>(null);
+  useScrollToTop(listRef);
   const lastId = basket.at(-1)?.id;
   const [seenLastId, setSeenLastId] = useState<string>();
   useEffect(() => {
@@ -46,16 +50,19 @@ export function BasketList({ basket, landing, onLanded, footer, onEdit }: Props)
   const followsEnd = basket.length > 0 && (landing !== undefined || footer !== null);
   return (
     <DraggableFlatList
-      ref={list}
+      {...keyboardScrollProps}
+      ref={listRef}
       data={basket}
       keyExtractor={idOf}
       renderItem={renderItem}
+      onDragBegin={() => playHaptic('dragStart')}
+      onPlaceholderIndexChange={() => playHaptic('reorder')}
       onDragEnd={({ from, to }) => {
         const item = basket[from];
         if (item) move(item.id, to);
       }}
       onContentSizeChange={(_, height) => {
-        if (followsEnd) list.current?.scrollToOffset({ offset: height, animated: false });
+        if (followsEnd) listRef.current?.scrollToOffset({ offset: height, animated: false });
       }}
       onViewableItemsChanged={({ viewableItems }) => {
         if (viewableItems.some(({ key }) => key === lastId)) setSeenLastId(lastId);
@@ -65,7 +72,6 @@ export function BasketList({ basket, landing, onLanded, footer, onEdit }: Props)
       // In a browser, the library's scrolling at the edges loses the dragged row's place.
       autoscrollSpeed={Platform.select({ web: 0 })}
       initialNumToRender={14}
-      keyboardShouldPersistTaps="handled"
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.grow}
       containerStyle={styles.fill}

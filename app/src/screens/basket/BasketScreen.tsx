@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useBasket, useBasketActions } from '../../data/shopper/hooks';
 import { Screen } from '../../navigation/Screen';
 import { TermForm } from '../../terms/TermForm';
 import { useUndoToast } from '../../terms/use-undo-toast';
+import { announceText } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { IconButton } from '../../ui/IconButton';
-import { useToast } from '../../ui/Toast';
 import { BasketList } from './BasketList';
 import { ComparedStores } from './ComparedStores';
 import { ItemSheet } from './ItemSheet';
@@ -20,7 +20,6 @@ import { UsualThings } from './UsualThings';
 export function BasketScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
   const offerUndo = useUndoToast();
   const basket = useBasket();
   const actions = useBasketActions();
@@ -33,15 +32,12 @@ export function BasketScreen() {
   const empty = basket.length === 0;
   const [picking, setPicking] = useState(false);
 
-  const add = (items: TypedItem[]) => {
+  const addItems = (items: TypedItem[]) => {
     const { added, refusals } = actions.addMany(items);
     if (added > 0) {
       setPicking(false);
       setLanding(items.map(({ term }) => term));
-      const text = t('basket.added', { count: added });
-      // A toast would cover the one new row.
-      if (added > 1) toast({ text });
-      else AccessibilityInfo.announceForAccessibility(text);
+      announceText(t('basket.added', { count: added }));
     }
     return refusals;
   };
@@ -70,7 +66,7 @@ export function BasketScreen() {
         label={t('basket.field')}
         placeholder={t('basket.example')}
         suggestBesides={basket.map(({ term }) => term)}
-        onAdd={add}
+        onAdd={addItems}
       >
         <ComparedStores />
       </TermForm>

@@ -10,9 +10,9 @@ import { refusalText } from '../../i18n/refusal-text';
 import { termFault } from '../../terms/term-faults';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { LiveText } from '../../ui/LiveText';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useRemoveItem } from './use-remove-item';
 
@@ -60,9 +60,9 @@ export function ItemSheet({ item, index, count, onClose }: Props) {
         onSubmitEditing={finish}
       />
       <Row>
-        <Text aria-live="polite" style={styles.fill}>
+        <LiveText style={styles.fill}>
           {t('basket.place', { place: index + 1, total: count })}
-        </Text>
+        </LiveText>
         <IconButton
           glyph={ArrowUp}
           fill="actionTint"

@@ -5,6 +5,7 @@ import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { toastRoom } from '../../ui/Toast';
@@ -53,9 +54,9 @@ export function Results({ comparison, stale, onOpen }: Props) {
         aria-busy={stale}
         style={[styles.page, stale && styles.stale]}
       >
-        <Text role="heading" aria-live="polite" variant="heading">
+        <LiveText role="heading" variant="heading">
           {wording.verdict(comparison)}
-        </Text>
+        </LiveText>
         {twoStops && (
           <Button
             small

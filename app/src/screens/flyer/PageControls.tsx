@@ -5,8 +5,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
+import { LiveText } from '../../ui/LiveText';
 import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
 import { maxScale } from './geometry';
 import type { Reading } from './use-reading';
 
@@ -30,9 +30,9 @@ export function PageControls({ reading }: { reading: Reading }) {
           onPress={() => zoomTo({ scale: Math.max(1, zoom.scale / 2) })}
         />
       )}
-      <Text aria-live="polite" variant="label" maxFontSizeMultiplier={1.4} style={styles.page}>
+      <LiveText variant="label" maxFontSizeMultiplier={1.4} style={styles.page}>
         {t('flyers.page', { page: index + 1, pages: lastIndex + 1 })}
-      </Text>
+      </LiveText>
       {!asList && (
         <IconButton
           glyph={ZoomIn}

@@ -2,7 +2,8 @@ import { dayIn } from '@grocery/core/catalog/day';
 import type { Flyer } from '@grocery/core/catalog/flyer';
 import { standingOn } from '@grocery/core/catalog/standing';
 import type { Store } from '@grocery/core/catalog/store';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRefresh } from '../../data/catalog/status';
@@ -17,6 +18,11 @@ interface Props {
   empty: ReactElement;
 }
 
+interface Tile {
+  flyer: Flyer;
+  store: Store;
+}
+
 const threeColumnsFromWidth = 600;
 
 function inRows<Item>(items: Item[], columns: number): Item[][] {
@@ -28,6 +34,8 @@ export function FlyerGrid({ flyers, stores, empty }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const refresh = useRefresh();
+  const listRef = useRef<SectionList<Tile[]>>(null);
+  useScrollToTop(listRef);
   const columns = useWindowDimensions().width >= threeColumnsFromWidth ? 3 : 2;
 
   const tiles = flyers.flatMap((flyer) => {
@@ -47,6 +55,7 @@ export function FlyerGrid({ flyers, stores, empty }: Props) {
   return (
     <SectionList
       {...refresh}
+      ref={listRef}
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.grid}

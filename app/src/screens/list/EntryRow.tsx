@@ -10,6 +10,7 @@ import { OfferPicture } from '../../offers/OfferPicture';
 import { PromotionTags } from '../../offers/PromotionTags';
 import { TermPicture } from '../../terms/TermPicture';
 import { CheckMark } from '../../ui/CheckMark';
+import { playHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
@@ -35,16 +36,17 @@ export const EntryRow = memo(function EntryRow({ entry, standing, onEdit }: Prop
   const remove = useRemoveEntry();
   const cost = useCostText()(entry);
   const { id, bought, details, store } = entry;
-  const ink = bought ? 'detail' : 'text';
+  const textColour = bought ? 'detail' : 'text';
+
+  function toggleBought(): void {
+    playHaptic('toggle');
+    setBought(id, !bought);
+  }
+
   return (
     <SwipeToDelete onDelete={() => remove(entry)}>
       <View style={styles.row}>
-        <Tap
-          role="checkbox"
-          aria-checked={bought}
-          onPress={() => setBought(id, !bought)}
-          style={styles.tick}
-        >
+        <Tap role="checkbox" aria-checked={bought} onPress={toggleBought} style={styles.tick}>
           <CheckMark checked={bought} />
           <View style={bought && styles.faded}>
             {details ? (
@@ -54,12 +56,12 @@ export const EntryRow = memo(function EntryRow({ entry, standing, onEdit }: Prop
             )}
           </View>
           <View style={styles.words}>
-            <Text colour={ink} numberOfLines={3} style={bought && styles.struck}>
+            <Text colour={textColour} numberOfLines={3} style={bought && styles.struck}>
               {entryLine(entry)}
             </Text>
             <Row wrap>
               {cost !== null && (
-                <Text variant="heading" colour={ink}>
+                <Text variant="heading" colour={textColour}>
                   {cost}
                 </Text>
               )}

@@ -1,8 +1,9 @@
-import { entryStanding } from '@grocery/core/shopper/list';
-import { useNavigation } from '@react-navigation/native';
+import { entryStanding, type ListGroup } from '@grocery/core/shopper/list';
+import type { ListEntry } from '@grocery/core/shopper/records';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { useRefresh } from '../../data/catalog/status';
@@ -16,6 +17,8 @@ import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { keyboardScrollProps } from '../../ui/keyboard';
+import { space } from '../../ui/theme';
 import { toastRoom, useToast } from '../../ui/Toast';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
@@ -34,6 +37,8 @@ export function ListScreen() {
   const actions = useListActions();
   const listText = useListText();
   const [editedId, setEditedId] = useState<string>();
+  const listRef = useRef<SectionList<ListEntry, { group: ListGroup }>>(null);
+  useScrollToTop(listRef);
 
   const entries = groups.flatMap((group) => group.entries);
   const edited = entries.find(({ id }) => id === editedId);
@@ -95,11 +100,13 @@ export function ListScreen() {
       ) : (
         <SectionList
           {...refresh}
+          {...keyboardScrollProps}
+          ref={listRef}
           sections={sections}
           stickySectionHeadersEnabled
           initialNumToRender={20}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
           ItemSeparatorComponent={Divider}
           renderSectionHeader={({ section }) => <GroupHeader group={section.group} />}
           renderItem={({ item }) => (
@@ -112,4 +119,7 @@ export function ListScreen() {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: toastRoom } });
+const styles = StyleSheet.create({
+  list: { marginTop: space.s },
+  listContent: { paddingBottom: toastRoom },
+});

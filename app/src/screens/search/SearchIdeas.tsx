@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBasket, useWatched } from '../../data/shopper/hooks';
 import { TermPicture } from '../../terms/TermPicture';
+import { keyboardScrollProps } from '../../ui/keyboard';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -22,7 +23,7 @@ export function SearchIdeas({ onPick }: Props) {
     .split(', ')
     .filter((term) => !own.has(normalise(term)));
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView {...keyboardScrollProps} contentContainerStyle={styles.page}>
       <Text variant="detail">{t('search.intro')}</Text>
       <Ideas title={t('search.yours')} terms={[...own.values()]} onPick={onPick} />
       <Ideas title={t('search.everyday')} terms={everyday} onPick={onPick} />

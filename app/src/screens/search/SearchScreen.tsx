@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { OfferList } from '../../offers/OfferList';
 import { StoreFilter } from '../../stores/StoreFilter';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
@@ -108,8 +109,18 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
 function Progress({ loading, count }: { loading: boolean; count?: number }) {
   const { t } = useTranslation();
   const colours = useColours();
+
+  function formatResultCount(): string | undefined {
+    if (loading || count === undefined) return undefined;
+    return count < searchLimit
+      ? t('search.found', { count })
+      : t('search.firstFound', { number: count });
+  }
+
+  const resultCountText = formatResultCount();
+  useChangeAnnouncement(resultCountText);
   return (
-    <View aria-live="polite">
+    <View role="status">
       {loading ? (
         <ActivityIndicator
           aria-label={t('search.searching')}
@@ -117,13 +128,7 @@ function Progress({ loading, count }: { loading: boolean; count?: number }) {
           color={colours.action}
         />
       ) : (
-        count !== undefined && (
-          <Text variant="detail">
-            {count < searchLimit
-              ? t('search.found', { count })
-              : t('search.firstFound', { number: count })}
-          </Text>
-        )
+        <Text variant="detail">{resultCountText}</Text>
       )}
     </View>
   );

@@ -10,8 +10,10 @@ import { useProfile } from '../../data/shopper/hooks';
 import type { HeaderProps } from '../../navigation/Header';
 import { Screen } from '../../navigation/Screen';
 import { toggled } from '../../stores/toggled';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { keyboardScrollProps } from '../../ui/keyboard';
 import { LoadFailed } from '../../ui/LoadFailed';
 import { Loading } from '../../ui/Loading';
 import { Text } from '../../ui/Text';
@@ -43,8 +45,13 @@ export function StorePicker({ intro, doneLabel, onDone, children, ...header }: P
   const shown = nearest.sorted.filter(({ store }) =>
     normalise(store.name).includes(normalise(filter)),
   );
+  const locationText =
+    nearest.state === 'unasked' || nearest.state === 'asking'
+      ? undefined
+      : t(`stores.location.${nearest.state}`);
+  useChangeAnnouncement(locationText);
 
-  function content() {
+  function renderContent() {
     if (!stores) return failed ? <LoadFailed onRetry={retry} /> : <Loading />;
     if (stores.length === 0) {
       return (
@@ -54,13 +61,15 @@ export function StorePicker({ intro, doneLabel, onDone, children, ...header }: P
       );
     }
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      <ScrollView {...keyboardScrollProps} contentContainerStyle={styles.page}>
         {intro ? <Text>{intro}</Text> : null}
         {stores.length >= filterFromStores && (
           <TextField
             hideLabel
             label={t('stores.find')}
             placeholder={t('stores.find')}
+            autoCorrect={false}
+            enterKeyHint="search"
             value={filter}
             onChangeText={setFilter}
             error={shown.length === 0 ? t('stores.noneNamed') : undefined}
@@ -75,9 +84,9 @@ export function StorePicker({ intro, doneLabel, onDone, children, ...header }: P
           onPress={nearest.ask}
           style={styles.locate}
         />
-        {nearest.state !== 'unasked' && nearest.state !== 'asking' && (
+        {locationText !== undefined && (
           <Text role="status" variant="detail">
-            {t(`stores.location.${nearest.state}`)}
+            {locationText}
           </Text>
         )}
         <View style={styles.grid}>
@@ -108,7 +117,7 @@ export function StorePicker({ intro, doneLabel, onDone, children, ...header }: P
         />
       }
     >
-      {content()}
+      {renderContent()}
     </Screen>
   );
 }
