@@ -1,5 +1,5 @@
 import type { Offer } from '../catalog/offer';
-import { purchaseAt } from '../trip/rank';
+import { evaluatePurchase } from '../trip/rank';
 import { shelfOf } from '../trip/shelf';
 import { offerOf, listOrder, type Listing } from './listing';
 import type { StoreIndex, When } from './store-index';
@@ -17,7 +17,7 @@ export function matchListings(indexes: readonly StoreIndex[], options: TermOptio
   const listings = indexes.flatMap((index) => {
     const shelf = shelfOf(index, options.term, options.locale, index.dayOf(options));
     return shelf.rows.map((row) => {
-      const purchase = purchaseAt(shelf, row, { quantity: 1, hasCard: false });
+      const purchase = evaluatePurchase(shelf, row, { quantity: 1, hasCard: false });
       const { tier = unpricedTier, score = 0, cost = 0 } = purchase ?? {};
       return {
         index,

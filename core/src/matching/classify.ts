@@ -72,7 +72,7 @@ function readLabels(
   });
 }
 
-function categoryOf(
+function inferCategory(
   reading: Reading | undefined,
   department: Department | null,
   pieces: readonly Piece[],
@@ -89,6 +89,8 @@ function categoryOf(
   if (form === 'frozen') return 'frozen';
   const isProduce = kind.category === 'fruit' || kind.category === 'vegetables';
   if (isProduce && (form === 'tinned' || form === 'dried' || form === 'pickled')) return 'pantry';
+  // A product that only mentions a fruit is usually a drink or a sweet.
+  if (variant === 'mixed' && kind.category === 'fruit' && !shelved) return 'other';
   return variant === 'mixed' && shelved && !department.main.includes(kind.category)
     ? shelved
     : kind.category;
@@ -126,7 +128,7 @@ export function classify(
   if (pieces.some(({ cue }) => cue === 'organic')) themes.add('organic');
   const category =
     categories.find((own) => own === product.category) ??
-    categoryOf(readings[0], departmentFor(pieces), pieces);
+    inferCategory(readings[0], departmentFor(pieces), pieces);
   return { kinds: [...kinds], category, themes: [...themes] };
 }
 

@@ -4,7 +4,7 @@ import type { Offer } from '../catalog/offer';
 import { Memo, ScopedMemo } from '../memo';
 import { candidateOf } from './candidates';
 import type { Match, TripItem } from './comparison';
-import { bestAmong, contendersOf, purchaseAt, type Purchase, type Wish } from './rank';
+import { bestAmong, contendersOf, evaluatePurchase, type Purchase, type Wish } from './rank';
 import { shelfOf, type Shelf } from './shelf';
 
 /** One store's result for one item. */
@@ -50,7 +50,9 @@ function computeChoice(
     return { purchase: null, unpriced: row === undefined ? null : index.offerAt(row) };
   }
   const purchase =
-    (swappedRow !== null && rows.includes(swappedRow) && purchaseAt(shelf, swappedRow, wish)) ||
+    (swappedRow !== null &&
+      rows.includes(swappedRow) &&
+      evaluatePurchase(shelf, swappedRow, wish)) ||
     best;
   const candidate = candidateOf(index, purchase, wish.hasCard);
   return {

@@ -71,7 +71,8 @@ export function getPackAmount(
     const isProduce = kind?.category === 'fruit' || kind?.category === 'vegetables';
     return isProduce && isOnePiece(getName(), kind) ? amountIn(measure, onePiece, kind) : null;
   }
-  const amount = amountIn(measure, size, kind);
-  if (amount !== null || measure !== 'piece') return amount;
-  return readCount(getName())?.value ?? null;
+  // A count in the name ("80 Tea Bags 250 g") is exact, unlike a conversion by `pieceGrams`.
+  const needsCount = measure === 'piece' && size.measure !== 'piece';
+  const statedCount = needsCount ? readCount(getName()) : null;
+  return statedCount?.value ?? amountIn(measure, size, kind);
 }

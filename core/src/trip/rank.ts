@@ -1,6 +1,7 @@
 import type { Amount } from '../catalog/measure';
 import type { Money } from '../catalog/money';
 import { readContainers } from '../catalog/size-text';
+import { cutProduceId, isSecondaryVariety, type Kind } from '../matching/lexicon/tree';
 import { costOf, weighedPack, type Pricing } from './cost';
 import { amountIn, kindOf, getPackAmount } from './pack';
 import type { Shelf } from './shelf';
@@ -40,8 +41,19 @@ function pricingAt({ index: { cells } }: Shelf, row: number): Pricing {
   };
 }
 
+/** Whether the offer at `row` matches the term but is not what the term usually means. */
+function isWeakMatch(
+  shelf: Shelf,
+  row: number,
+  kind: Kind | null,
+  kindIds: readonly string[],
+): boolean {
+  if (!kind || !shelf.kind) return shelf.named?.has(row) === false;
+  return isSecondaryVariety(kind, shelf.kind) || kindIds.includes(cutProduceId);
+}
+
 /** Null for an offer with no price that she can have. */
-export function purchaseAt(
+export function evaluatePurchase(
   shelf: Shelf,
   row: number,
   { quantity, hasCard }: Wish,
@@ -61,18 +73,21 @@ export function purchaseAt(
   const weighed = weighedPack(pricing);
   const getName = () => shelf.index.names.getText(row);
   const size = getPackAmount(measure, weighed ?? pricing.size, getName, kind);
-  const usual = amountIn(measure, kind && kind.usual, kind) ?? amountIn(measure, shelf.usual, kind);
-  const assumed = size ?? usual ?? stated?.value ?? 1;
+  const termUsual = amountIn(measure, shelf.usual, kind);
+  const kindUsual = amountIn(measure, kind && kind.usual, kind) ?? termUsual;
+  // All packs of unknown size get the same amount, so that they rank by price.
+  const assumed = size ?? termUsual ?? stated?.value ?? 1;
 
   const holds = need.type === 'containers' ? readContainers(getName()) : 1;
-  const wantedPacks =
+  const requiredPacks =
     quantity * (need.type === 'amount' ? need.amount.value / assumed : need.count / holds);
-  const packs = Math.max(1, Math.ceil(wantedPacks - coverTolerance));
+  const packs = Math.max(1, Math.ceil(requiredPacks - coverTolerance));
   const cost = costOf(pricing, packs, hasCard);
   if (cost === null) return null;
 
+  const isBulk = size !== null && size > (kindUsual ?? size) * bulkFactor + 1e-9;
   // A pack of unknown size cannot be known to cover an amount.
-  const isLastResort = stated ? size === null : assumed > (usual ?? assumed) * bulkFactor + 1e-9;
+  const hasUnsuitableSize = stated ? size === null : isBulk;
   return {
     row,
     packs,
@@ -80,8 +95,8 @@ export function purchaseAt(
     weighed,
     amount: (size ?? 0) * packs,
     isCounted: measure === 'piece',
-    tier: (isLastResort ? 1 : 0) + (shelf.named?.has(row) === false ? 2 : 0),
-    score: stated ? cost : Math.round((cost * 1e4) / (wantedPacks * assumed)),
+    tier: (hasUnsuitableSize ? 1 : 0) + (isWeakMatch(shelf, row, kind, pricing.kinds) ? 2 : 0),
+    score: stated ? cost : Math.round((cost * 1e4) / (requiredPacks * assumed)),
   };
 }
 
@@ -93,12 +108,12 @@ function bestFirst(a: Purchase, b: Purchase): number {
 
 /** The shelf's priced offers, best first. */
 export function rank(shelf: Shelf, wish: Wish): Purchase[] {
-  return shelf.rows.flatMap((row) => purchaseAt(shelf, row, wish) ?? []).sort(bestFirst);
+  return shelf.rows.flatMap((row) => evaluatePurchase(shelf, row, wish) ?? []).sort(bestFirst);
 }
 
 export function bestAmong(shelf: Shelf, rows: readonly number[], wish: Wish): Purchase | null {
   return rows.reduce<Purchase | null>((best, row) => {
-    const purchase = purchaseAt(shelf, row, wish);
+    const purchase = evaluatePurchase(shelf, row, wish);
     return purchase && (!best || bestFirst(purchase, best) < 0) ? purchase : best;
   }, null);
 }

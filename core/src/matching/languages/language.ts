@@ -24,6 +24,8 @@ export interface Language {
   adjective: RegExp;
   /** Matches a normalised word that marks pet food as a treat. */
   petTreat: RegExp;
+  /** Matches a normalised word that marks fresh produce as cut up. */
+  cutProduce: RegExp;
   /** The words for each cue, the usual one first. `=thins` counts only as it is spelled. */
   cues: Record<Cue, string>;
   /** Words of a term that ask for nothing. */

@@ -37,7 +37,8 @@ export const departments: readonly DepartmentEntry[] = [
     also: ['drugstore', 'household', 'other'],
     keeps: null,
     overrides: true,
-    makers: 'Mamia, Little Journey, Babylove, Babydream, Little Ones, Annabel Karmel, Bubs',
+    makers:
+      'Mamia, Little Journey, Babylove, Babydream, Little Ones, Little Angels, Annabel Karmel, Bubs',
   },
   {
     words: 'frozen, freezer, ice cream, Tiefkühl, tiefgekühlt, TK, Eis',
@@ -58,7 +59,7 @@ export const departments: readonly DepartmentEntry[] = [
       Happy Harvest, StarKist, Bumble Bee, Chicken of the Sea, Clover Leaf, Gold Seal, Aylmer, Unico, SPC,
       Ardmona, Edgell, Annalisa, Sirena, Goulburn Valley, Golden Circle, Heinz, Campbell's, Baxters,
       Batchelors, Progresso, Bonduelle, Kühne, Hengstenberg, Oro di Parma, Spreewaldhof, Saupiquet,
-      Rio Mare, Hawesta, Erasco, Efko, Inzersdorfer`,
+      Rio Mare, Hawesta, Erasco, Efko, Inzersdorfer, Muir Glen, Cento, Always Fresh`,
   },
   {
     words: 'spice, seasoning, dried, Gewürz, Trockenfrüchte, Trockenobst',

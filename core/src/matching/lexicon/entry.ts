@@ -41,6 +41,11 @@ export interface KindEntry {
   also?: readonly string[];
   /** Its children are different things (fruit), not varieties of one (apples). */
   umbrella?: true;
+  /**
+   * A variety that a wider term matches, but picks only where no other variety is offered:
+   * pods for "coffee". Inherited.
+   */
+  secondary?: true;
   /** `product` unless it is set. Inherited. */
   role?: Role;
   /** The bare name means the thing with nothing added: milk, but not yogurt. Inherited. */

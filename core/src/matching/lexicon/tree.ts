@@ -9,6 +9,8 @@ export interface Kind {
   entry: KindEntry;
   /** Its own id and those of all wider kinds, nearest first. */
   lineage: readonly string[];
+  /** The nearest kind marked `secondary` among itself and its parents. */
+  secondaryId: string | null;
   category: Category;
   usual: Amount;
   pieceGrams: number | null;
@@ -20,6 +22,9 @@ export interface Kind {
   icon: string;
 }
 
+/** Stored after an offer's own kind where fresh produce is sold sliced, diced or grated. */
+export const cutProduceId = 'cut-produce';
+
 const kinds = new Map<string, Kind>();
 
 /** Null for an id that this release's lexicon lacks. */
@@ -29,7 +34,7 @@ export function kindById(id: string): Kind | null {
   const aisle = aisles.find((candidate) => Object.hasOwn(candidate.kinds, id));
   const entry = aisle?.kinds[id];
   if (!aisle || !entry) return null;
-  const kind = inherit(id, entry, aisle.defaults);
+  const kind = resolveKind(id, entry, aisle.defaults);
   kinds.set(id, kind);
   return kind;
 }
@@ -37,6 +42,12 @@ export function kindById(id: string): Kind | null {
 /** Whether a kind is another, or one of its varieties. */
 export function isA(kind: Kind, wider: Kind): boolean {
   return kind.lineage.includes(wider.id);
+}
+
+/** Whether `kind` is a secondary variety that a term for `termKind` does not ask for explicitly. */
+export function isSecondaryVariety({ secondaryId }: Kind, termKind: Kind): boolean {
+  const secondaryKind = secondaryId === null ? null : kindById(secondaryId);
+  return secondaryKind !== null && secondaryKind !== termKind && isA(secondaryKind, termKind);
 }
 
 /** Varieties of one thing, such as sourdough and baguette, or thighs and drumsticks. */
@@ -63,7 +74,7 @@ export function isFood(category: Category): boolean {
   return !nonFood.includes(category);
 }
 
-function inherit(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kind {
+function resolveKind(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kind {
   const parent = entry.parent ? kindById(entry.parent) : null;
   const base = parent ?? defaults;
   const wider = widerIds(entry).flatMap((widerId) => kindById(widerId)?.lineage ?? []);
@@ -71,6 +82,7 @@ function inherit(id: string, entry: KindEntry, defaults: Aisle['defaults']): Kin
     id,
     entry,
     lineage: [...new Set([id, ...wider])],
+    secondaryId: entry.secondary ? id : (parent?.secondaryId ?? null),
     category: entry.category ?? base.category,
     usual: parent && !entry.usual ? parent.usual : readUsual(entry.usual ?? defaults.usual),
     pieceGrams: entry.pieceGrams ?? parent?.pieceGrams ?? null,

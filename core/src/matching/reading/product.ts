@@ -1,7 +1,7 @@
 import { Memo } from '../../memo';
 import { listOf } from '../languages/language';
 import type { Variant } from '../lexicon/stored';
-import { isAnimal, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
+import { cutProduceId, isAnimal, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
 import { isFlavoured } from './flavoured';
 import { inferForm } from './form';
 import { nameProduct } from './naming';
@@ -41,6 +41,15 @@ function findTortillaChips({ kind, head, unused, department }: Named): Kind | nu
     department?.main[0] === 'snacks' ||
     unused.some(({ last }) => /^(?:salted|gesalzen|nacho)$/.test(last.text));
   return isSnack ? kindById('tortilla-chip') : null;
+}
+
+/** The additional kind of fresh produce that is sold cut up. It ranks after whole produce. */
+function findCutProduceKinds({ kind, unused, dictionary }: Named): Kind[] {
+  const isProduce = kind.category === 'fruit' || kind.category === 'vegetables';
+  const isCut =
+    isProduce && unused.some(({ last }) => dictionary.language.cutProduce.test(last.text));
+  const cutProduce = isCut ? kindById(cutProduceId) : null;
+  return cutProduce ? [cutProduce] : [];
 }
 
 const usualWords = new Memo<string, string>(Infinity);
@@ -97,7 +106,9 @@ export function readProduct(phrase: Phrase): Reading[] {
 
   const form = kind.forms && inferForm(kind.forms, named);
   if (form && !kind.forms?.includes(form)) return beside(form, kindFor(form, named));
-  return [kind, ...others.filter((other) => !isFlavoured(other, named))].map((one) => ({
+  const plainOthers = others.filter((other) => !isFlavoured(other, named));
+  const cutKinds = form === 'fresh' ? findCutProduceKinds(named) : [];
+  return [kind, ...plainOthers, ...cutKinds].map((one) => ({
     kind: one,
     variant: form && one.forms && form !== one.forms[0] ? form : null,
   }));

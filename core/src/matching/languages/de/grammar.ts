@@ -25,6 +25,7 @@ export const german: Language = {
   qualify: (name, adjective) => `${name} ${adjective}`,
   adjective: /(?:ig|lich|isch|bar|los|iert|end|^(?:un)?ge.+t)(?:e[rsnm]?)?$/,
   petTreat: /^(?:snack|stick|leckerl|kau|denta)/,
+  cutProduce: /^(?:geschnitten|gewurfelt|geraspelt|wurfel|streifen|scheiben)/,
   cues,
   fillers: 'ein, eine, einen, etwas, der, die, das, von, Stück',
   everyday:

@@ -45,7 +45,7 @@ export const cues: Record<Cue, string> = {
     creme, curd, mixer, bomb, bark, rind, fat, dripping, scratching, jerky, biltong, shapes,
     =stars, =bears, =hoops, bunny, lolly, cone, novelties, stir in, stir fry, omelette, omelet,
     hash, souffle, flan, casing, zest, =cup, =crunchies, =thins, =skins, chargrill, yoyo,
-    croqueta, supremes`,
+    croqueta, supremes, =crispies`,
   accessory: `kit, mug, mix, mixture, flavouring, flavoring, holder, dispenser, maker, machine, mould, mold,
     cutter, rack, stand, storage, keeper, warmer, steriliser, sterilizer, infuser, opener,
     stopper, pourer, coaster, cover, costume, hat, plush, figurine, keyring, magnet, poster, print,

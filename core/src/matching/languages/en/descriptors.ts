@@ -60,7 +60,8 @@ const labels = `Tesco, Asda, Sainsbury's, Morrisons, Waitrose, Co-op, Ocado, Ice
   Compliments, tropical sun, blue ribbon, blue menu, no name, maple leaf, maple lodge, peppertree,
   cherry tree, oak smoked, apple wood, cherry wood, honey suckle, sugar loaf,
   taste the difference, bake shop, ready set cook, forest feast, spice world, donut shop,
-  donut store, rich yolk, golden yolk, boar's head, inspired to cook, crisp n dry, squeaky bean`;
+  donut store, rich yolk, golden yolk, boar's head, inspired to cook, crisp n dry, squeaky bean,
+  chip shop`;
 
 // Canadian names repeat the product in French. These words must not read as a second noun.
 const french = `boeuf, porc, poulet, dindon, agneau, veau, jambon, saumon, truite, morue, crevette, poitrine,

@@ -24,6 +24,7 @@ export const english: Language = {
   qualify: (name, adjective) => `${adjective} ${name}`,
   adjective: /..(?:ed|less|ly|ian|ish|ese|ful|able|ous|ic|est)$/,
   petTreat: /^(?:treat|snack|chew|stick|reward)s?$/,
+  cutProduce: /^(?:sliced|slices|diced|chopped|grated|shredded|batons|chunks|fans|portion)$/,
   cues,
   fillers: 'a, an, the, some, any, of, head, piece',
   everyday:

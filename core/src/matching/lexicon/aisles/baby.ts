@@ -6,7 +6,7 @@ export const baby: Aisle = {
     nappy: {
       en: 'nappies, nappy, diapers',
       de: 'Windeln, Windel',
-      brands: 'Pampers, Huggies, Luvs, Little Angels, BabyLove, Rascals, Swaddlers',
+      brands: 'Pampers, Huggies, Luvs, BabyLove, Rascals, Swaddlers',
       usual: '44 piece',
       icon: 'baby',
     },
@@ -16,6 +16,7 @@ export const baby: Aisle = {
       brands: 'DryNites, Goodnites',
       parent: 'nappy',
       usual: '30 piece',
+      secondary: true,
     },
     'swim-nappy': {
       en: 'swim nappies, swim diapers, swim pants',

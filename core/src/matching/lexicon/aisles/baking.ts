@@ -105,6 +105,7 @@ export const baking: Aisle = {
       de: 'Fondant, Rollfondant',
       parent: 'icing',
       usual: '500 g',
+      secondary: true,
     },
     marzipan: {
       en: 'marzipan, almond paste',

@@ -11,7 +11,7 @@ export const berriesAndExoticFruit: Aisle = {
   },
   kinds: {
     berry: {
-      en: 'berries, soft fruit',
+      en: 'berries, =soft fruit',
       de: 'Beeren, Beerenobst',
       parent: 'fruit',
       umbrella: true,
@@ -121,6 +121,7 @@ export const berriesAndExoticFruit: Aisle = {
       de: 'Granatapfelkerne',
       parent: 'pomegranate',
       usual: '150 g',
+      secondary: true,
     },
     fig: { en: 'figs', de: 'Feigen', parent: 'exotic-fruit', usual: '200 g', pieceGrams: 55 },
     persimmon: {

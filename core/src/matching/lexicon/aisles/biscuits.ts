@@ -114,6 +114,7 @@ export const biscuits: Aisle = {
       de: 'Müsliriegel, Getreideriegel, Haferriegel, Cerealienriegel',
       brands: 'Nature Valley, Corny, Rice Krispies Treats, !Fibre One, Fiber One, LCMs, Brunch Bar',
       parent: 'snack-bar',
+      pieceGrams: 28,
     },
     'protein-bar': {
       en: 'protein bars, energy bars, nutrition bars, protein balls, energy balls',

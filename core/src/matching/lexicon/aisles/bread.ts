@@ -115,6 +115,7 @@ export const bread: Aisle = {
       usual: '300 g',
       pieceGrams: 280,
       icon: 'baguette-bread',
+      secondary: true,
     },
     ciabatta: {
       en: 'ciabatta, ciabatta bread, ciabatta loaf',
@@ -122,6 +123,7 @@ export const bread: Aisle = {
       parent: 'bread',
       usual: '300 g',
       icon: 'baguette-bread',
+      secondary: true,
     },
     'sliced-bread': {
       en: 'sliced bread, sliced loaf, slice bread, medium bread, thick bread',
@@ -170,8 +172,14 @@ export const bread: Aisle = {
       en: 'pitta, pitta bread, pita, pita bread, pita pockets, pitta pockets',
       de: 'Pita, Pitabrot, Pitataschen',
       parent: 'flatbread',
+      pieceGrams: 60,
     },
-    naan: { en: 'naan, naan bread, nan bread', de: 'Naan, Naanbrot', parent: 'flatbread' },
+    naan: {
+      en: 'naan, naan bread, nan bread',
+      de: 'Naan, Naanbrot',
+      parent: 'flatbread',
+      pieceGrams: 110,
+    },
     roti: {
       en: 'roti, chapatti, chapati, paratha',
       de: 'Roti, Chapati, Paratha',
@@ -183,6 +191,7 @@ export const bread: Aisle = {
       usual: '100 g',
       category: 'pantry',
       icon: 'flatbread',
+      pieceGrams: 9,
     },
     'tortilla-wrap': {
       en: 'tortillas, tortilla wraps, wraps, piadina, soft tacos',
@@ -192,12 +201,18 @@ export const bread: Aisle = {
       usual: '400 g',
       themes: ['lunchbox', 'quick-dinner'],
       icon: 'flatbread',
+      pieceGrams: 50,
     },
     'flour-tortilla': {
       en: 'flour tortillas, wheat tortillas',
       de: 'Weizentortillas, Weizenwraps',
       parent: 'tortilla-wrap',
     },
-    'corn-tortilla': { en: 'corn tortillas', de: 'Maistortillas', parent: 'tortilla-wrap' },
+    'corn-tortilla': {
+      en: 'corn tortillas',
+      de: 'Maistortillas',
+      parent: 'tortilla-wrap',
+      pieceGrams: 25,
+    },
   },
 };

@@ -28,6 +28,7 @@ export const butterAndEggs: Aisle = {
       brands: 'Kaergarden, Nordpak, Danpak',
       parent: 'butter',
       usual: '400 g',
+      secondary: true,
     },
     'herb-butter': {
       en: 'herb butter, flavoured butter, compound butter, finishing butter',
@@ -52,7 +53,7 @@ export const butterAndEggs: Aisle = {
       en: 'margarine, marge, buttery spread, vegetable oil spread, vegetable spread, sunflower spread, olive spread, olive oil spread, canola spread, baking spread, baking block, ~spread',
       de: 'Margarine, Pflanzenmargarine, Halbfettmargarine, Backmargarine, Streichfett',
       brands:
-        "Flora, Stork, Utterly Butterly, Vitalite, I Can't Believe It's Not Butter, Country Crock, Blue Bonnet, Parkay, Becel, Nuttelex, MeadowLea, Rama, Lätta, Sanella, Thea, Deli Reform",
+        "Flora, Stork, Utterly Butterly, Vitalite, I Can't Believe It's Not Butter, Country Crock, Blue Bonnet, Parkay, Becel, Nuttelex, MeadowLea, Rama, Lätta, Sanella, Thea, Deli Reform, Believe It's Not Butter",
       usual: '500 g',
     },
     'plant-butter': {

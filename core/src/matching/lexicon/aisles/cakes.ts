@@ -102,6 +102,8 @@ export const cakes: Aisle = {
       usual: '300 g',
       themes: ['party'],
       icon: 'cupcake',
+      secondary: true,
+      pieceGrams: 45,
     },
     'snack-cake': {
       en: 'snack cakes, cake bars, cake slices, mini cakes, mini rolls, angel slices, french fancies, fondant fancies, cake bites, cake pops, petits fours',
@@ -110,6 +112,8 @@ export const cakes: Aisle = {
       parent: 'cake',
       usual: '200 g',
       themes: ['lunchbox'],
+      secondary: true,
+      pieceGrams: 28,
     },
     lamington: {
       en: 'lamingtons, lamington fingers',

@@ -34,6 +34,7 @@ export const cereals: Aisle = {
       de: 'Weizenbiscuits',
       brands: 'Weetabix, Weet-Bix, Oatibix, Vita Brits',
       parent: 'cereal',
+      pieceGrams: 19,
     },
     'shredded-wheat': {
       en: 'shredded wheat, mini wheats, malted wheats, malt wheats, malted wheaties, wheat shreds',
@@ -74,6 +75,7 @@ export const cereals: Aisle = {
       role: 'product',
       plain: false,
       usual: '300 g',
+      secondary: true,
     },
     'grain-flake': {
       en: 'grain flakes, spelt flakes, rye flakes, barley flakes',

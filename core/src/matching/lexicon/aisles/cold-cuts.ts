@@ -16,7 +16,7 @@ export const coldCuts: Aisle = {
     },
     ham: { en: 'ham', de: 'Schinken', parent: 'cold-cut', usual: '200 g' },
     'cooked-ham': {
-      en: 'cooked ham, sliced ham, ham slices, >honey roast ham, >honey ham, >leg ham, deli ham, >smoked ham, >breaded ham, >wiltshire ham, >black forest ham, >virginia ham',
+      en: 'cooked ham, sliced ham, ham slices, >honey roast ham, >honey ham, >leg ham, deli ham, >smoked ham, >breaded ham, >wiltshire ham, >black forest ham, >virginia ham, >prosciutto cotto',
       de: 'Kochschinken, Hinterschinken, gekochter Schinken, Beinschinken, Toastschinken, Pressschinken, Saftschinken, Backschinken, Prosciutto cotto',
       parent: 'ham',
     },

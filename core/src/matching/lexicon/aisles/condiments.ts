@@ -23,6 +23,7 @@ export const condiments: Aisle = {
       parent: 'sauce',
       also: ['ketchup'],
       usual: '500 g',
+      secondary: true,
     },
     'barbecue-sauce': {
       en: 'barbecue sauce, bbq sauce, barbeque sauce',

@@ -52,6 +52,7 @@ export const confectionery: Aisle = {
       role: 'product',
       plain: false,
       usual: '150 g',
+      pieceGrams: 40,
     },
     praline: {
       en: 'boxed chocolates, box of chocolates, chocolate box, chocolate truffles, assorted chocolates, ~pralines, =chocolates',
@@ -64,6 +65,7 @@ export const confectionery: Aisle = {
       plain: false,
       usual: '200 g',
       themes: ['party'],
+      secondary: true,
     },
     'chocolate-bite': {
       en: 'chocolate buttons, chocolate candies, chocolate candy, chocolate coins, chocolate raisins, chocolate peanuts',
@@ -75,6 +77,7 @@ export const confectionery: Aisle = {
       role: 'product',
       plain: false,
       usual: '150 g',
+      secondary: true,
     },
     'peanut-butter-cup': {
       en: 'peanut butter cups',
@@ -84,6 +87,7 @@ export const confectionery: Aisle = {
       also: ['sweet'],
       role: 'product',
       plain: false,
+      secondary: true,
     },
     'easter-egg': {
       en: 'easter eggs, chocolate eggs, creme eggs, mini eggs, surprise eggs, caramel eggs',
@@ -159,6 +163,7 @@ export const confectionery: Aisle = {
       also: ['sweet'],
       role: 'product',
       plain: false,
+      secondary: true,
     },
     marshmallow: {
       en: 'marshmallows, mallows',

@@ -128,7 +128,7 @@ export const deli: Aisle = {
       icon: 'pie',
     },
     'sausage-roll': {
-      en: 'sausage rolls',
+      en: 'sausage rolls, >cheese and onion rolls',
       de: 'Würstchenrolle, Geflügelrolle',
       usual: '300 g',
       category: 'meat',

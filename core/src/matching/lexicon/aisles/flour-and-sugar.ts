@@ -107,6 +107,7 @@ export const flourAndSugar: Aisle = {
       en: 'brown sugar, muscovado, muscovado sugar, brown soft sugar',
       de: 'brauner Zucker, Braunzucker',
       parent: 'sugar',
+      secondary: true,
     },
     'demerara-sugar': {
       en: 'demerara sugar, demerara, raw sugar, turbinado sugar',
@@ -119,6 +120,7 @@ export const flourAndSugar: Aisle = {
       de: 'Würfelzucker, Zuckerwürfel',
       parent: 'sugar',
       usual: '500 g',
+      secondary: true,
     },
     'icing-sugar': {
       en: 'icing sugar, powdered sugar, confectioners sugar, icing mixture',

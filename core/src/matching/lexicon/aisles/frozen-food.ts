@@ -42,6 +42,7 @@ export const frozenFood: Aisle = {
       de: 'Süßkartoffelpommes',
       parent: 'french-fry',
       usual: '500 g',
+      secondary: true,
     },
     'potato-wedge': {
       en: 'potato wedges, ~=wedges',

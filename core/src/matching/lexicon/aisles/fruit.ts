@@ -67,6 +67,7 @@ export const fruit: Aisle = {
       parent: 'apple',
       pieceGrams: 250,
       themes: ['baking'],
+      secondary: true,
     },
     pear: {
       en: 'pears',

@@ -199,6 +199,7 @@ export const hardCheese: Aisle = {
       role: 'product',
       plain: true,
       themes: ['party'],
+      secondary: true,
     },
     'snack-cheese': {
       en: 'snack cheese, snacking cheese, cheese cubes, cheese portions',
@@ -207,12 +208,14 @@ export const hardCheese: Aisle = {
       parent: 'cheese',
       usual: '150 g',
       themes: ['lunchbox'],
+      secondary: true,
     },
     'string-cheese': {
       en: 'string cheese, cheese strings, cheese sticks',
       de: 'Käsesticks, Fadenkäse',
       brands: 'Cheestrings',
       parent: 'snack-cheese',
+      pieceGrams: 22,
     },
     'cheese-curd': { en: 'cheese curds', de: 'Käsebruch', parent: 'cheese' },
     'vegan-cheese': {

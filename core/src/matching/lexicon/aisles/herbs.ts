@@ -21,7 +21,7 @@ export const herbs: Aisle = {
       parent: 'herb',
       forms: ['fresh'],
     },
-    'thai-basil': { en: 'thai basil', de: 'Thai Basilikum', parent: 'basil' },
+    'thai-basil': { en: 'thai basil', de: 'Thai Basilikum', parent: 'basil', secondary: true },
     parsley: {
       en: 'parsley, parsley leaves',
       de: 'Petersilie, Petersil',

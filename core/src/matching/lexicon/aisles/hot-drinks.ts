@@ -42,6 +42,8 @@ export const hotDrinks: Aisle = {
       parent: 'coffee',
       role: 'product',
       usual: '16 piece',
+      secondary: true,
+      pieceGrams: 7,
     },
     'coffee-pad': {
       en: 'coffee pads, coffee bags',
@@ -50,6 +52,8 @@ export const hotDrinks: Aisle = {
       parent: 'coffee',
       role: 'product',
       usual: '16 piece',
+      secondary: true,
+      pieceGrams: 7,
     },
     espresso: { en: 'espresso, espresso coffee', de: 'Espresso', parent: 'coffee', usual: '250 g' },
     'decaf-coffee': {
@@ -58,6 +62,7 @@ export const hotDrinks: Aisle = {
       brands: 'Kaffee Hag',
       parent: 'coffee',
       usual: '250 g',
+      secondary: true,
     },
     'coffee-mix': {
       en: 'coffee sachets, cappuccino sachets, latte sachets, mocha sachets, coffee mix, ~cappuccino, ~mocha, chai latte, 3 in 1 coffee, 3in1 coffee',
@@ -89,12 +94,14 @@ export const hotDrinks: Aisle = {
       forms: ['dried'],
       themes: ['breakfast'],
       icon: 'teacup-without-handle',
+      pieceGrams: 2,
     },
     'black-tea': {
       en: 'black tea, breakfast tea, english breakfast, >assam, >darjeeling, >ceylon tea, orange pekoe',
       de: 'Schwarztee, schwarzer Tee, Ostfriesentee',
       brands: 'PG Tips, Tetley, Typhoo, Yorkshire Tea, Bushells',
       parent: 'tea',
+      pieceGrams: 3,
     },
     'earl-grey': {
       en: 'earl grey, earl grey tea, lady grey',
@@ -121,6 +128,7 @@ export const hotDrinks: Aisle = {
       brands: 'Pukka Herbs, Yogi Tea, Celestial Seasonings',
       parent: 'tea',
       usual: '20 piece',
+      secondary: true,
     },
     'peppermint-tea': {
       en: 'peppermint tea, mint tea',
@@ -144,12 +152,14 @@ export const hotDrinks: Aisle = {
       de: 'Früchtetee, Hagebuttentee',
       parent: 'tea',
       usual: '20 piece',
+      secondary: true,
     },
     chai: {
       en: 'chai, chai tea',
       de: 'Chai, Chaitee, Gewürztee',
       parent: 'tea',
       usual: '20 piece',
+      secondary: true,
     },
     'loose-tea': {
       en: 'loose leaf tea, loose tea, leaf tea, tea leaves',

@@ -58,7 +58,7 @@ export const householdSupplies: Aisle = {
     },
     'wax-paper': { en: 'wax paper', de: 'Butterbrotpapier', usual: '1 piece' },
     'baking-case': {
-      en: 'baking cases, cupcake cases, muffin cases, cake cases, baking cups, cupcake liners',
+      en: 'baking cases, cupcake cases, muffin cases, cake cases, baking cups, cupcake liners, paper cases',
       de: 'Muffinförmchen, Papierförmchen',
       usual: '50 piece',
       themes: ['baking'],
@@ -155,6 +155,7 @@ export const householdSupplies: Aisle = {
       de: 'Knopfzellen',
       parent: 'battery',
       usual: '2 piece',
+      secondary: true,
     },
     'light-bulb': {
       en: 'light bulbs, LED bulbs, light globes, ~=bulbs',
@@ -174,6 +175,7 @@ export const householdSupplies: Aisle = {
       de: 'Teelichter, Teelichte, Teelicht',
       parent: 'candle',
       usual: '30 piece',
+      secondary: true,
     },
     lighter: {
       en: 'cigarette lighter, gas lighter, utility lighter, =lighters',

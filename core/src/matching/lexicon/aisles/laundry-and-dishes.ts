@@ -27,6 +27,7 @@ export const laundryAndDishes: Aisle = {
       brands: 'Tide Pods',
       parent: 'laundry-detergent',
       usual: '30 piece',
+      pieceGrams: 25,
     },
     'fabric-softener': {
       en: 'fabric softener, fabric conditioner, ~softener',
@@ -101,6 +102,7 @@ export const laundryAndDishes: Aisle = {
       brands: 'Finish Powerball, Finish Quantum, Finish Ultimate, Somat, Cascade',
       parent: 'dishwasher-detergent',
       usual: '40 piece',
+      pieceGrams: 16,
     },
     'dishwasher-salt': {
       en: 'dishwasher salt',

@@ -20,6 +20,7 @@ export const meatSubstitutes: Aisle = {
       de: 'Veggie Burger, veganer Burger, vegane Burger, Gemüseburger, Bratling, Gemüselaibchen',
       parent: 'meat-substitute',
       icon: 'hamburger',
+      pieceGrams: 100,
     },
     'veggie-sausage': {
       en: 'veggie sausages, vegan sausage, vegetarian sausage, plant based sausage, meat free sausage, veggie dogs, quorn sausage',

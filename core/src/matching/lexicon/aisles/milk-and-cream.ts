@@ -43,6 +43,7 @@ export const milkAndCream: Aisle = {
       de: 'laktosefreie Milch, lactosefreie Milch',
       brands: 'Lactaid',
       parent: 'milk',
+      secondary: true,
     },
     'goat-milk': {
       en: "goat's milk, goats milk, goat milk",
@@ -203,6 +204,7 @@ export const milkAndCream: Aisle = {
       de: 'Kochsahne, Kochcreme, Kochobers',
       brands: 'Cremefine, QimiQ',
       parent: 'cream',
+      secondary: true,
     },
     'whipped-cream': {
       en: 'whipped cream, squirty cream, spray cream, aerosol cream, whipped topping, whipped dairy topping, cream spray',

@@ -73,6 +73,7 @@ export const pastaAndNoodles: Aisle = {
       en: 'soup pasta, ditalini, pastina, stelline, alphabet pasta',
       de: 'Suppennudeln, Fadennudeln, Buchstabennudeln',
       parent: 'pasta',
+      secondary: true,
     },
     'lasagne-sheet': {
       en: 'lasagne sheets, lasagna sheets, lasagna noodles, lasagne pasta, lasagna pasta, oven ready lasagna, pasta sheets, lasagne pasta sheets',
@@ -136,6 +137,7 @@ export const pastaAndNoodles: Aisle = {
       en: 'konjac noodles, shirataki',
       de: 'Konjaknudeln, Shirataki',
       parent: 'noodle',
+      secondary: true,
     },
     'instant-noodle': {
       en: 'instant noodles, ramen, ramen noodles, cup noodles, noodle cup, noodle pot, noodle bowl, ramyun, mi goreng, ramen noodle soup, 2 minute noodles',
@@ -147,6 +149,7 @@ export const pastaAndNoodles: Aisle = {
       plain: false,
       usual: '100 g',
       forms: ['dried'],
+      secondary: true,
     },
   },
 };

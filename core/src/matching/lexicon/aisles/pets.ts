@@ -94,7 +94,7 @@ export const pets: Aisle = {
       de: 'Hundespielzeug, Katzenspielzeug, Kratzbaum',
     },
     'pet-accessory': {
-      en: 'pet accessories, dog bed, cat bed, pet bed, dog lead, leash, dog collar, dog bowl, pet bowl, litter tray, litter box',
+      en: 'pet accessories, dog bed, cat bed, pet bed, dog lead, leash, dog collar, dog bowl, pet bowl, litter tray, litter box, >litter liners, >cat litter liners',
       de: 'Tierzubehör, Hundebett, Hundeleine, Futternapf, Katzenklo, Katzentoilette',
     },
     'pet-shampoo': { en: 'pet shampoo, dog shampoo', de: 'Hundeshampoo', usual: '250 ml' },

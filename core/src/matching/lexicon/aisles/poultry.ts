@@ -32,7 +32,7 @@ export const poultry: Aisle = {
       madeOf: ['offal'],
     },
     'chicken-breast': {
-      en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet, thin sliced chicken breast, thinly sliced chicken breast fillets, thin sliced chicken breast fillets',
+      en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet, =thin sliced chicken breasts, =thin sliced chicken breast fillets',
       de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet',
       parent: 'chicken',
       usual: '600 g',

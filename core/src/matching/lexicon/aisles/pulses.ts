@@ -61,6 +61,7 @@ export const pulses: Aisle = {
       parent: 'bean',
       role: 'product',
       plain: false,
+      secondary: true,
     },
     'chilli-bean': {
       en: 'chilli beans, chili beans, taco beans',
@@ -68,6 +69,7 @@ export const pulses: Aisle = {
       parent: 'bean',
       role: 'product',
       plain: false,
+      secondary: true,
     },
     chickpea: {
       en: 'chickpeas, chick peas, garbanzo beans, garbanzos, kala chana',

@@ -183,7 +183,7 @@ export const readyMeals: Aisle = {
     'tinned-pasta': {
       en: 'tinned pasta, canned pasta, tinned spaghetti, canned spaghetti, spaghetti hoops, spaghetti rings, spaghetti loops, spaghetti in tomato sauce, ravioli in tomato sauce, pasta shapes in tomato sauce',
       de: 'Dosenravioli, Ravioli in Tomatensauce',
-      brands: 'SpaghettiOs, Chef Boyardee',
+      brands: 'SpaghettiOs, !Chef Boyardee',
       icon: 'canned-food',
     },
     'mashed-potato': {

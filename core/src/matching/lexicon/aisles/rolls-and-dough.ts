@@ -61,6 +61,7 @@ export const rollsAndDough: Aisle = {
       parent: 'bread-roll',
       themes: ['barbecue'],
       icon: 'hamburger',
+      secondary: true,
     },
     'hot-dog-bun': {
       en: 'hot dog buns, hot dog rolls, hotdog buns, hotdog rolls, finger rolls',
@@ -68,6 +69,7 @@ export const rollsAndDough: Aisle = {
       parent: 'bread-roll',
       themes: ['barbecue'],
       icon: 'hot-dog',
+      secondary: true,
     },
     'milk-roll': {
       en: 'brioche rolls, milk rolls, pains au lait, pain au lait',
@@ -128,6 +130,7 @@ export const rollsAndDough: Aisle = {
       usual: '300 g',
       themes: ['breakfast'],
       icon: 'pancakes',
+      pieceGrams: 35,
     },
     crepe: { en: 'crêpes', de: 'Crêpes', parent: 'pancake' },
     blini: { en: 'blinis', de: 'Blinis', usual: '150 g', themes: ['party'], icon: 'pancakes' },
@@ -138,6 +141,7 @@ export const rollsAndDough: Aisle = {
       usual: '300 g',
       themes: ['breakfast'],
       icon: 'waffle',
+      pieceGrams: 35,
     },
     'french-toast': {
       en: 'french toast, french toast sticks',

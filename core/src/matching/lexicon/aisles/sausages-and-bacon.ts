@@ -42,12 +42,14 @@ export const sausagesAndBacon: Aisle = {
       de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli',
       parent: 'sausage',
       pieceGrams: 50,
+      secondary: true,
     },
     'cocktail-sausage': {
       en: 'cocktail sausages, cocktail franks, little smokies',
       de: 'Cocktailwürstchen, Mini-Wiener, Partywürstchen',
       parent: 'sausage',
       pieceGrams: 12,
+      secondary: true,
     },
     'smoked-sausage': {
       en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, knackwurst, =smokies',
@@ -96,12 +98,14 @@ export const sausagesAndBacon: Aisle = {
       de: 'Speckwürfel, Schinkenwürfel, Baconwürfel, Speckstreifen',
       parent: 'bacon',
       usual: '200 g',
+      secondary: true,
     },
     pancetta: {
       en: 'pancetta, guanciale',
       de: 'Pancetta, Guanciale',
       parent: 'bacon',
       usual: '150 g',
+      secondary: true,
     },
     'turkey-bacon': {
       en: 'turkey bacon, turkey rashers, chicken bacon',

@@ -133,7 +133,13 @@ export const savourySnacks: Aisle = {
       parent: 'cracker',
       usual: '100 g',
     },
-    oatcake: { en: 'oatcakes', de: 'Hafercracker', brands: "Nairn's", parent: 'cracker' },
+    oatcake: {
+      en: 'oatcakes',
+      de: 'Hafercracker',
+      brands: "Nairn's",
+      parent: 'cracker',
+      secondary: true,
+    },
     'rice-cake': {
       en: 'rice cakes, rice thins, rice wafers',
       de: 'Reiswaffeln',

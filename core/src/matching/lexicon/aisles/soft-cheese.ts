@@ -150,6 +150,7 @@ export const softCheese: Aisle = {
       brands: 'Kraft Singles, Velveeta',
       plain: false,
       usual: '250 g',
+      pieceGrams: 18,
     },
     obatzda: {
       en: 'obatzda, beer cheese',

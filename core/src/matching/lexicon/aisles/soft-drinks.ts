@@ -77,9 +77,9 @@ export const softDrinks: Aisle = {
     },
     beverage: { en: '?drinks, ?beverages', de: '?Getränke', umbrella: true },
     'iced-tea': {
-      en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink',
+      en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink, >yerba mate',
       de: 'Eistee, Teegetränk, Ice Tea',
-      brands: 'Fuze Tea, Nestea, Snapple, AriZona, Pure Leaf, Gold Peak, Brisk, Club-Mate',
+      brands: 'Fuze Tea, Nestea, Pure Leaf, Brisk, Club-Mate, !Snapple, AriZona, !Gold Peak',
       also: ['beverage'],
       usual: '1.5 l',
     },

@@ -127,6 +127,7 @@ export const tinsAndSoups: Aisle = {
       de: 'Brühwürfel, Suppenwürfel',
       brands: 'Oxo',
       parent: 'stock',
+      pieceGrams: 10,
     },
     'chicken-stock-cube': {
       en: 'chicken stock cubes, chicken stock pots, chicken bouillon cubes',

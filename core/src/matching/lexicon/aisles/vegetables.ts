@@ -36,6 +36,7 @@ export const vegetables: Aisle = {
       parent: 'mixed-vegetable',
       forms: ['fresh', 'frozen'],
     },
+    'cut-produce': { en: 'cut produce', de: 'Schnittgemüse' },
     tomato: {
       en: 'tomatoes, tomato, salad tomatoes, slicing tomatoes',
       de: 'Tomaten, Paradeiser, Salattomaten',

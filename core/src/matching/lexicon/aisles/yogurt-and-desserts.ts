@@ -184,7 +184,7 @@ export const yogurtAndDesserts: Aisle = {
       parent: 'dessert',
     },
     'sponge-pudding': {
-      en: 'sponge pudding, sticky toffee pudding, sticky date pudding, steamed pudding, spotted dick, lava cake',
+      en: 'sponge pudding, sticky toffee pudding, sticky date pudding, steamed pudding, spotted dick, lava cake, steamed puds',
       de: 'Schokohupf, Schokosoufflé, Lavakuchen',
       parent: 'dessert',
     },
