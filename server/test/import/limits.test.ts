@@ -42,6 +42,7 @@ test.each([
   ['32 levels', '['.repeat(5000) + ']'.repeat(5000)],
   ['32 levels', '<a>'.repeat(5000)],
   ['1 MB', `name,price\n${'x'.repeat(2 ** 21)},1.00`],
+  ['5,000,000 rows', `name,price\n${'a,1\n'.repeat(5_000_001)}`],
   ['2,000 columns', `name,price${',x'.repeat(2000)}`],
   ['1,000 stores', manyRows(1001).map((row) => ({ ...row, store: row.name }))],
 ])('input over the limit of %s is refused', async (limit, content) => {

@@ -6,7 +6,7 @@ import { readCsv } from './csv';
 import { gridSheet, parseJson, readJsonLines } from './json';
 import { findRecords, isTree, type Tree } from './records';
 import type { IsHeader, Sheet } from './sheet';
-import { textPieces, wrongEncoding, type TextFile } from './text';
+import { checkLineCount, textPieces, wrongEncoding, type TextFile } from './text';
 import { parseXml } from './xml';
 
 const unsupported = {
@@ -36,6 +36,7 @@ export async function parseFile(
   }
   const linesStart = /\.(?:jsonl|ndjson)$/i.test(name) ? /^\s*\{./ : /^\s*\{.*\}[ \t]*[\r\n]\s*\{/;
   if (linesStart.test(start)) {
+    checkLineCount(file);
     return { sheets: [await readJsonLines(file)] };
   }
   const isXml = /^\s*</.test(start);
@@ -44,6 +45,7 @@ export async function parseFile(
     // JSON after a comment gets a syntax error, which says more than a missing CSV column.
     (/\.(?:jsonl?|ndjson)$/i.test(name) && start.includes('{'));
   if (!isXml && !isJson) {
+    checkLineCount(file);
     return { sheets: [readCsv(file, start, isHeader)] };
   }
 

@@ -1,4 +1,5 @@
 import iconv from 'iconv-lite';
+import { limits, overLimit } from '../limits';
 import { Refused } from '../refusal';
 
 export interface TextFile {
@@ -16,6 +17,18 @@ export function* textPieces({ bytes, encoding }: TextFile): Generator<string, vo
     yield decoder.write(bytes.subarray(start, start + pieceBytes));
   }
   yield decoder.end() ?? '';
+}
+
+const lineFeed = 0x0a;
+
+/** Refuses a file of too many lines before parsing, which would take far longer to find that out. */
+export function checkLineCount({ name, bytes }: TextFile): void {
+  let lineCount = 0;
+  let offset = bytes.indexOf(lineFeed);
+  while (offset >= 0) {
+    if (lineCount++ > limits.rows) throw overLimit(name, limits.rows, 'rows');
+    offset = bytes.indexOf(lineFeed, offset + 1);
+  }
 }
 
 export function wrongEncoding(name: string, bytes: Buffer): Refused {
