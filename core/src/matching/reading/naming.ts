@@ -3,7 +3,7 @@ import { holds } from './department';
 import { findHead, rankOf } from './head';
 import { isMention, isOwnShelf, type Mention, type Named, type Phrase } from './phrase';
 import type { Piece } from './pieces';
-import { scatteredNames } from './scattered';
+import { findScatteredNames } from './scattered';
 
 function named(
   { pieces, department, dictionary }: Phrase,
@@ -21,7 +21,7 @@ function refine(head: Mention, phrase: Phrase): Named {
   let { kind } = head;
   const { department } = phrase;
   const used: Piece[] = [];
-  let found = scatteredNames(kind, head, phrase);
+  let found = findScatteredNames(kind, head, phrase);
   const staysOnShelf = (other: Kind) =>
     head.kind.role === 'flavour' && isOwnShelf(kind, department)
       ? isOwnShelf(other, department)
@@ -41,7 +41,7 @@ function refine(head: Mention, phrase: Phrase): Named {
   if (other && head.name.strength !== 'brand') {
     kind = other.kind;
     used.push(...other.used);
-    found = [...found, ...scatteredNames(kind, head, phrase)].filter((name) =>
+    found = [...found, ...findScatteredNames(kind, head, phrase)].filter((name) =>
       isA(name.kind, other.kind),
     );
   } else found = found.filter((name) => name.isVariety || isA(kind, name.kind));
@@ -102,7 +102,7 @@ function findTrailingWeakNoun({
 export function nameProduct(phrase: Phrase): Named | null {
   const head = findHead(phrase);
   if (head?.name.strength !== 'strong' || isRaw(head.kind)) {
-    const apart = scatteredNames(null, null, phrase).find(({ kind }) =>
+    const apart = findScatteredNames(null, null, phrase).find(({ kind }) =>
       holds(phrase.department, kind.category),
     );
     const last = apart?.used[apart.used.length - 1];

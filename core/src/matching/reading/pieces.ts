@@ -44,7 +44,9 @@ function sizeWord(figure: string, unitText: string, { value, measure }: Amount):
 export function readWords(text: string, dictionary: Dictionary): Word[] {
   const words: Word[] = [];
   let previous: Word | undefined;
-  for (const written of text.replace(/(fl)\.? (?=oz)| (?=%)/gi, '$1').split(' ', longestName)) {
+  // Few names need the replacement, and the test is cheaper.
+  const joined = / (?:%|oz)/i.test(text) ? text.replace(/(fl)\.? (?=oz)| (?=%)/gi, '$1') : text;
+  for (const written of joined.split(' ', longestName)) {
     for (const word of dictionary.read(written)) {
       if (previous?.sense.cue === 'number' && word.unit && !word.bound) {
         previous = sizeWord(previous.text, word.text, word.unit);

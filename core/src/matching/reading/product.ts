@@ -8,7 +8,7 @@ import { nameProduct } from './naming';
 import { isOtherThing } from './other-thing';
 import { statedSize, type Named, type Phrase } from './phrase';
 import { readPieces, readWords } from './pieces';
-import { scatteredNames } from './scattered';
+import { findScatteredNames } from './scattered';
 
 /** One thing that a product is. */
 export interface Reading {
@@ -27,7 +27,7 @@ function feedOf({ kind, department, pieces }: Named): Kind | null {
 
 /** Pet food that is named as a treat is the same animal's treat: "Whiskas Snacks". */
 function findPetTreat({ kind, unused, dictionary }: Named): Kind | null {
-  if (!kind.lineage.includes('pet-food')) return null;
+  if (kind.category !== 'pets') return null;
   const { petTreat } = dictionary.language;
   if (!unused.some(({ last }) => petTreat.test(last.text))) return null;
   if (kind.lineage.includes('cat-food')) return kindById('cat-treat');
@@ -65,7 +65,8 @@ function kindFor(
       .join(' '),
   );
   const said = readPieces(readWords(text, dictionary), dictionary);
-  return scatteredNames(kind, head, { pieces: [...said, head], department, dictionary })[0]?.kind;
+  return findScatteredNames(kind, head, { pieces: [...said, head], department, dictionary })[0]
+    ?.kind;
 }
 
 function isImitation({ kind, unused }: Named): boolean {

@@ -193,7 +193,11 @@ function matchPattern(
 }
 
 /** The names, in any order, that say more of a kind than its own does; the longest first. */
-export function scatteredNames(kind: Kind | null, head: Piece | null, phrase: Phrase): Scattered[] {
+export function findScatteredNames(
+  kind: Kind | null,
+  head: Piece | null,
+  phrase: Phrase,
+): Scattered[] {
   const { pieces, dictionary } = phrase;
   const index = indexes.get(dictionary, indexPatterns);
   const found: Scattered[] = [];
@@ -201,7 +205,9 @@ export function scatteredNames(kind: Kind | null, head: Piece | null, phrase: Ph
     const byPart = index.get(anchorId);
     if (!byPart) continue;
     const tryKey = (key: string) => {
-      for (const pattern of byPart.get(key) ?? []) {
+      const patterns = byPart.get(key);
+      if (!patterns) return;
+      for (const pattern of patterns) {
         const scattered = matchPattern(pattern, kind, head, phrase);
         if (scattered) found.push(scattered);
       }
