@@ -25,13 +25,12 @@ export async function readWatches(
   store: WatchedStore,
   after: WatchKey | undefined,
 ): Promise<Watch[]> {
-  const isNext = after
-    ? sql`(w.user_id, w.id) > (${after.userId}, ${after.id}) and p.user_id >= ${after.userId}`
-    : sql`true`;
+  const isNext = after ? sql`(w.user_id, w.id) > (${after.userId}, ${after.id})` : sql`true`;
+  // `limit 1` forces a nested loop. With a plain join the planner sorts all remaining rows per page.
   const { rows } = await tx.execute<Pick<Watch, keyof Watch>>(sql`
     select w.user_id as "userId", w.id, term, target, ${localeOfShopper} as locale,
       ${store.id} = any(card_store_ids) as "hasCard", ${sinceMsOfWatch} as "sinceMs"
-    from watched_items w join profiles p using (user_id)
+    from watched_items w, lateral (select * from profiles where user_id = w.user_id limit 1) p
     where ${store.id} = any(${scopeOfWatch}) and ${isNext}
     order by w.user_id, w.id limit ${watchesPerPage}`);
   return rows;
