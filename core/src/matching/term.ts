@@ -5,7 +5,7 @@ import { kindById, varietyIds, type Kind } from './lexicon/tree';
 import { nameOf, vocabularyOf } from './lexicon/vocabulary';
 import { splitAmount } from './terms/amount';
 import type { Qualifier } from './terms/qualifiers';
-import { mendTypo } from './terms/typo';
+import { correctTypo } from './terms/typo';
 import { readWish, unknownWords, type Wish } from './terms/wish';
 import { stem, wordsOf } from './text';
 
@@ -67,7 +67,7 @@ function mend(text: string, unread: readonly string[], locales: readonly string[
     ...words.filter((word) => words.length > 1 && unread.includes(word)),
   ]) {
     for (const vocabulary of vocabularies) {
-      const meant = mendTypo(typed, vocabulary)?.text;
+      const meant = correctTypo(typed, vocabulary)?.text;
       if (meant)
         return typed === text
           ? meant

@@ -29,6 +29,8 @@ const undouble = (key: string) => key.replace(/(.)\1/g, '$1');
 interface Spelling {
   key: string;
   name: Name;
+  /** `key` without doubled letters, cached on first use. */
+  undoubledKey?: string;
 }
 
 const spellingsByLetter = new Memo<string, Spelling[]>(500);
@@ -45,18 +47,21 @@ function spellingsOf(letter: string, { names, language, region }: Vocabulary): S
   );
 }
 
-/** The name that some words are a slip of the finger for, or a misspelling of ("brocolli"). */
-export function mendTypo(text: string, vocabulary: Vocabulary): Name | null {
+/** Finds the name that `text` is a typo or a misspelling of ("brocolli"). */
+export function correctTypo(text: string, vocabulary: Vocabulary): Name | null {
   const { language } = vocabulary;
   const { exact, loose } = keysOf(text, language);
   if (exact.length < shortestMended || /\d/.test(exact)) return null;
   const undoubled = undouble(loose);
   let found: Name | null = null;
-  for (const { key, name } of spellingsOf(exact.charAt(0), vocabulary)) {
+  for (const spelling of spellingsOf(exact.charAt(0), vocabulary)) {
+    const { key, name } = spelling;
+    if (Math.abs(key.length - loose.length) > 2) continue;
     const sharesStart =
       key[1] === loose[1] || key[2] === loose[2] || key[1] === loose[2] || key[2] === loose[1];
-    if (!sharesStart || Math.abs(key.length - loose.length) > 2) continue;
-    if (undouble(key) === undoubled) return name;
+    if (!sharesStart) continue;
+    spelling.undoubledKey ??= undouble(key);
+    if (spelling.undoubledKey === undoubled) return name;
     const isNear = isSlip(loose, key) || isSlip(exact, key);
     if (isNear && (!found || language.everyday.includes(name.text))) found = name;
   }
