@@ -1,6 +1,7 @@
 // Native code cannot run here, so each library's own mock for Jest takes its place.
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -29,3 +30,6 @@ AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementation(async (timeoutM
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// The automatic cleanup yields to the event loop first, so pending timers update state outside `act`.
+afterEach(() => cleanupAsync());
