@@ -165,6 +165,17 @@ test('prices that look like cents are not published as pounds', async () => {
   expect((await prices())[0]).toEqual(['Jam 0', 199]);
 });
 
+test('a file with only integer prices is refused even if none ends in 9', async () => {
+  const rows = Array.from({ length: 12 }, (_, index) => ({
+    name: `Jam ${index}`,
+    price: `${index + 1}50`,
+  }));
+
+  const { refusal } = await load(rows);
+
+  expect(refusal.message).toContain('--cents');
+});
+
 test('every skipped row is reported with its line and its reason', async () => {
   const table = [
     'name,price,brand',

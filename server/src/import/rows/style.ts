@@ -53,10 +53,12 @@ const saysMinor = (header: string) =>
 
 export function refuseIfLikeCents(
   table: Table,
-  { prices, likeCents }: Survey,
+  { priceCount, integerPriceCount, nineEndingPriceCount }: Survey,
   currency: string,
 ): void {
-  if (likeCents < 10 || likeCents < prices * 0.3 || !pricedWithDecimals.includes(currency)) return;
+  if (integerPriceCount < 10 || !pricedWithDecimals.includes(currency)) return;
+  const mayBeCents = integerPriceCount === priceCount || nineEndingPriceCount >= priceCount * 0.3;
+  if (!mayBeCents) return;
   if (saysMinor(headerOf(table, 'price'))) return;
   throw new Refused(
     'ambiguous',

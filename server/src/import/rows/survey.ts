@@ -19,9 +19,12 @@ export interface StoreClues {
 /** What must be known of a whole table before any one row can be read. */
 export interface Survey {
   rows: number;
-  prices: number;
-  /** How many of the prices are bare whole numbers like 99 or 249. */
-  likeCents: number;
+  /** Price cells that are neither empty nor 0. */
+  priceCount: number;
+  /** Price cells that hold only an integer of two or more digits, such as 350. */
+  integerPriceCount: number;
+  /** Those of `integerPriceCount` that end in 9, such as 249. */
+  nineEndingPriceCount: number;
   marks: Map<Field, Set<DecimalMark>>;
   orders: Set<DayOrder>;
   /** By the text of the store column, which is empty where there is none. */
@@ -32,9 +35,10 @@ function surveyPrices(row: Row, survey: Survey, { signs }: StoreClues): void {
   let sign: string | undefined = row.text('currency');
   for (const field of priceFields) {
     const cell = row.cell(field);
-    if (!cell) continue;
-    survey.prices++;
-    if (/^\d+9$/.test(String(cell))) survey.likeCents++;
+    if (!cell || cell === '0') continue;
+    survey.priceCount++;
+    if (/^\d{2,}$/.test(String(cell))) survey.integerPriceCount++;
+    if (/^\d+9$/.test(String(cell))) survey.nineEndingPriceCount++;
     if (typeof cell === 'number') continue;
     const parts = splitPrice(cell);
     const mark = parts && markShownBy(parts.figure);
@@ -71,8 +75,9 @@ function cluesFor(name: string, { stores }: Survey): StoreClues {
 export async function surveyTable(table: Table): Promise<Survey> {
   const survey: Survey = {
     rows: 0,
-    prices: 0,
-    likeCents: 0,
+    priceCount: 0,
+    integerPriceCount: 0,
+    nineEndingPriceCount: 0,
     marks: new Map([...priceFields, 'size' as const].map((field) => [field, new Set()])),
     orders: new Set(),
     stores: new Map(),
