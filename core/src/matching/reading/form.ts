@@ -54,7 +54,8 @@ export function inferForm(
       : (made ?? department?.keeps);
   if (keeps === 'ambient') {
     const own = usual.find((form) => form === 'tinned' || form === 'dried' || form === 'pickled');
-    return own ?? (kind.category === 'fruit' || kg <= spiceJarKg ? 'dried' : 'tinned');
+    const isDried = kind.category === 'fruit' || kind.lineage.includes('herb') || kg <= spiceJarKg;
+    return own ?? (isDried ? 'dried' : 'tinned');
   }
   if (keeps && keeps !== 'fresh') return keeps;
   // No raw bird is sold in so small a pack.

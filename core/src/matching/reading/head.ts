@@ -95,9 +95,13 @@ function isDrinkClass({ kind }: Mention, later: Mention): boolean {
   );
 }
 
-/** Whether `later` is the milk that `earlier` is made from: "Mozzarella Whole Milk". */
+/** Whether `later` is the milk or cream that `earlier` is made from: "Brie Double Cream". */
 function isSourceMilk(earlier: Mention, later: Mention): boolean {
-  return earlier.kind.lineage.includes('cheese') && later.kind.lineage.includes('milk');
+  const { lineage } = later.kind;
+  return (
+    earlier.kind.lineage.includes('cheese') &&
+    (lineage.includes('milk') || lineage.includes('double-cream'))
+  );
 }
 
 /** Whether `later`, rather than `earlier`, names the product. */

@@ -1,6 +1,7 @@
 import type { Category } from '../../catalog/category';
 import type { Department } from '../lexicon/departments';
 import { kindById, type Kind } from '../lexicon/tree';
+import { statedSize } from './phrase';
 import type { Piece } from './pieces';
 
 interface ImpliedKindRule {
@@ -24,6 +25,12 @@ const rules: readonly ImpliedKindRule[] = [
   { kindId: 'red-wine', categories: ['drinks'], lastWords: /^(?:tinto|crianza|reserva)$/ },
   { kindId: 'wine', categories: ['drinks'], lastWords: /^(?:trocken|lieblich|feinherb|docg?)$/ },
   { kindId: 'sliced-cheese', categories: ['dairy'], lastWords: /^scheiben$/ },
+  { kindId: 'grated-cheese', categories: ['dairy'], lastWords: /^(?:grated|shredded|gerieben)$/ },
+  {
+    kindId: 'cheese',
+    categories: ['dairy'],
+    lastWords: /^(?:mature|tasty|vintage|w[uü]rzig|nussig|herzhaft)$/,
+  },
   { kindId: 'laundry-detergent', categories: ['household'], lastWords: /^(?:washes|wl)$/ },
 ];
 
@@ -39,5 +46,11 @@ export function findImpliedKind(
     ({ categories, lastWords }) =>
       categories.some((category) => department.main.includes(category)) && lastWords.test(lastWord),
   );
-  return rule ? kindById(rule.kindId) : null;
+  if (rule) return kindById(rule.kindId);
+  // Bread makers name loaves by product line alone: "Harry Morgenstund".
+  const isLoaf =
+    department.main.includes('bakery') &&
+    pieces[0]?.maker?.main[0] === 'bakery' &&
+    statedSize(pieces) !== null;
+  return isLoaf ? kindById('bread') : null;
 }

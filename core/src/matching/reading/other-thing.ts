@@ -13,6 +13,7 @@ import {
 } from './phrase';
 
 const smallestBirdKg = 0.9;
+const maxSachetKg = 0.06;
 
 /** Lemon juice is shelved with the drinks, and dips with the crisps. */
 function isShelvedWithCompanion(kind: Kind, { main }: Department): boolean {
@@ -71,6 +72,7 @@ function hasOtherNoun(named: Named): boolean {
     const { cue, clause, at, segment, last } = piece;
     if (clause !== 'main' || (cue !== 'accessory' && cue !== 'dish')) return false;
     if (describesProduce(piece, named)) return false;
+    if (last.text === 'drink' && kind.lineage.includes('plant-milk')) return false;
     if (
       last.text === 'mix' &&
       (kind.category === 'snacks' || kind.category === 'pets' || kind.lineage.includes('cheese')) &&
@@ -102,12 +104,32 @@ function followsWeakNoun({ kind, head, unused, dictionary }: Named): boolean {
   );
 }
 
-/** Cheese or bacon from a maker of tins or dry mixes is the flavour of a dish. */
+/** Cheese or bacon from a maker of tins or dry goods is a flavour; "Muscheln" from the latter are pasta. */
 function isFlavourOfPantryMaker({ kind, pieces }: Named): boolean {
-  return (
-    (kind.lineage.includes('cheese') || kind.lineage.includes('bacon')) &&
-    pieces.some(({ maker }) => maker?.main[0] === 'pantry')
-  );
+  const maker = pieces.find((piece) => piece.maker?.main[0] === 'pantry')?.maker;
+  if (!maker) return false;
+  if (kind.id === 'mussel') return maker.keeps === 'ambient';
+  return kind.lineage.includes('cheese') || kind.lineage.includes('bacon');
+}
+
+/** Whether a name for a meal, dessert or cake denotes its dry mix, by its maker or its weight. */
+function isDryMix({ kind: { lineage }, pieces }: Named): boolean {
+  const maker = pieces.find((piece) => piece.maker)?.maker;
+  if (lineage.includes('cake') || lineage.includes('muffin'))
+    return maker?.main[0] === 'pantry' && maker.keeps === 'ambient';
+  const isMeal = lineage.includes('ready-meal');
+  if (isMeal && maker?.keeps === 'dried') return true;
+  if (!isMeal && !lineage.includes('custard') && !lineage.includes('cream-pudding')) return false;
+  const size = statedSize(pieces);
+  const isMultipack = pieces.some(({ last }) => last.text === 'x');
+  return size?.measure === 'kg' && size.value <= maxSachetKg && !isMultipack;
+}
+
+/** Whether a bare English "cream" is a biscuit, cosmetic or liqueur: "Ginger Creams", "Acme Miracle Cream". */
+function isNonDairyCream({ kind, head, pieces, department }: Named): boolean {
+  if (kind.id !== 'cream' || head.name?.text !== 'cream' || department?.keeps === 'fresh')
+    return false;
+  return isPlural(head) || pieces.filter(isUnknown).length > 1;
 }
 
 /** "Liver & Bacon" and "Sausages with Mash" are meals. */
@@ -161,8 +183,23 @@ function followsOtherBrand(named: Named): boolean {
   return brand !== undefined && brand.category !== kind.category && kind.category !== 'frozen';
 }
 
+/** Whether the name is unbranded produce followed by one unknown word, its variety: "Mango Keitt". */
+function endsInVariety({
+  kind,
+  head,
+  pieces,
+  dictionary: { language, vocabulary },
+}: Named): boolean {
+  const isNounFirst = language.compounds || language.backwards.includes(vocabulary.region);
+  const isProduce = kind.category === 'fruit' || kind.category === 'vegetables';
+  if (!isNounFirst || !isProduce || head.last.bound) return false;
+  const hasBrand = pieces.some(({ clause, cue, maker }) => maker ?? (clause === 'brand' && !cue));
+  return !hasBrand && pieces.filter(isUnknown).length === 1;
+}
+
 /** The name goes on to a noun that is not known: "Banana Hanger". */
-function endsInUnknown({ kind, head, pieces, department, dictionary }: Named): boolean {
+function endsInUnknown(named: Named): boolean {
+  const { kind, head, pieces, department, dictionary } = named;
   if (!kind.plain || !isRaw(kind) || head.name?.strength === 'brand') return false;
   // Varieties of cheese or coffee trail foreign words, and a plural is seldom the first of two nouns.
   if ((kind.entry.parent && !kind.forms?.includes('fresh')) || isPlural(head)) return false;
@@ -170,6 +207,7 @@ function endsInUnknown({ kind, head, pieces, department, dictionary }: Named): b
   const isNoun = next?.segment === head.segment && next.clause === 'main' && isUnknown(next);
   return (
     isNoun &&
+    !endsInVariety(named) &&
     (!dictionary.language.compounds || (!department && kind.forms !== null && head.at > 0))
   );
 }
@@ -230,6 +268,8 @@ const signs = [
   hasOtherNoun,
   followsWeakNoun,
   isFlavourOfPantryMaker,
+  isDryMix,
+  isNonDairyCream,
   isPartOfMeal,
   followsOtherBrand,
 ];

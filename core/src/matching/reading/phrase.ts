@@ -54,6 +54,7 @@ export function describesProduce(piece: Piece, { kind, head, pieces, department 
   if (piece.at > head.at || (kind.category !== 'fruit' && kind.category !== 'vegetables'))
     return false;
   if (piece.cue === 'dish' && !isPlural(piece) && isOwnShelf(kind, department)) return true;
+  if (/^(?:zesty|zingy)$/.test(piece.last.text) && kind.category === 'fruit') return true;
   return [-1, 1].some(
     (step) =>
       pieces[piece.at + step]?.cue === 'and' && pieces[piece.at + 2 * step]?.cue === 'descriptor',

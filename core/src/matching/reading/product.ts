@@ -6,7 +6,7 @@ import { isFlavoured } from './flavoured';
 import { inferForm } from './form';
 import { nameProduct } from './naming';
 import { isOtherThing } from './other-thing';
-import { statedSize, type Named, type Phrase } from './phrase';
+import { isMention, statedSize, type Named, type Phrase } from './phrase';
 import { readPieces, readWords } from './pieces';
 import { findScatteredNames } from './scattered';
 
@@ -41,6 +41,16 @@ function findTortillaChips({ kind, head, unused, department }: Named): Kind | nu
     department?.main[0] === 'snacks' ||
     unused.some(({ last }) => /^(?:salted|gesalzen|nacho)$/.test(last.text));
   return isSnack ? kindById('tortilla-chip') : null;
+}
+
+const minLoafKg = 0.45;
+
+/** A "sandwich" that weighs as much as a loaf and names no filling is sandwich bread. */
+function findSandwichBread({ kind, head, unused, pieces }: Named): Kind | null {
+  if (kind.id !== 'sandwich' || head.last.text !== 'sandwich' || head.words.length > 1) return null;
+  const size = statedSize(pieces);
+  const isLoaf = size?.measure === 'kg' && size.value >= minLoafKg && !unused.some(isMention);
+  return isLoaf ? kindById('sandwich-bread') : null;
 }
 
 /** The additional kind of fresh produce that is sold cut up. It ranks after whole produce. */
@@ -85,7 +95,8 @@ export function readProduct(phrase: Phrase): Reading[] {
     { kind, variant },
   ];
 
-  const contextKind = feedOf(named) ?? findPetTreat(named) ?? findTortillaChips(named);
+  const contextKind =
+    feedOf(named) ?? findPetTreat(named) ?? findTortillaChips(named) ?? findSandwichBread(named);
   if (contextKind) return [{ kind: contextKind, variant: null }];
   if (isImitation(named)) return beside('imitation', kindFor('imitation', named));
   // Chips in the freezer are not crisps, but the lexicon knows frozen chips.

@@ -1,12 +1,14 @@
-const sizes = `klein, mittel, groß, Mini, Baby, Maxi, Riesen, extra, XL, XXL, ganz, halb, lang, kurz, dick,
-  dünn, fein, feinst, grob, breit, Familien, Vorrats, Größe, Gr, x, er, gemischt, bunt, sortiert,
-  verschieden, versch, Sorten, Mix, Mischung, Duo, Trio, Tricolor, Type, Nr, No`;
+const sizes = `klein, mittel, groß, Mini, Baby, Maxi, Riesen, extra, XL, XXL, ganz, halb, lang,
+  kurz, dick, dünn, fein, feinst, grob, breit, Familien, Vorrats, Größe, Gr, x, er, gemischt,
+  bunt, sortiert, verschieden, versch, Sorten, Mix, Mischung, Duo, Trio, Tricolor, Type, Nr, No,
+  Vielfalt, Raritäten`;
 
-const cuts = `Scheibe, geschnitten, Stück, Stückchen, Würfel, gewürfelt, gehackt, gerieben, geraspelt,
-  gehobelt, gestiftelt, Hälfte, Viertel, Portion, Streifen, Spalten, Röschen, Spitzen, Herzen, Blatt,
-  Blätter, Blättchen, Knolle, Schote, Wurzel, Rispe, Korn, Körner, Rolle, Block, geschält, entsteint,
-  entkernt, kernlos, blanchiert, Haut, Knochen, Stein, Rinde, Schwarte, Brust, Keule, Schenkel, Flügel, Rücken,
-  Nacken, Schulter, Bauch, Hüfte, Lende, Medaillon, Oberschale, Teilstück, Minuten, Mühle`;
+const cuts = `Scheibe, geschnitten, Stück, Stückchen, Würfel, gewürfelt, gehackt, gerieben,
+  geraspelt, gehobelt, gestiftelt, Hälfte, Viertel, Portion, Streifen, Spalten, Röschen, Spitzen,
+  Herzen, Blatt, Blätter, Blättchen, Knolle, Schote, Wurzel, Rispe, Korn, Körner, Rolle, Block,
+  geschält, entsteint, entkernt, kernlos, blanchiert, Haut, Knochen, Stein, Rinde, Schwarte,
+  Brust, Keule, Schenkel, Flügel, Rücken, Nacken, Schulter, Bauch, Hüfte, Lende, Medaillon,
+  Oberschale, Teilstück, Minuten, Mühle, Kaiserteil, Schlögel, Fricandeau, Barren, Köpfe`;
 
 const colours = `rot, grün, gelb, weiß, schwarz, braun, blau, violett, rosa, hell, dunkel, Gold, golden,
   pink, klar, naturtrüb, trüb, green, red, white, black, bianco, rosso`;
@@ -29,12 +31,14 @@ const qualities = `neu, klassisch, Klassik, classic, classico, original, traditi
   vakuumiert, der, die, das, dem, ein, mein, unser, frei von, Rewe, Edeka, Aldi, Lidl, Penny,
   Netto, Kaufland, Billa, Spar, Hofer, Migros, Coop, ja, to go, clever, Budget, Da komm ich her,
   Zurück zum Ursprung, naturale, naturbelassen, grillfertig, bratfertig, im Ganzen, Obstblüten,
-  Kristall, Zuschnitte, Abschnitte, Wahl, Deutsche See`;
+  Kristall, Zuschnitte, Abschnitte, Wahl, Deutsche See, Beilagen, Hofstädter, Tann, FairHof,
+  Milfina, MPreis, Unimarkt`;
 
 const origins = `deutsch, Deutschland, österreichisch, Österreich, bayerisch, Allgäuer, Tiroler, steirisch,
   Schweizer, italienisch, Italien, spanisch, Spanien, französisch, griechisch, irisch, holländisch,
   Holland, dänisch, norwegisch, türkisch`;
 
-const varieties = `Gala, Fuji, Topaz, Conference, Williams, Navel, Hass, Roma, Chiquita`;
+const varieties = `Gala, Fuji, Topaz, Conference, Williams, Navel, Hass, Roma, Chiquita, Evelina,
+  Arlet, Opal, Ditta, Agria, Linda, Belana, Annabelle`;
 
 export const descriptors = [sizes, cuts, colours, qualities, origins, varieties].join(', ');

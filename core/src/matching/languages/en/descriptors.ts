@@ -2,7 +2,7 @@ const sizes = `small, medium, large, big, mini, baby, little, petite, giant, jum
   extra, xl, xxl, king, size, sized, family, value, bulk, club, twin, single, double, triple,
   half, quarter, whole, long, short, thick, thin, thinly, fine, finely, coarse, regular, standard,
   min, minimum, avg, weight, x, s, funsize, assorted, mixed, variety, varieties, selection,
-  selected, multi, mega, super, ultra, thin sliced, thin cut`;
+  selected, multi, mega, super, ultra, thin sliced, thin cut, twinpack`;
 
 const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, cut, halves,
   portion, strip, stick, baton, floret, spear, tip, heart, leaf, stalk, stem, crown, root, bulb,
@@ -43,16 +43,19 @@ const qualities = `new, classic, original, traditional, natural, naturally, pure
   some pulp, high pulp, lots of pulp, extra pulp, individually wrapped, cold water, on the bottom,
   on the go, for one, for two, natural juices, water added, with rib meat, upside down, fragrant,
   nutty, peppery, tangy, earthy, delicate, versatile, mellow, bold, any, product of,
-  no antibiotics, robust, color added, danish style`;
+  no antibiotics, robust, color added, danish style, cream on top, heart smart, no added hormones,
+  less sugar and fat, air chilled, triple creme, pickling`;
 
 const origins = `british, english, scottish, welsh, irish, cornish, jersey, yorkshire, french, italian, spanish,
   greek, dutch, german, swiss, polish, european, american, canadian, australian, aussie, tasmanian,
   new zealand, california, mexican, indian, thai, chinese, japanese, asian, atlantic, pacific, alaskan,
   norwegian, mediterranean, continental, imported`;
 
-const varieties = `gala, fuji, cox, mcintosh, ambrosia, conference, anjou, william, navel, imperial, cavendish,
-  hass, shepard, kent, kensington, ataulfo, roma, truss, piccolo, marzano, chantenay, desiree, charlotte,
-  rooster, dutch cream, russet, vidalia, butternut, sable, sweetheart, sugardrop, ruby red, star ruby`;
+const varieties = `gala, fuji, cox, mcintosh, ambrosia, conference, anjou, william, navel,
+  imperial, cavendish, hass, shepard, kent, kensington, ataulfo, roma, truss, piccolo, marzano,
+  chantenay, desiree, charlotte, rooster, dutch cream, russet, vidalia, butternut, sable,
+  sweetheart, sugardrop, ruby red, star ruby, creme gold, carisma, sebago, nicola, solanato,
+  jarrahdale, calypso, honey gold, modi, bravo, medley mix, mix a mato`;
 
 // Chains and their own labels, and brands whose names hold a food's.
 const labels = `Tesco, Asda, Sainsbury's, Morrisons, Waitrose, Co-op, Ocado, Iceland, Aldi, Lidl,
@@ -61,7 +64,7 @@ const labels = `Tesco, Asda, Sainsbury's, Morrisons, Waitrose, Co-op, Ocado, Ice
   cherry tree, oak smoked, apple wood, cherry wood, honey suckle, sugar loaf,
   taste the difference, bake shop, ready set cook, forest feast, spice world, donut shop,
   donut store, rich yolk, golden yolk, boar's head, inspired to cook, crisp n dry, squeaky bean,
-  chip shop`;
+  chip shop, coles graze, family roast, market street, rosedene farms, suntrail farms`;
 
 // Canadian names repeat the product in French. These words must not read as a second noun.
 const french = `boeuf, porc, poulet, dindon, agneau, veau, jambon, saumon, truite, morue, crevette, poitrine,

@@ -4,10 +4,10 @@ export const bread: Aisle = {
   defaults: { category: 'bakery', usual: '700 g', icon: 'bread' },
   kinds: {
     bread: {
-      en: 'bread, loaf of bread, bread loaf, ~loaf, ~loaves, bloomer, farmhouse loaf, tin loaf, cob loaf, ~boule, ~cob, batard, ~pave, ~vienna',
-      de: 'Brot, Brote, Brotlaib, ~Laib, Wecken @AT, ~Kruste',
+      en: 'bread, loaf of bread, bread loaf, ~loaf, ~loaves, bloomer, farmhouse loaf, tin loaf, cob loaf, ~boule, ~cob, batard, ~pave, ~vienna, =split tin, =half and half bread',
+      de: 'Brot, Brote, Brotlaib, ~Laib, Wecken @AT, ~Kruste, Batzen, Vollkornziegel, Bröd',
       brands:
-        "Hovis, Warburtons, Kingsmill, Nature's Own, Dave's Killer Bread, Dempster's, Tip Top, Helga's, Wonder White, Lieken Urkorn",
+        "Hovis, Warburtons, Kingsmill, Nature's Own, Dave's Killer Bread, Dempster's, Tip Top, Helga's, Wonder White, Lieken Urkorn, Mighty Soft, Sunblest, Meisterbäckers, Burgen Soy, Abbott's Bakery, Abbott's Village",
       plain: true,
       madeOf: [
         'seed',
@@ -31,6 +31,8 @@ export const bread: Aisle = {
         'walnut',
         'carrot',
         'soybean',
+        'half-and-half',
+        'pumpkin',
       ],
       themes: ['breakfast', 'lunchbox'],
     },
@@ -53,8 +55,8 @@ export const bread: Aisle = {
       also: ['sliced-bread'],
     },
     'sandwich-bread': {
-      en: 'sandwich bread, sandwich loaf, toast bread, toastie loaf, ~toast',
-      de: 'Toastbrot, Toast, Sandwichbrot, Sandwichtoast, Buttertoast, Weizentoast, Weizensandwich, Vollkornsandwich, Mehrkornsandwich, American Sandwich',
+      en: 'sandwich bread, sandwich loaf, toast bread, toastie loaf, ~toast, =soft white sandwich',
+      de: 'Toastbrot, Toast, Sandwichbrot, Sandwichtoast, Buttertoast, Weizentoast, Weizensandwich, Vollkornsandwich, Mehrkornsandwich, American Sandwich, =Soft Sandwich',
       brands: 'Golden Toast',
       parent: 'bread',
       also: ['sliced-bread'],
@@ -70,10 +72,12 @@ export const bread: Aisle = {
       de: 'Sauerteigbrot',
       parent: 'bread',
     },
-    'rye-bread': {
-      en: 'rye bread, rye loaf',
-      de: 'Roggenbrot, Schwarzbrot, Roggenvollkornbrot',
-      parent: 'bread',
+    'rye-bread': { en: 'rye bread, rye loaf', de: 'Roggenbrot, Schwarzbrot', parent: 'bread' },
+    'wholemeal-rye-bread': {
+      en: 'wholegrain rye bread',
+      de: 'Roggenvollkornbrot',
+      parent: 'rye-bread',
+      also: ['wholemeal-bread'],
     },
     pumpernickel: {
       en: 'pumpernickel, pumpernickel bread',
@@ -109,7 +113,7 @@ export const bread: Aisle = {
       usual: '500 g',
     },
     baguette: {
-      en: 'baguettes, french stick, french bread, ficelle',
+      en: 'baguettes, french stick, french bread, ficelle, =white baton, =tiger baton',
       de: 'Baguette, Stangenbrot, Stangenweißbrot',
       parent: 'bread',
       usual: '300 g',

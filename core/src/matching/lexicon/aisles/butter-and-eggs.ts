@@ -24,8 +24,8 @@ export const butterAndEggs: Aisle = {
     },
     'spreadable-butter': {
       en: 'spreadable butter, butter blend, dairy blend, ~spreadable, blend of butter and rapeseed oil',
-      de: 'Streichbutter, Mischstreichfett, Butter mit Rapsöl',
-      brands: 'Kaergarden, Nordpak, Danpak',
+      de: 'Streichbutter, Mischstreichfett, Butter mit Rapsöl, Streichgut, Streichzart ungesalzen, Streichzart gesalzen',
+      brands: 'Kaergarden, Nordpak, Danpak, Buttersoft',
       parent: 'butter',
       usual: '400 g',
       secondary: true,

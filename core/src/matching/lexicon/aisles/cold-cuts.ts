@@ -17,7 +17,7 @@ export const coldCuts: Aisle = {
     ham: { en: 'ham', de: 'Schinken', parent: 'cold-cut', usual: '200 g' },
     'cooked-ham': {
       en: 'cooked ham, sliced ham, ham slices, >honey roast ham, >honey ham, >leg ham, deli ham, >smoked ham, >breaded ham, >wiltshire ham, >black forest ham, >virginia ham, >prosciutto cotto',
-      de: 'Kochschinken, Hinterschinken, gekochter Schinken, Beinschinken, Toastschinken, Pressschinken, Saftschinken, Backschinken, Prosciutto cotto',
+      de: 'Kochschinken, Hinterschinken, gekochter Schinken, Beinschinken, Toastschinken, Pressschinken, Saftschinken, Backschinken, Prosciutto cotto, Toastblock',
       parent: 'ham',
     },
     prosciutto: {
@@ -33,24 +33,27 @@ export const coldCuts: Aisle = {
       usual: '2 kg',
     },
     salami: {
-      en: 'salami, salame, >saucisson, >soppressata, >sopressa, >summer sausage, >cervelat, >fuet',
+      en: 'salami, salame, >saucisson, >soppressata, >sopressa, >summer sausage, >cervelat, >fuet, finocchiona, salamini, spianata',
       de: 'Salami, >Cervelatwurst, >Dauerwurst, >Plockwurst, >Kantwurst, >Schlackwurst, >Fuet, >Rohwurst, Salame',
       parent: 'cold-cut',
+      also: ['any-sausage'],
     },
     pepperoni: { en: 'pepperoni', de: 'Peperonisalami, Peperoniwurst', parent: 'cold-cut' },
     chorizo: {
       en: 'chorizo, chorizo sausage, >nduja, >sucuk',
       de: 'Chorizo, >Sucuk, >Paprikawurst, >Kolbasz',
       parent: 'cold-cut',
+      also: ['any-sausage'],
     },
     mortadella: {
-      en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage',
-      de: '>Mortadella, >Lyoner, >Fleischwurst, =>Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst',
+      en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage, =>devon roll, =>sliced devon',
+      de: '>Mortadella, >Lyoner, >Fleischwurst, =>Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst, =>Hühner Extra, =>Puten Extra, ~>Pariser, ~>Polnische, ~>Bergsteiger',
       parent: 'cold-cut',
+      also: ['any-sausage'],
     },
     'cooked-chicken': {
       en: 'cooked chicken, sliced chicken, =chicken slices, chicken breast slices, sliced chicken breast, cooked chicken breast, roast chicken breast, roasted chicken breast, deli chicken, wafer thin chicken, wafer thin roast chicken, shaved chicken, shredded chicken, chicken roll, rotisserie chicken breast, chicken tikka, chicken tikka slices, shaved chicken breast',
-      de: 'Hähnchenaufschnitt, Hähnchenbrustaufschnitt, Geflügelaufschnitt, Hähnchenbrustfiletroulade',
+      de: 'Hähnchenaufschnitt, Hähnchenbrustaufschnitt, Geflügelaufschnitt, Hähnchenbrustfiletroulade, =Hähnchen Filetstreifen',
       parent: 'cold-cut',
     },
     'sliced-turkey': {
@@ -96,21 +99,21 @@ export const coldCuts: Aisle = {
     },
     carpaccio: { en: 'carpaccio', de: 'Carpaccio', parent: 'cold-cut' },
     'luncheon-meat': {
-      en: 'luncheon meat, chopped pork, chopped ham, potted meat, tinned meat, canned meat, tinned ham, canned ham, chopped pork and ham',
+      en: 'luncheon meat, chopped pork, chopped ham, potted meat, tinned meat, canned meat, tinned ham, canned ham, chopped pork and ham, =flakes of ham',
       de: 'Frühstücksfleisch, Dosenfleisch, Dosenwurst, Schmalzfleisch',
-      brands: 'Spam',
+      brands: '!Spam',
       usual: '340 g',
       category: 'pantry',
       icon: 'canned-food',
     },
     'canned-chicken': {
-      en: 'canned chicken, tinned chicken, =chunk chicken, =chunk chicken breast, flakes of chicken',
+      en: 'canned chicken, tinned chicken, =chunk chicken, =chunk chicken breast, flakes of chicken, =flakes of turkey',
       de: 'Hühnerfleischkonserve',
       category: 'pantry',
       icon: 'canned-food',
     },
     pate: {
-      en: 'pâté, liver pâté, chicken liver pâté, liver parfait, terrine, rillettes, meat paste, potted beef, foie gras',
+      en: 'pâté, liver pâté, chicken liver pâté, liver parfait, terrine, rillettes, meat paste, potted beef, foie gras, =salmon paste, =fish paste',
       de: 'Pastete, Leberpastete, Pâté, Terrine, Leberaufstrich',
       role: 'product',
       plain: false,
@@ -119,15 +122,18 @@ export const coldCuts: Aisle = {
       en: 'liver sausage, liverwurst, braunschweiger',
       de: 'Leberwurst, Streichwurst',
       parent: 'pate',
+      also: ['any-sausage'],
     },
     teewurst: {
       en: 'teewurst, mettwurst',
       de: '>Teewurst, >Mettwurst, >Zwiebelmettwurst, >Zwiebelmett',
+      also: ['any-sausage'],
     },
     kabanos: {
-      en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks, peperami salami',
-      de: 'Kabanos, Cabanossi, Kabanossi, >Landjäger, >Pfefferbeißer, >Minisalami, >Salami Sticks, >Kaminwurzen',
+      en: 'kabanos, kabana, cabanossi, salami sticks, twiggy sticks, pepperoni sticks, peperami salami, kabanosy',
+      de: 'Kabanos, Cabanossi, Kabanossi, >Landjäger, >Pfefferbeißer, >Minisalami, >Salami Sticks, >Kaminwurzen, >Kaminwurzerl',
       brands: 'Peperami, BiFi, Knabbernossi',
+      also: ['any-sausage'],
     },
     jerky: {
       en: 'jerky, beef jerky, turkey jerky, biltong, beef sticks, meat sticks',

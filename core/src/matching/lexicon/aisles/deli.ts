@@ -46,7 +46,7 @@ export const deli: Aisle = {
     },
     'deli-salad': {
       en: 'deli salad',
-      de: 'Feinkostsalat',
+      de: 'Feinkostsalat, >Waldorfsalat, >Teufelssalat, >Budapester Salat, >Mayonnaisesalat, >Gabelbissen, >Pusztasalat, >mexikanischer Salat',
       usual: '300 g',
       category: 'vegetables',
       themes: ['barbecue'],
@@ -97,7 +97,7 @@ export const deli: Aisle = {
     },
     sandwich: {
       en: 'sandwiches, sarnie, toastie, breakfast sandwich, chicken wrap, caesar wrap, cheeseburger, sub sandwich',
-      de: '~Sandwich, belegtes Brötchen, Tramezzini, Cheeseburger',
+      de: '~Sandwich, belegtes Brötchen, Tramezzini, Cheeseburger, Leberkäsesemmel, Leberkässemmel, Wurstsemmel, Extrawurstsemmel, Schnitzelsemmel',
       usual: '1 piece',
       pieceGrams: 200,
       category: 'bakery',
@@ -135,7 +135,7 @@ export const deli: Aisle = {
       icon: 'hot-dog',
     },
     pasty: {
-      en: 'pasty @GB @IE @AU @NZ, cornish pasty, steak slice, steak bake, empanada, jamaican patty, borek, spanakopita',
+      en: 'pasty @GB @IE @AU @NZ, cornish pasty, steak slice, steak bake, empanada, jamaican patty, borek, spanakopita, =jamaican beef patty',
       de: 'Empanada, Börek',
       category: 'bakery',
       icon: 'dumpling',

@@ -153,15 +153,19 @@ export const fish: Aisle = {
       usual: '300 g',
       icon: 'shrimp',
     },
-    prawn: { en: 'prawns, shrimp', de: 'Garnele, Shrimps, Krabben, Crevetten', parent: 'seafood' },
+    prawn: {
+      en: 'prawns, shrimp, =prawn meat, =shrimp meat',
+      de: 'Garnele, Shrimps, Krabben, Crevetten',
+      parent: 'seafood',
+    },
     'king-prawn': {
       en: 'king prawns, tiger prawns, jumbo shrimp, jumbo prawns, banana prawns, colossal shrimp',
       de: 'Riesengarnele, Gambas, King Prawns',
       parent: 'prawn',
     },
     mussel: {
-      en: 'mussels',
-      de: 'Muscheln, Miesmuschel',
+      en: 'mussels, =mussel meat',
+      de: 'Muscheln, Miesmuschel, Muschelfleisch',
       parent: 'seafood',
       usual: '500 g',
       icon: 'oyster',
@@ -186,7 +190,7 @@ export const fish: Aisle = {
       icon: 'crab',
     },
     lobster: {
-      en: 'lobster, lobster tail',
+      en: 'lobster, lobster tail, =lobster meat',
       de: 'Hummer, Languste',
       parent: 'seafood',
       icon: 'lobster',
@@ -224,10 +228,11 @@ export const fish: Aisle = {
       themes: ['quick-dinner'],
     },
     'breaded-fish': {
-      en: 'breaded fish, battered fish, crumbed fish, breaded cod, battered cod, breaded haddock, battered haddock, breaded pollock, battered pollock, crumbed hoki, fish goujons, fish bites, fish nuggets',
+      en: 'breaded fish, battered fish, crumbed fish, breaded cod, battered cod, breaded haddock, battered haddock, breaded pollock, battered pollock, crumbed hoki, fish goujons, fish bites, fish nuggets, =crunchy fish fillets',
       de: 'Backfisch, panierter Fisch, Schlemmerfilet, Knusperfilet, Fischnuggets',
       category: 'frozen',
       themes: ['quick-dinner'],
+      brands: 'Filegro',
     },
     scampi: {
       en: 'scampi, breaded prawns, breaded shrimp, popcorn shrimp, tempura prawns, coconut shrimp, crumbed prawns',

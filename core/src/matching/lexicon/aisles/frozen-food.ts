@@ -32,7 +32,7 @@ export const frozenFood: Aisle = {
     },
     'tarte-flambee': { en: 'tarte flambée', de: 'Flammkuchen', usual: '300 g', icon: 'pizza' },
     'french-fry': {
-      en: 'french fries, =fries, chips @GB @IE, oven chips, frozen chips, home chips, straight cut chips, steak cut chips, crinkle cut chips @GB @IE, chunky chips, steakhouse chips, beer battered chips, triple cooked chips, superfries',
+      en: 'french fries, =fries, chips @GB @IE, oven chips, frozen chips, home chips, straight cut chips, steak cut chips, crinkle cut chips @GB @IE, chunky chips, steakhouse chips, beer battered chips, triple cooked chips, superfries, =frites',
       de: 'Pommes, Pommes frites, =Fritten, Backofen Frites, =Frites',
       usual: '1 kg',
       icon: 'french-fries',
@@ -103,16 +103,16 @@ export const frozenFood: Aisle = {
       parent: 'breaded-chicken',
     },
     'seasoned-wing': {
-      en: 'buffalo wings, hot wings',
+      en: 'buffalo wings, hot wings, =buffalo chicken wings',
       de: 'Buffalo Wings, Hot Wings',
       parent: 'breaded-chicken',
     },
     'corn-dog': { en: 'corn dogs, dagwood dog', de: 'Corn Dog', icon: 'hot-dog' },
     'ice-cream': {
-      en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae',
+      en: 'ice cream, icecream, gelato, frozen dessert, frozen dairy dessert, frozen custard, soft scoop, ~sundae, =ice milk',
       de: 'Eis, Eiscreme, Speiseeis, Eiskrem, Eisbecher, Milcheis, Sahneeis, Erdbeereis, Ice Cream, Gelato, Glace',
       brands:
-        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Edy's, Connoisseur, Streets, Eskimo @AT, Turkey Hill, Dreyer's @US, Mackie's, Kelly's Cornish",
+        "Ben & Jerry's, Häagen-Dazs, Carte D'Or, Breyers, Cremissimo, Viennetta, Talenti, Halo Top, Chapman's, Edy's, Connoisseur, Streets, Eskimo @AT, Turkey Hill, Dreyer's @US, Mackie's, Kelly's Cornish, Creamy Classics, Blue Bunny, Peters Original",
       usual: '900 ml',
       icon: 'ice-cream',
     },
@@ -148,9 +148,9 @@ export const frozenFood: Aisle = {
       usual: '500 ml',
     },
     'ice-lolly': {
-      en: 'ice lollies, lollies @GB @IE, ice pops, popsicle, icy poles, ice blocks @AU, freezer pops, freezies, fruit pops, italian ice',
+      en: 'ice lollies, lollies @GB @IE, ice pops, popsicle, icy poles, ice blocks @AU, freezer pops, freezies, fruit pops, italian ice, paletas, freezepops',
       de: 'Wassereis, Fruchteis, Eislutscher',
-      brands: 'Calippo, Zooper Dooper, Solero, Twinni',
+      brands: 'Calippo, Zooper Dooper, Solero, Twinni, Pirulo',
       usual: '400 ml',
       icon: 'shaved-ice',
     },

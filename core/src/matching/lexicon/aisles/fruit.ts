@@ -70,7 +70,7 @@ export const fruit: Aisle = {
       secondary: true,
     },
     pear: {
-      en: 'pears',
+      en: 'pears, =dessert pears',
       de: 'Birnen, Tafelbirnen',
       brands: 'Abate Fetel, Packham, Bosc, Comice, Williams Christ',
       parent: 'fruit',
@@ -85,7 +85,7 @@ export const fruit: Aisle = {
     },
     quince: { en: 'quinces', de: 'Quitten', parent: 'fruit', pieceGrams: 300, icon: 'pear' },
     banana: {
-      en: 'bananas, cavendish bananas, lady finger bananas',
+      en: 'bananas, cavendish bananas, lady finger bananas, =banana lady finger, =bananas lady finger',
       de: 'Bananen',
       parent: 'fruit',
       pieceGrams: 160,
@@ -144,7 +144,7 @@ export const fruit: Aisle = {
     mandarin: {
       en: 'mandarins, mandarin oranges, mandarines, easy peelers, clementines, >satsumas, tangerines',
       de: 'Mandarinen, Clementinen, Klementinen, Satsumas, Mandarin-Orangen',
-      brands: 'Cuties, Halos, Afourer, Nadorcott',
+      brands: 'Cuties, Halos, Afourer, Nadorcott, Sweetclems',
       parent: 'citrus-fruit',
       pieceGrams: 80,
       themes: ['lunchbox'],

@@ -112,7 +112,7 @@ export const greensAndMushrooms: Aisle = {
       icon: 'leafy-green',
     },
     'brussels-sprout': {
-      en: 'brussels sprouts, brussel sprouts, sprouts',
+      en: 'brussels sprouts, brussel sprouts, sprouts, =button sprouts',
       de: 'Rosenkohl, Kohlsprossen, Sprossenkohl',
       parent: 'vegetable',
       forms: ['fresh', 'frozen'],

@@ -14,9 +14,10 @@ export const hardCheese: Aisle = {
       de: 'Käse, Käsestück, Stückkäse',
       madeOf: ['milk', 'cream', 'goat-milk', 'sheep-milk'],
       usual: '300 g',
+      brands: 'Perfect Italiano, Sargento, Eatlean, Bergader, Rücker, Woerle',
     },
     'grated-cheese': {
-      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds',
+      en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds, =perfect pizza',
       de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse',
       parent: 'cheese',
       usual: '250 g',
@@ -28,17 +29,25 @@ export const hardCheese: Aisle = {
       usual: '200 g',
       themes: ['lunchbox'],
     },
-    'hard-cheese': { en: 'hard cheese', de: 'Hartkäse', parent: 'cheese', usual: '200 g' },
+    'hard-cheese': {
+      en: 'hard cheese',
+      de: 'Hartkäse',
+      parent: 'cheese',
+      usual: '200 g',
+      brands: 'Asmonte',
+    },
     'semi-hard-cheese': {
       en: 'semi-hard cheese',
       de: 'Schnittkäse',
-      brands: 'Port Salut, Bonbel, Esrom, Geheimratskäse, Mondseer, Grünländer',
+      brands:
+        'Port Salut, Bonbel, Esrom, Geheimratskäse, Mondseer, Grünländer, Drautaler, Dachsteiner, Traungold, Schärdinger Amadeus, Schärdinger Jerome, Müritzer, Burlander, Alter Schwede',
       parent: 'cheese',
     },
     cheddar: {
-      en: 'cheddar, cheddar cheese, tasty cheese, cheddar loaf, dubliner',
+      en: 'cheddar, cheddar cheese, tasty cheese, cheddar loaf, dubliner, =tasty slices, =tasty block, =shredded tasty, =tasty shredded, =grated tasty, =vintage block',
       de: 'Cheddar, Cheddarkäse',
-      brands: 'Cathedral City, Pilgrims Choice, Davidstow, Cracker Barrel',
+      brands:
+        'Cathedral City, Pilgrims Choice, Davidstow, Cracker Barrel, Mersey Valley, Mainland Vintage, Bega Tasty, Cheer Tasty',
       parent: 'cheese',
       also: ['hard-cheese'],
       usual: '400 g',
@@ -100,7 +109,7 @@ export const hardCheese: Aisle = {
     gouda: {
       en: 'gouda, gouda cheese',
       de: 'Gouda, Goudakäse',
-      brands: 'Old Amsterdam, Beemster',
+      brands: 'Old Amsterdam, Beemster, Pikantje',
       parent: 'semi-hard-cheese',
     },
     'grated-gouda': {
@@ -169,7 +178,7 @@ export const hardCheese: Aisle = {
     },
     'mountain-cheese': {
       en: 'mountain cheese, alpine cheese',
-      de: 'Bergkäse, Alpkäse, Almkäse',
+      de: '=Bergkäse, Alpkäse, =Almkäse',
       parent: 'hard-cheese',
     },
     appenzeller: { en: 'appenzeller', de: 'Appenzeller', parent: 'hard-cheese' },

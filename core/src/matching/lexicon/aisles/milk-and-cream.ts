@@ -6,7 +6,7 @@ export const milkAndCream: Aisle = {
     milk: {
       en: "milk, cow's milk, cows milk, fresh milk, white milk, filtered milk",
       de: 'Milch, Kuhmilch, Frischmilch, Trinkmilch, Heumilch, Weidemilch, Landmilch, Alpenmilch, Bergbauernmilch',
-      brands: 'Cravendale',
+      brands: 'Cravendale, Formil',
       role: 'ingredient',
       plain: true,
       madeOf: ['cream'],
@@ -106,7 +106,7 @@ export const milkAndCream: Aisle = {
       icon: 'canned-food',
     },
     'evaporated-milk': {
-      en: 'evaporated milk',
+      en: 'evaporated milk, =cooking milk',
       de: 'Kondensmilch, Kaffeemilch, Dosenmilch',
       brands: 'Maresi',
       usual: '400 g',

@@ -48,7 +48,7 @@ export const potatoesAndRoots: Aisle = {
     },
     'floury-potato': {
       en: 'floury potatoes, mashing potatoes, roasting potatoes',
-      de: 'mehligkochende Kartoffeln, Kartoffeln mehligkochend, mehlige Kartoffeln, mehlige Erdäpfel, Erdäpfel mehlig',
+      de: 'mehligkochende Kartoffeln, Kartoffeln mehligkochend, mehlige Kartoffeln, mehlige Erdäpfel, Erdäpfel mehlig, =Püreekartoffeln, =Püreeerdäpfel',
       brands: 'King Edward',
       parent: 'potato',
     },

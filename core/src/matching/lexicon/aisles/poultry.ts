@@ -33,7 +33,7 @@ export const poultry: Aisle = {
     },
     'chicken-breast': {
       en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet, =thin sliced chicken breasts, =thin sliced chicken breast fillets',
-      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet',
+      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet, =Hühnerschnitzel, =Hendlschnitzel',
       parent: 'chicken',
       usual: '600 g',
       pieceGrams: 180,
@@ -90,8 +90,20 @@ export const poultry: Aisle = {
     },
     'turkey-breast': {
       en: 'turkey breast, turkey steak, turkey breast steak, turkey fillet, turkey cutlet, turkey tenderloin, diced turkey, turkey breast fillets',
-      de: 'Putenbrust, Putenbrustfilet, >Putenschnitzel, >Putensteak, >Putenfilet, >Putengeschnetzeltes, >Putengulasch, >Putenmedaillon',
+      de: 'Putenbrust, Putenbrustfilet, >Putensteak, >Putenfilet, >Putengulasch, >Putenmedaillon',
       parent: 'turkey',
+    },
+    'turkey-escalope': {
+      en: 'turkey escalope',
+      de: 'Putenschnitzel',
+      parent: 'turkey-breast',
+      also: ['escalope'],
+    },
+    'turkey-strip': {
+      en: 'turkey stir fry strips',
+      de: 'Putengeschnetzeltes',
+      parent: 'turkey-breast',
+      also: ['meat-strip'],
     },
     'turkey-mince': {
       en: 'turkey mince, minced turkey, ground turkey, turkey breast mince, turkey thigh mince, ground turkey breast',

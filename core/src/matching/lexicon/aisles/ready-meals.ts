@@ -146,7 +146,7 @@ export const readyMeals: Aisle = {
     },
     'potato-dumpling': {
       en: 'potato dumplings, bread dumplings',
-      de: 'Knödel, Kloß, Klöße, >Kartoffelknödel, >Semmelknödel, >Kloßteig, >Serviettenknödel, >Knödelteig',
+      de: 'Knödel, Kloß, Klöße, >Kartoffelknödel, >Semmelknödel, >Kloßteig, >Serviettenknödel, >Knödelteig, >Reibekuchenteig, >Kartoffelteig, >Erdäpfelteig',
       icon: 'dumpling',
     },
     'sweet-dumpling': {
@@ -181,7 +181,7 @@ export const readyMeals: Aisle = {
       icon: 'taco',
     },
     'tinned-pasta': {
-      en: 'tinned pasta, canned pasta, tinned spaghetti, canned spaghetti, spaghetti hoops, spaghetti rings, spaghetti loops, spaghetti in tomato sauce, ravioli in tomato sauce, pasta shapes in tomato sauce',
+      en: 'tinned pasta, canned pasta, tinned spaghetti, canned spaghetti, spaghetti hoops, spaghetti rings, spaghetti loops, spaghetti in tomato sauce, ravioli in tomato sauce, pasta shapes in tomato sauce, =spaghetti and sausages, =spaghetti rings sausages',
       de: 'Dosenravioli, Ravioli in Tomatensauce',
       brands: 'SpaghettiOs, !Chef Boyardee',
       icon: 'canned-food',

@@ -12,7 +12,13 @@ export const redMeat: Aisle = {
   kinds: {
     meat: {
       en: 'meat, fresh meat, ~fillet, ~tenderloin',
-      de: 'Fleisch, Frischfleisch, Grillfleisch, ~Filet',
+      de: 'Fleisch, Frischfleisch, ~Filet',
+      umbrella: true,
+    },
+    'barbecue-meat': {
+      en: '?barbecue meat, ?bbq meat',
+      de: 'Grillfleisch, Grilltasse',
+      parent: 'meat',
       umbrella: true,
     },
     mince: {
@@ -83,7 +89,7 @@ export const redMeat: Aisle = {
       en: 'beef steak, frying steak, minute steak, sizzle steak, sandwich steak, round steak, cube steak, cubed steak, flat iron steak, blade steak, ranch steak, grilling steak, beef medallion, oyster blade, oyster blade steak',
       de: 'Rindersteak, Rindssteak, Rinderminutensteak, Rindsschnitzel, Rindermedaillon',
       parent: 'beef',
-      also: ['steak'],
+      also: ['steak', 'barbecue-meat'],
       usual: '400 g',
       pieceGrams: 225,
     },
@@ -93,7 +99,7 @@ export const redMeat: Aisle = {
       parent: 'beef-steak',
     },
     'ribeye-steak': {
-      en: 'ribeye steak, ribeye, rib eye, rib eye steak, rib steak, scotch fillet, entrecote, tomahawk steak',
+      en: 'ribeye steak, ribeye, rib eye, rib eye steak, rib steak, scotch fillet, entrecote, tomahawk steak, =scotch steak fillet, =scotch fillet steak, cote de boeuf',
       de: 'Entrecôte, Rib-Eye-Steak, Ribeye, Rostbraten',
       parent: 'beef-steak',
     },
@@ -115,7 +121,7 @@ export const redMeat: Aisle = {
     },
     'beef-joint': {
       en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast, topside roast, silverside roast',
-      de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, >Tafelspitz, >Sauerbraten, Schulterscherzel, falsches Filet',
+      de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, >Tafelspitz, >Sauerbraten, Schulterscherzel, falsches Filet, >Meisel, >Hüferscherzel, >weißes Scherzel',
       parent: 'beef',
       also: ['roasting-joint'],
       usual: '1 kg',
@@ -123,7 +129,7 @@ export const redMeat: Aisle = {
     brisket: { en: 'brisket, beef brisket', de: 'Rinderbrust, Brisket', parent: 'beef-joint' },
     'diced-beef': {
       en: 'diced beef, stewing beef, stewing steak, braising steak, casserole steak, stew meat, beef stew meat, beef for stew, chuck steak, gravy beef, beef chuck, beef cubes',
-      de: 'Rindergulasch, Gulasch vom Rind',
+      de: 'Rindergulasch, Gulasch vom Rind, Rindsgulaschfleisch',
       parent: 'beef',
       also: ['stewing-meat'],
     },
@@ -140,7 +146,7 @@ export const redMeat: Aisle = {
     },
     'beef-shin': {
       en: 'beef shin, beef shank, shin of beef, ox cheek, beef cheek',
-      de: '>Beinscheibe, >Suppenfleisch, >Wadschinken, >Ochsenbäckchen',
+      de: '>Beinscheibe, >Suppenfleisch, >Wadschinken, >Ochsenbäckchen, >Beinfleisch',
       parent: 'beef',
     },
     'beef-roulade': {
@@ -151,9 +157,15 @@ export const redMeat: Aisle = {
     },
     oxtail: { en: 'oxtail', de: 'Ochsenschwanz, Ochsenschlepp', parent: 'beef' },
     veal: {
-      en: 'veal, veal escalope, veal cutlet, osso buco',
-      de: 'Kalbfleisch, Kalb, >Kalbsschnitzel, >Kalbsbraten, >Kalbsrücken, >Kalbsgulasch',
+      en: 'veal, veal cutlet, osso buco',
+      de: 'Kalbfleisch, Kalb, >Kalbsbraten, >Kalbsrücken, >Kalbsgulasch',
       parent: 'meat',
+    },
+    'veal-escalope': {
+      en: 'veal escalope',
+      de: 'Kalbsschnitzel',
+      parent: 'veal',
+      also: ['escalope'],
     },
     pork: { en: 'pork', de: 'Schweinefleisch, Schwein, Schweine, Spanferkel', parent: 'meat' },
     'pork-mince': {
@@ -166,14 +178,15 @@ export const redMeat: Aisle = {
       en: 'pork chops, pork loin chop, pork cutlet, pork rib chop, pork sirloin chop, center cut chop',
       de: 'Schweinekotelett, Schweinskotelett, Stielkotelett, Nackenkotelett, Lummerkotelett',
       parent: 'pork',
-      also: ['chop'],
+      also: ['chop', 'barbecue-meat'],
       pieceGrams: 180,
     },
     'pork-steak': {
       en: 'pork steak, pork loin steak, pork shoulder steak, pork leg steak, pork scotch fillet, pork sizzle steak',
-      de: 'Schweinesteak, Nackensteak, Schweinenackensteak, Schweinerückensteak, Holzfällersteak, Schopfsteak, Kammsteak',
+      de: 'Schweinesteak, Nackensteak, Schweinenackensteak, Schweinerückensteak, Holzfällersteak, Schopfsteak, Kammsteak, Karreesteak',
       parent: 'pork',
       pieceGrams: 150,
+      also: ['barbecue-meat'],
     },
     'pork-escalope': {
       en: 'pork escalope, pork schnitzel',
@@ -184,7 +197,7 @@ export const redMeat: Aisle = {
     },
     'pork-tenderloin': {
       en: 'pork tenderloin, pork fillet, pork medallion, pork loin filet',
-      de: 'Schweinefilet, Schweinelende, Schweinemedaillon, Schweinslungenbraten, Schweinsfilet, Lungenbraten',
+      de: 'Schweinefilet, Schweinelende, Schweinemedaillon, Schweinslungenbraten, Schweinsfilet, Lungenbraten, Schweinsfischerl',
       parent: 'pork',
     },
     'pork-joint': {
@@ -196,7 +209,7 @@ export const redMeat: Aisle = {
     },
     'pork-loin': {
       en: 'pork loin, loin of pork, rack of pork',
-      de: 'Schweinerücken, Schweinelachs, Schweinskarree, Lachsbraten, ~Karree',
+      de: 'Schweinerücken, Schweinelachs, Schweinskarree, Lachsbraten, ~Karree, Karreerose',
       parent: 'pork-joint',
     },
     'pork-shoulder': {
@@ -208,20 +221,27 @@ export const redMeat: Aisle = {
       en: 'pork belly, belly pork, pork belly slices, pork rashers, side pork',
       de: 'Schweinebauch, Bauchfleisch, Bauchscheibe, Grillbauch, Grillfackel',
       parent: 'pork',
+      also: ['barbecue-meat'],
     },
     'pork-rib': {
       en: 'pork ribs, spare ribs, spareribs, baby back ribs, back ribs, side ribs, country style ribs, pork loin ribs',
       de: 'Spareribs, Schälrippchen, Schälrippe, Schweinerippchen, dicke Rippe',
       parent: 'pork',
-      also: ['rib'],
+      also: ['rib', 'barbecue-meat'],
       usual: '1 kg',
       icon: 'meat-on-bone',
     },
     'diced-pork': {
-      en: 'diced pork, pork strips, pork stir fry strips',
-      de: 'Schweinegulasch, Schweinegeschnetzeltes, Schinkengulasch, Gulasch vom Schwein',
+      en: 'diced pork',
+      de: 'Schweinegulasch, Schinkengulasch, Gulasch vom Schwein',
       parent: 'pork',
       also: ['stewing-meat'],
+    },
+    'pork-strip': {
+      en: 'pork strips, pork stir fry strips',
+      de: 'Schweinegeschnetzeltes, Schweinsgeschnetzeltes',
+      parent: 'pork',
+      also: ['meat-strip'],
     },
     'pork-hock': {
       en: 'pork hock, pork knuckle, ham hock, pork shank, trotters, pigs feet',
@@ -241,7 +261,7 @@ export const redMeat: Aisle = {
       en: 'lamb chops, lamb cutlet, lamb loin chop, forequarter chop, rack of lamb, lamb rack, forequarter bbq chops, lamb bbq chops',
       de: 'Lammkotelett, Lammkarree, Lammkrone',
       parent: 'lamb',
-      also: ['chop'],
+      also: ['chop', 'barbecue-meat'],
       pieceGrams: 90,
     },
     'leg-of-lamb': {

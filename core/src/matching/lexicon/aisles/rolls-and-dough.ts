@@ -91,7 +91,7 @@ export const rollsAndDough: Aisle = {
     },
     'pretzel-roll': {
       en: 'pretzel rolls, pretzel buns',
-      de: '>Laugenstangen, >Laugenbrötchen, Laugenstangerl, Laugenecken, Laugenweckerl, Laugengebäck',
+      de: '>Laugenstangen, >Laugenbrötchen, Laugenstangerl, Laugenecken, Laugenweckerl, Laugengebäck, Laugenknoten',
       usual: '4 piece',
       pieceGrams: 85,
       icon: 'pretzel',

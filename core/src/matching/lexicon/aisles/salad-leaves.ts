@@ -40,7 +40,7 @@ export const saladLeaves: Aisle = {
       pieceGrams: 400,
     },
     'little-gem-lettuce': {
-      en: 'little gem lettuce, little gem, gem lettuce, baby gem, lettuce hearts',
+      en: 'little gem lettuce, =little gem, =sweet gem, gem lettuce, baby gem, lettuce hearts',
       de: 'Salatherzen, Romanaherzen, Romanasalatherzen, Miniromana',
       parent: 'lettuce',
       usual: '2 piece',
@@ -60,7 +60,7 @@ export const saladLeaves: Aisle = {
       pieceGrams: 280,
     },
     'mixed-salad': {
-      en: 'mixed salad, salad mix, salad leaves, mixed leaves, mixed leaf salad, baby leaf salad, leaf salad, bagged salad, salad bag, salad blend, salad greens, mixed greens, spring mix, mesclun, garden salad, leaf mix, lettuce mix',
+      en: 'mixed salad, salad mix, salad leaves, mixed leaves, mixed leaf salad, baby leaf salad, leaf salad, bagged salad, salad bag, salad blend, salad greens, mixed greens, spring mix, mesclun, garden salad, leaf mix, lettuce mix, ~=baby leaves',
       de: 'Salatmischung, Salatmix, Mischsalat, gemischter Salat, Blattsalatmix, Beutelsalat, Wildkräutersalat, Gartensalat',
       parent: 'salad',
       plain: false,

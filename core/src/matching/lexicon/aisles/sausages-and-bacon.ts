@@ -8,7 +8,9 @@ export const sausagesAndBacon: Aisle = {
       de: 'Würstchen, Würstel, Würste, Wurst',
       pieceGrams: 65,
       themes: ['barbecue'],
+      also: ['any-sausage'],
     },
+    'any-sausage': { en: '?sausages and sliced sausage', de: '?Wurst', umbrella: true },
     'pork-sausage': {
       en: 'pork sausages, cumberland sausage, lincolnshire sausage',
       de: 'Schweinswürstchen, Schweinswürstel',
@@ -18,16 +20,22 @@ export const sausagesAndBacon: Aisle = {
     'beef-sausage': { en: 'beef sausages', de: 'Rindswurst, Rinderbratwurst', parent: 'sausage' },
     'chicken-sausage': {
       en: 'chicken sausages, turkey sausage, chicken chipolata',
-      de: 'Geflügelbratwurst, Geflügelwürstchen, Hähnchenbratwurst',
+      de: 'Geflügelwürstchen',
       parent: 'sausage',
     },
     chipolata: { en: 'chipolatas', de: 'Chipolata', parent: 'sausage', pieceGrams: 30 },
     bratwurst: {
       en: 'bratwurst, brats',
-      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke, Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst, Schweinebratwurst, Schweinsbratwurst, Schweinsbratwürstel',
+      de: 'Bratwurst, Bratwürste, Bratwürstchen, Bratwürstel, Rostbratwurst, Grillwurst, Grillwürstchen, Bratwurstschnecke, Nürnberger Rostbratwürstchen, Rostbratwürstchen, Nürnberger Rostbratwurst, Schweinebratwurst, Schweinsbratwurst, Schweinsbratwürstel, =Nürnberger Bratwürste',
       brands: 'Bratmaxe, Bruzzzler',
       parent: 'sausage',
       pieceGrams: 100,
+    },
+    'chicken-bratwurst': {
+      en: 'chicken bratwurst, turkey bratwurst',
+      de: 'Geflügelbratwurst, Hähnchenbratwurst, Putenbratwurst',
+      parent: 'bratwurst',
+      also: ['chicken-sausage'],
     },
     'italian-sausage': { en: 'italian sausage, salsiccia', de: 'Salsiccia', parent: 'sausage' },
     'breakfast-sausage': {
@@ -39,7 +47,7 @@ export const sausagesAndBacon: Aisle = {
     },
     'hot-dog': {
       en: 'hot dogs, hotdog, frankfurters, =franks, wieners, beef franks, frankfurts, hot dog sausage, vienna sausage, saveloy',
-      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli',
+      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli, =Schinkenwürstchen',
       parent: 'sausage',
       pieceGrams: 50,
       secondary: true,
@@ -162,7 +170,7 @@ export const sausagesAndBacon: Aisle = {
       icon: 'oden',
     },
     'doner-kebab': {
-      en: 'doner kebab, doner, donair, gyros, shawarma',
+      en: 'doner kebab, doner, donair, gyros, shawarma, =kebab meat, =gyros meat, =shawarma meat',
       de: 'Döner, >Gyros, Kebab, Pfannengyros',
       icon: 'stuffed-flatbread',
     },

@@ -10,9 +10,10 @@ export const softCheese: Aisle = {
   },
   kinds: {
     'soft-ripened-cheese': {
-      en: 'soft ripened cheese, soft cheese @US @CA @AU, washed rind cheese',
+      en: 'soft ripened cheese, soft cheese @US @CA @AU, washed rind cheese, =triple cream cheese',
       de: 'Weichkäse, Weißschimmelkäse, Rotkulturkäse',
-      brands: 'Géramont, Saint Albray, Chaumes, Rougette, Saint André',
+      brands:
+        'Géramont, Saint Albray, Chaumes, Rougette, Saint André, St. Severin, Rügener Badejunge',
       parent: 'cheese',
       usual: '200 g',
     },
@@ -61,6 +62,7 @@ export const softCheese: Aisle = {
       de: 'Mozzarella',
       parent: 'cheese',
       usual: '250 g',
+      brands: 'Zottarella',
     },
     'grated-mozzarella': {
       en: 'grated mozzarella, shredded mozzarella, grated mozzarella cheese, shredded mozzarella cheese',

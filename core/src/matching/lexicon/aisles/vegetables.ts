@@ -24,7 +24,7 @@ export const vegetables: Aisle = {
       forms: ['frozen', 'fresh', 'tinned'],
     },
     'stir-fry-vegetable': {
-      en: 'stir fry vegetables, stir fry veg, vegetable stir fry, stir fry mix',
+      en: 'stir fry vegetables, stir fry veg, vegetable stir fry, stir fry mix, =mushroom stir fry, =pepper stir fry, =stir fry medley',
       de: 'Wokgemüse, Pfannengemüse, Asiagemüse',
       parent: 'mixed-vegetable',
       forms: ['fresh', 'frozen'],
@@ -148,14 +148,14 @@ export const vegetables: Aisle = {
       pieceGrams: 30,
     },
     'padron-pepper': {
-      en: 'padron peppers, shishito peppers',
+      en: 'padron peppers, shishito peppers, =padron pepper chillies',
       de: 'Bratpaprika, Pimientos de Padrón, Pimientos',
       parent: 'vegetable',
       usual: '200 g',
       icon: 'bell-pepper',
     },
     'chilli-pepper': {
-      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies, bird eye chillies, finger chillies',
+      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies, bird eye chillies, finger chillies, =rocket chillies',
       de: 'Chili, Chilischoten, Pfefferoni, Peperoni @DE @AT',
       usual: '60 g',
       pieceGrams: 15,

@@ -7,7 +7,7 @@ export const yogurtAndDesserts: Aisle = {
       en: 'yogurt, yoghurt, yogourt, yoghourt',
       de: 'Joghurt, Jogurt, Yoghurt, Rahmjoghurt, Sahnejoghurt',
       brands:
-        'Activia, Yoplait, Müller Corner, Müller Light, Müllerlight, Onken, Noosa, Iögo, Jalna, Vaalia, Gippsland Dairy',
+        'Activia, Yoplait, Müller Corner, Müller Light, Müllerlight, Onken, Noosa, Iögo, Jalna, Vaalia, Gippsland Dairy Twist, YoPro, Tamar Valley, nöm mix, Fruchtigurt',
       themes: ['breakfast'],
       icon: 'bowl-with-spoon',
     },
@@ -61,8 +61,8 @@ export const yogurtAndDesserts: Aisle = {
       icon: 'bowl-with-spoon',
     },
     'soy-yogurt': {
-      en: 'soya yogurt, soy yogurt, soya yoghurt, soy yoghurt',
-      de: 'Sojajoghurt, Sojagurt, Sojaghurt',
+      en: 'soya yogurt, soy yogurt, soya yoghurt, soy yoghurt, soya yoghurt alternative, soya yogurt alternative',
+      de: 'Sojajoghurt, Sojagurt, Sojaghurt, Soja Joghurtalternative',
       parent: 'plant-yogurt',
     },
     'yogurt-drink': {
@@ -82,7 +82,7 @@ export const yogurtAndDesserts: Aisle = {
     lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
     quark: {
       en: 'quark, curd cheese, twarog, ?curd',
-      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark, Cremetopfen',
+      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark, Cremetopfen, Bröseltopfen, Bauerntopfen',
       role: 'ingredient',
       plain: true,
       madeOf: ['milk', 'cream'],
