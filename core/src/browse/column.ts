@@ -27,7 +27,8 @@ export class ColumnEncoder<Value> {
   }
 
   getColumn(): Column<Value> {
-    const { values, codes } = this;
+    // `slice` releases the spare capacity that `push` reserved.
+    const [values, codes] = [this.values.slice(), this.codes.slice()];
     if (values.length === 1) return { values };
     const isMostlyDistinct = values.length * 2 > codes.length;
     return isMostlyDistinct

@@ -29,7 +29,12 @@ export function encodeTextColumn(texts: readonly string[]): TextColumn {
     }
     wordCounts.push(words.length);
   }
-  return { words: [...codeByWord.keys()], wordCodes, wordCounts };
+  // `slice` releases the spare capacity that `push` reserved.
+  return {
+    words: [...codeByWord.keys()],
+    wordCodes: wordCodes.slice(),
+    wordCounts: wordCounts.slice(),
+  };
 }
 
 export class TextColumnReader {

@@ -12,6 +12,15 @@ const ignoredCharacters = /['’`´.,%]/g;
 /** No stored text contains a NUL. */
 const separator = '\0';
 
+/** Copies `lists` into one typed array, a third of their size, and returns a getter by list index. */
+function packLists(lists: number[][]): (listIndex: number) => Int32Array {
+  const offsets = new Int32Array(lists.length + 1);
+  lists.forEach(({ length }, index) => (offsets[index + 1] = (offsets[index] ?? 0) + length));
+  const values = new Int32Array(offsets[lists.length] ?? 0);
+  lists.forEach((list, index) => values.set(list, offsets[index]));
+  return (listIndex) => values.subarray(offsets[listIndex], offsets[listIndex + 1]);
+}
+
 /** The rows of each entry. An entry is a word of a name, or a whole brand, keyword or category. */
 function buildPostings({ size, names, cells }: StoreIndex) {
   const rowsByWordCode = names.words.map((): number[] => []);
@@ -32,8 +41,7 @@ function buildPostings({ size, names, cells }: StoreIndex) {
   }
   return {
     entries: [...names.words, ...rowsByValue.keys()],
-    // `slice` releases the spare capacity that `push` reserved.
-    postings: [...rowsByWordCode, ...rowsByValue.values()].map((rows) => rows.slice()),
+    getRows: packLists([...rowsByWordCode, ...rowsByValue.values()]),
   };
 }
 
@@ -53,14 +61,14 @@ function createEntryLookup(transform: (text: string) => string) {
     substring: string,
     predicate?: (entry: string) => boolean,
   ): RowMask => {
-    const { entries, postings } = getPostings(index);
+    const { entries, getRows } = getPostings(index);
     const { text, endOffsets } = getSearchText(index);
     const mask = new Uint8Array(index.size);
     let offset = text.indexOf(substring);
     while (offset >= 0 && offset < text.length) {
       const entryIndex = firstPassing(endOffsets, (endOffset) => endOffset > offset);
       if (predicate?.(entries[entryIndex] ?? '') ?? true) {
-        postings[entryIndex]?.forEach((row) => (mask[row] = 1));
+        getRows(entryIndex).forEach((row) => (mask[row] = 1));
       }
       offset = text.indexOf(substring, endOffsets[entryIndex]);
     }
