@@ -29,7 +29,7 @@ const maxCachedQuantity = 6;
 const getChoiceSlot = ({ quantity, hasCard }: Wish) => (quantity - 1) * 2 + Number(hasCard);
 
 /** All stores share one bound, so the busiest get the most of it. */
-const maxCacheBytes = 64_000_000;
+const maxCacheBytes = 96_000_000;
 const estimateBytes = ({ shelf: { rows } }: TermEntry) =>
   rows.length === 0 ? 500 : 1500 + 16 * rows.length;
 const termEntries = new ScopedMemo<string, TermEntry>(maxCacheBytes, estimateBytes);
