@@ -13,7 +13,7 @@ import { readPieces, readWords, type Piece } from './reading/pieces';
 import { readProduct, type Reading } from './reading/product';
 
 /** Raise this with any change to the code that reads names. */
-const rulesVersion = 4;
+const rulesVersion = 5;
 
 interface Product {
   name: string;

@@ -56,3 +56,37 @@ test('"Wurst" includes sliced sausage, and "Würstchen" does not', () => {
   expect(found('Wurst', ['Talhof Salami'], 'de-DE')).toEqual(['Talhof Salami']);
   expect(found('Würstchen', ['Talhof Salami'], 'de-DE')).toEqual([]);
 });
+
+describe('an age in months', () => {
+  test.each([
+    ['Hillcrest Vanilla Custard 6+ Months', 'en-AU'],
+    ['Talhof Birne ab dem 5. Monat', 'de-DE'],
+  ])('marks %s as baby food', (name, locale) => {
+    expect(shelve(name, locale).kinds).toEqual(['baby-food']);
+  });
+
+  test('is a ripening time on cheese', () => {
+    expect(shelve('Hillcrest Gouda 12+ Months').kinds).toEqual(['gouda']);
+  });
+});
+
+test('tea sold by the litre is iced tea', () => {
+  expect(shelve('Hillcrest Green Tea 1.5l').kinds).toEqual(['iced-tea']);
+});
+
+test('a wine after a vinegar is its source', () => {
+  expect(shelve('Hillcrest Wine Vinegar, White Wine').kinds).toEqual(['wine-vinegar']);
+});
+
+test('"Typ" before a number is a flour grade', () => {
+  expect(shelve('Talhof Dinkelmehl Typ 1050', 'de-DE').kinds).toEqual(['spelt-flour']);
+});
+
+test('eggs in the meat department are eggs', () => {
+  expect(shelve({ name: 'Hillcrest Eggs', category: 'Poultry' }).kinds).toEqual(['egg']);
+});
+
+test('a dried subcategory of produce marks fruit as dried', () => {
+  const product = { name: 'Talhof Äpfel', category: 'Obst > Trockenfrüchte' };
+  expect(shelve(product, 'de-AT').kinds).toContain('apple:dried');
+});

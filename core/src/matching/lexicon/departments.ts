@@ -30,7 +30,7 @@ export const departments: readonly DepartmentEntry[] = [
     overrides: true,
     makers: `Vitakraft, Animonda, Perfect Fit, Lily's Kitchen, Applaws, Webbox, Nutrish,
       Heart to Tail, Optimum, Dine, ZooRoyal, Vitacat, Earls, Encore, Pooch & Mutt, Petfoods,
-      Prime100, Nature's Gift, Simply Nibbles`,
+      Prime100, Nature's Gift, Simply Nibbles, Snappy Tom`,
   },
   {
     words: 'baby, babies, toddler, infant, Babybedarf, Babynahrung, Babypflege, Babyartikel',
@@ -39,7 +39,8 @@ export const departments: readonly DepartmentEntry[] = [
     keeps: null,
     overrides: true,
     makers: `Mamia, Little Journey, Babylove, Babydream, Little Ones, Little Angels,
-      Annabel Karmel, Bubs, Bambo Nature, Tooshies, Lupilu, Fred & Flo, Parent's Choice`,
+      Annabel Karmel, Bubs, Bambo Nature, Tooshies, Lupilu, Fred & Flo, Parent's Choice,
+      Only Organic`,
   },
   {
     words: 'frozen, freezer, ice cream, Tiefkühl, tiefgekühlt, TK, Eis',
@@ -49,7 +50,8 @@ export const departments: readonly DepartmentEntry[] = [
     overrides: true,
     makers: `Birds Eye, McCain, Aunt Bessie's, Findus, Ore-Ida, Gorton's, High Liner,
       Arctic Gardens, Europe's Best, Season's Choice, Iglo, Bofrost, Ardo, Coppenrath & Wiese,
-      Creative Gourmet, Strong Roots, Pictsweet, Shana, Pack'd, Agrarfrost, Toni Kaiser`,
+      Creative Gourmet, Strong Roots, Pictsweet, Shana, Pack'd, Agrarfrost, Toni Kaiser, Wyman's,
+      SeaPak`,
   },
   {
     words: 'canned, tinned, tin, can, jar, Konserve, Dose',
@@ -76,7 +78,7 @@ export const departments: readonly DepartmentEntry[] = [
     makers: `Schwartz, McCormick, Club House, Stonemill, MasterFoods, Hoyts, Badia, Rajah,
       Whitworths, Ostmann, Fuchs, Kotányi, Ankerkraut, Ubena, Just Spices, Sonnentor, Seeberger,
       Angas Park, Natco, TRS, Fudco, East End, Spice Islands, Simply Organic, G Fresh, McKenzie's,
-      Le Gusto, Wiberg, Prymat, Lebensbaum, Forest Feast`,
+      Le Gusto, Wiberg, Prymat, Lebensbaum, Forest Feast, Farmer's Country`,
   },
   {
     words: 'fruit, Obst, Früchte',
@@ -191,8 +193,9 @@ export const departments: readonly DepartmentEntry[] = [
     main: ['drugstore'],
     also: ['household', 'other', 'baby'],
     keeps: null,
-    makers: `Nivea, Garnier, L'Oréal, Neutrogena, Palmolive, Balea, Kneipp, Weleda, Lavera, Schwarzkopf,
-      Syoss, Gliss, OGX, Suave, Lacura, Burt's Bees, Oral-B`,
+    makers: `Nivea, Garnier, L'Oréal, Neutrogena, Palmolive, Balea, Kneipp, Weleda, Lavera,
+      Schwarzkopf, Syoss, Gliss, OGX, Suave, Lacura, Burt's Bees, Oral-B, Schaebens, Florena,
+      Sebamed, Alverde, Isana, Cien, Sukin, John Frieda, 7th Heaven`,
   },
   { words: 'tobacco, Tabak, Genussmittel, flower, Blumen', main: [], also: ['other'], keeps: null },
   {

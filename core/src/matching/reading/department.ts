@@ -53,7 +53,8 @@ export function departmentOf(category: string): Department | null {
       first.main.length === 0
         ? second.keeps === 'fresh'
         : first.keeps === 'ambient' && second.keeps === 'tinned';
-    return narrows || second.keeps === 'frozen'
+    const isDriedProduce = first.main.includes('fruit') && second.keeps === 'dried';
+    return narrows || isDriedProduce || second.keeps === 'frozen'
       ? second
       : { ...first, also: [...first.also, ...(first.main.every(isFood) ? second.main : [])] };
   });

@@ -36,6 +36,8 @@ export function isFlavoured(kind: Kind, named: Named): boolean {
   return named.unused.some((piece) => {
     const { clause, cue } = piece;
     if (clause === 'absent' || clause === 'for' || clause === 'brand') return false;
+    // "Typ 630" is a grade.
+    if (cue === 'number') return false;
     if (isMention(piece)) return isAddition(kind, piece, named);
     if (cue === 'pickled') return !kind.forms;
     if (cue !== 'seasoned' && clause !== 'taste') return cue === 'style' && isSavoury;

@@ -1,5 +1,5 @@
 import { forms, type Form } from '../lexicon/entry';
-import { isOwnShelf, says, statedSize, type Named } from './phrase';
+import { isOwnShelf, isPlural, says, statedSize, type Named } from './phrase';
 import type { Piece } from './pieces';
 
 export function statedForm(pieces: readonly Piece[]): Form | undefined {
@@ -20,16 +20,31 @@ const tinSizes = /ml$|^(?:14\.5|15|15\.25|15\.5|28|29) oz$|^(?:41[015]|42[05]|44
 const spiceJarKg = 0.1;
 const slicedMeatKg = 0.19;
 
-/** German names state a tin's drained weight, whereas fresh packs are multiples of 25 g. */
-function isDrainedWeight(kg: number): boolean {
-  return kg > 0.1 && kg < 1 && Math.round(kg * 1000) % 25 !== 0;
+/** Produce that is rarely tinned, and whose fresh packs have any weight. */
+const rarelyTinnedIds = [
+  'salad',
+  'cherry-tomato',
+  'vine-tomato',
+  'courgette',
+  'berry',
+  'grape',
+  'banana',
+  'avocado',
+  'melon',
+];
+
+/** German names state a tin's drained weight. A fresh pack is a multiple of 25 g, or one piece. */
+function isDrainedWeight(kg: number, { kind, head }: Named): boolean {
+  if (kg <= 0.1 || kg >= 1 || Math.round(kg * 1000) % 25 === 0) return false;
+  if (rarelyTinnedIds.some((id) => kind.lineage.includes(id))) return false;
+  const pieceCount = (kg * 1000) / (kind.pieceGrams ?? Infinity);
+  const isOnePiece = !isPlural(head) && !head.last.bound && pieceCount > 0.6 && pieceCount < 1.6;
+  return !isOnePiece;
 }
 
 /** How a perishable food is kept: by the name's own words, or else its shelf, or else its size. */
-export function inferForm(
-  usual: readonly Form[],
-  { kind, unused, pieces, department, dictionary }: Named,
-): Form | undefined {
+export function inferForm(usual: readonly Form[], named: Named): Form | undefined {
+  const { kind, unused, pieces, department, dictionary } = named;
   // Dry goods are roasted and ground, and are something else only when they are sold cold.
   if (usual.length === 1 && usual[0] === 'dried') {
     const isCold =
@@ -66,7 +81,7 @@ export function inferForm(
     !keeps &&
     !stated &&
     (pieces.some(({ cue, last }) => cue === 'size' && tinSizes.test(last.text)) ||
-      (dictionary.language.code === 'de' && isDrainedWeight(kg) && !kind.lineage.includes('salad')))
+      (dictionary.language.code === 'de' && isDrainedWeight(kg, named)))
   )
     return 'tinned';
   return (keeps ?? stated) && usual.includes('fresh') ? 'fresh' : usual[0];

@@ -104,6 +104,11 @@ function isSourceMilk(earlier: Mention, later: Mention): boolean {
   );
 }
 
+/** Whether `later` is the drink that the vinegar `earlier` is made from: "Vinegar, Red Wine". */
+function isVinegarSource(earlier: Mention, later: Mention): boolean {
+  return earlier.kind.lineage.includes('vinegar') && later.kind.lineage.includes('wine');
+}
+
 /** Whether `later`, rather than `earlier`, names the product. */
 function replacesHead(earlier: Mention, later: Mention, phrase: Phrase): boolean {
   const { department, pieces } = phrase;
@@ -127,7 +132,8 @@ function replacesHead(earlier: Mention, later: Mention, phrase: Phrase): boolean
     isBackwards(earlier, later, phrase) ||
     isTrailingFlavour(earlier, later, phrase) ||
     isDrinkClass(earlier, later) ||
-    isSourceMilk(earlier, later)
+    isSourceMilk(earlier, later) ||
+    isVinegarSource(earlier, later)
   )
     return false;
 
@@ -201,6 +207,8 @@ function isBrandHead(brandMention: Mention, named: Mention, { department }: Phra
   if (isA(brand, kind) || brandMention.name.exclusive) return true;
   // British shops append "crisps" to tortilla chips too: "Doritos Crisps".
   if (kind.id === 'crisp' && brand.id === 'tortilla-chip') return true;
+  // "Spreadable" alone means butter, except after a brand of cream cheese.
+  if (name.strength === 'weak' && brand.id === 'cream-cheese') return true;
   if (isKin(brand, kind) || (kind.role === 'flavour' && isOwnShelf(kind, department))) return false;
   if (isFood(kind.category) && !holds(department, kind.category)) return true;
   // A flavour is singular, so "Campari Tomatoes" are tomatoes.

@@ -2,6 +2,7 @@ import type { Department } from '../lexicon/departments';
 import { isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
 import { holds } from './department';
 import { findBrand } from './head';
+import { sellsFruitByVolume } from './pack-size';
 import {
   describesProduce,
   isOwnShelf,
@@ -14,9 +15,12 @@ import {
 
 const smallestBirdKg = 0.9;
 const maxSachetKg = 0.06;
+const maxFlavouredPackKg = 0.5;
 
-/** Lemon juice is shelved with the drinks, and dips with the crisps. */
+/** Whether `kind` is commonly sold in a department of another category: eggs with meat, dips with crisps. */
 function isShelvedWithCompanion(kind: Kind, { main }: Department): boolean {
+  if (main.includes('meat') && kind.lineage.includes('egg')) return true;
+  if (main.includes('bakery') && kind.lineage.includes('pie')) return true;
   if (main.includes('drinks')) return kind.id === 'lemon-juice' || kind.id === 'lime-juice';
   return main.includes('snacks') && kind.lineage.includes('dip');
 }
@@ -44,13 +48,18 @@ function isOnWrongShelf({ kind, head, department, pieces }: Named): boolean {
 }
 
 /** Tea by the litre is a soft drink, cola by the gram is a sweet, and a can of gin is a mixed drink. */
-function hasWrongMeasure({ kind: { category, usual, lineage, role }, pieces }: Named): boolean {
+function hasWrongMeasure({
+  kind: { category, usual, lineage, role },
+  pieces,
+  dictionary,
+}: Named): boolean {
   const size = statedSize(pieces);
   const has = (pattern: RegExp) => pieces.some(({ last }) => pattern.test(last.text));
   if (lineage.includes('spirit') && has(/^(?:(?:250|275|330|355|440) ml|0\.(?:25|33) l|cans?)$/))
     return true;
   // Produce and spices are not sold in bottle sizes.
   if (role === 'flavour' && has(/^(?:0\.\d+ l|\d+ cl)$/)) return true;
+  if (category === 'fruit' && has(/\d l$/) && !sellsFruitByVolume(dictionary)) return true;
   // Broth in a soup tin is soup.
   if (lineage.includes('stock') && has(/^broth$/) && has(/^(?:3[89]\d|[4-6]\d\d) g$/)) return true;
   if (category === 'fruit' && has(/^x$/) && size) return true;
@@ -104,11 +113,11 @@ function followsWeakNoun({ kind, head, unused, dictionary }: Named): boolean {
   );
 }
 
-/** Cheese or bacon from a maker of tins or dry goods is a flavour; "Muscheln" from the latter are pasta. */
+/** Whether a maker of tins or dry goods uses the noun for a flavour or a pasta shape ("Muscheln"). */
 function isFlavourOfPantryMaker({ kind, pieces }: Named): boolean {
   const maker = pieces.find((piece) => piece.maker?.main[0] === 'pantry')?.maker;
   if (!maker) return false;
-  if (kind.id === 'mussel') return maker.keeps === 'ambient';
+  if (kind.id === 'mussel' || kind.id === 'sausage') return maker.keeps === 'ambient';
   return kind.lineage.includes('cheese') || kind.lineage.includes('bacon');
 }
 
@@ -234,7 +243,7 @@ function looksLikeFlavour({ kind, head, pieces, dictionary }: Named): boolean {
   return (
     size?.measure === 'l' ||
     (isSmall && head.at > 0) ||
-    (strangers.length > 0 && size !== null) ||
+    (strangers.length > 0 && size !== null && size.value <= maxFlavouredPackKg) ||
     strangers.length > 1
   );
 }

@@ -2,6 +2,7 @@ import { Memo } from '../../memo';
 import { listOf } from '../languages/language';
 import type { Variant } from '../lexicon/stored';
 import { cutProduceId, isAnimal, isFood, isKin, isRaw, kindById, type Kind } from '../lexicon/tree';
+import { holds } from './department';
 import { isFlavoured } from './flavoured';
 import { inferForm } from './form';
 import { nameProduct } from './naming';
@@ -41,6 +42,27 @@ function findTortillaChips({ kind, head, unused, department }: Named): Kind | nu
     department?.main[0] === 'snacks' ||
     unused.some(({ last }) => /^(?:salted|gesalzen|nacho)$/.test(last.text));
   return isSnack ? kindById('tortilla-chip') : null;
+}
+
+const babyAgePattern =
+  /\b(?:[4-9]|1[02]) (?:\+ months?|months? \+)|\b(?:ab|nach) (?:dem )?\d+ monat/;
+
+/** Food that states a baby's minimum age is baby food. For cheese and ham, months are a ripening time. */
+function findBabyFood({ kind, pieces }: Named): Kind | null {
+  if (!isFood(kind.category) || !pieces.some(({ last }) => last.text.startsWith('mon')))
+    return null;
+  if (kind.lineage.includes('cheese') || kind.lineage.includes('ham')) return null;
+  const text = pieces.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
+  return babyAgePattern.test(text) ? kindById('baby-food') : null;
+}
+
+const minIcedTeaLitres = 0.45;
+
+/** Tea that is sold by volume is iced tea. */
+function findIcedTea({ kind, pieces, department }: Named): Kind | null {
+  if (!kind.lineage.includes('tea') || !holds(department, 'drinks')) return null;
+  const size = statedSize(pieces);
+  return size?.measure === 'l' && size.value >= minIcedTeaLitres ? kindById('iced-tea') : null;
 }
 
 const minLoafKg = 0.45;
@@ -96,7 +118,12 @@ export function readProduct(phrase: Phrase): Reading[] {
   ];
 
   const contextKind =
-    feedOf(named) ?? findPetTreat(named) ?? findTortillaChips(named) ?? findSandwichBread(named);
+    feedOf(named) ??
+    findPetTreat(named) ??
+    findTortillaChips(named) ??
+    findSandwichBread(named) ??
+    findBabyFood(named) ??
+    findIcedTea(named);
   if (contextKind) return [{ kind: contextKind, variant: null }];
   if (isImitation(named)) return beside('imitation', kindFor('imitation', named));
   // Chips in the freezer are not crisps, but the lexicon knows frozen chips.

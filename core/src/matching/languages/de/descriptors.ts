@@ -39,6 +39,6 @@ const origins = `deutsch, Deutschland, österreichisch, Österreich, bayerisch, 
   Holland, dänisch, norwegisch, türkisch`;
 
 const varieties = `Gala, Fuji, Topaz, Conference, Williams, Navel, Hass, Roma, Chiquita, Evelina,
-  Arlet, Opal, Ditta, Agria, Linda, Belana, Annabelle`;
+  Arlet, Opal, Ditta, Agria, Linda, Belana, Annabelle, SanLucar, Driscolls, Tarocco`;
 
 export const descriptors = [sizes, cuts, colours, qualities, origins, varieties].join(', ');

@@ -36,7 +36,7 @@ export const cues: Record<Cue, string> = {
     confit, fiery, zesty, vanilla, caramel, maple, truffle, butterscotch, honeycomb, elderflower,
     peppermint, spearmint, tropical, fruity, chocolatey, choco, milky, fizzy, sour, iced, frosted,
     easter, halloween, surprise, slow cooked, tomatoey, buffalo style, macchiato, bang bang,
-    cedar planked`,
+    cedar planked, curried`,
   dish: `bite, ball, finger, popper, dipper, dunker, straw, twirl, curl, puff, crunch,
     cluster, melt, bake, traybake, parcel, pocket, lattice, plait, swirl, whirl, fritter, tot,
     skewer, grills, sizzler, bowl, meal, dinner, lunch, platter, feast, filler, filling, topping,

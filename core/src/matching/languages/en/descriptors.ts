@@ -44,7 +44,8 @@ const qualities = `new, classic, original, traditional, natural, naturally, pure
   on the go, for one, for two, natural juices, water added, with rib meat, upside down, fragrant,
   nutty, peppery, tangy, earthy, delicate, versatile, mellow, bold, any, product of,
   no antibiotics, robust, color added, danish style, cream on top, heart smart, no added hormones,
-  less sugar and fat, air chilled, triple creme, pickling`;
+  less sugar and fat, air chilled, triple creme, pickling, sweet cream, lowfat, nonfat,
+  smoke flavor`;
 
 const origins = `british, english, scottish, welsh, irish, cornish, jersey, yorkshire, french, italian, spanish,
   greek, dutch, german, swiss, polish, european, american, canadian, australian, aussie, tasmanian,

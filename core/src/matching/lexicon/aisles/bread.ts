@@ -7,7 +7,7 @@ export const bread: Aisle = {
       en: 'bread, loaf of bread, bread loaf, ~loaf, ~loaves, bloomer, farmhouse loaf, tin loaf, cob loaf, ~boule, ~cob, batard, ~pave, ~vienna, =split tin, =half and half bread',
       de: 'Brot, Brote, Brotlaib, ~Laib, Wecken @AT, ~Kruste, Batzen, Vollkornziegel, Bröd',
       brands:
-        "Hovis, Warburtons, Kingsmill, Nature's Own, Dave's Killer Bread, Dempster's, Tip Top, Helga's, Wonder White, Lieken Urkorn, Mighty Soft, Sunblest, Meisterbäckers, Burgen Soy, Abbott's Bakery, Abbott's Village",
+        "Hovis, Warburtons, Kingsmill, Nature's Own, Dave's Killer Bread, Dempster's, Tip Top, Helga's, Wonder White, Lieken Urkorn, Mighty Soft, Sunblest, Meisterbäckers, Burgen Soy, Abbott's Bakery, Abbott's Village, Oroweat, Brownberry, Arnold Country",
       plain: true,
       madeOf: [
         'seed',
@@ -152,7 +152,7 @@ export const bread: Aisle = {
     },
     'plaited-loaf': {
       en: 'challah, challah bread, plaited loaf',
-      de: 'Hefezopf, Striezel, Butterzopf, Briochezopf, Osterpinze, ~Zopf',
+      de: 'Hefezopf, Striezel, Butterzopf, Briochezopf, Osterpinze, ~Zopf, Rosinenzopf, Milchzopf',
       usual: '500 g',
     },
     'fruit-bread': {

@@ -110,7 +110,7 @@ export const butterAndEggs: Aisle = {
     'liquid-egg': {
       en: 'liquid eggs, liquid whole eggs',
       de: 'Flüssigei, Vollei',
-      brands: 'Egg Beaters',
+      brands: 'Egg Beaters, !Just Egg',
       usual: '500 g',
       icon: 'egg',
     },

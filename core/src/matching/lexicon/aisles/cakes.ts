@@ -28,7 +28,12 @@ export const cakes: Aisle = {
       de: 'Schokoladenkuchen, Schokokuchen, Schokotorte, Schokoladentorte',
       parent: 'cake',
     },
-    sachertorte: { en: 'sachertorte', de: 'Sachertorte, Sacherschnitte', parent: 'chocolate-cake' },
+    sachertorte: {
+      en: 'sachertorte',
+      de: 'Sachertorte, Sacherschnitte',
+      parent: 'chocolate-cake',
+      also: ['gateau'],
+    },
     'carrot-cake': {
       en: 'carrot cake',
       de: 'Karottenkuchen, Möhrenkuchen, Rüblikuchen',

@@ -22,7 +22,7 @@ export const coldCuts: Aisle = {
     },
     prosciutto: {
       en: 'prosciutto, >parma ham, >serrano ham, jamon, >jamon serrano, prosciutto crudo, >iberico ham, >speck',
-      de: 'Rohschinken, >Serranoschinken, >Parmaschinken, >Schwarzwälder Schinken, >Katenschinken, >Lachsschinken, >Schinkenspeck, Prosciutto, >Nussschinken, >Serrano, Jamón',
+      de: 'Rohschinken, >Serranoschinken, >Parmaschinken, >Schwarzwälder Schinken, >Katenschinken, >Lachsschinken, >Schinkenspeck, Prosciutto, >Nussschinken, >Serrano, Jamón, >Karstschinken, >Landschinken, >Kernschinken, luftgetrockneter Schinken',
       parent: 'ham',
       usual: '100 g',
     },
@@ -46,8 +46,8 @@ export const coldCuts: Aisle = {
       also: ['any-sausage'],
     },
     mortadella: {
-      en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage, =>devon roll, =>sliced devon',
-      de: '>Mortadella, >Lyoner, >Fleischwurst, =>Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst, =>Hühner Extra, =>Puten Extra, ~>Pariser, ~>Polnische, ~>Bergsteiger',
+      en: '>mortadella, >bologna, >baloney, >polony, >strasburg, >garlic sausage, >luncheon sausage, =>devon roll, =>sliced devon, >strassburg, =>devon knob',
+      de: '>Mortadella, >Lyoner, >Fleischwurst, =>Extrawurst, >Schinkenwurst, >Bierschinken, >Jagdwurst, >Gelbwurst, >Bierwurst, >Pikantwurst, >Geflügelwurst, >Putenwurst, >Käsewurst, =>Hühner Extra, =>Puten Extra, ~>Pariser, ~>Polnische, ~>Bergsteiger, ~>Wiener @AT',
       parent: 'cold-cut',
       also: ['any-sausage'],
     },

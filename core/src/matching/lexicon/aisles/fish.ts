@@ -39,7 +39,7 @@ export const fish: Aisle = {
       parent: 'white-fish',
     },
     hake: {
-      en: 'hake, whiting, hoki, blue grenadier',
+      en: 'hake, whiting, hoki, blue grenadier, >flathead, ~>ling, >ling fillets',
       de: 'Seehecht, Hoki, Wittling, Seehechtfilet',
       parent: 'white-fish',
     },
@@ -92,7 +92,7 @@ export const fish: Aisle = {
     eel: { en: 'eel', de: 'Aal, Räucheraal', parent: 'fish' },
     tuna: {
       en: 'tuna, tuna fish, tuna chunks, tuna flakes, albacore, skipjack',
-      de: 'Thunfisch, Thunfischfilet, Tunfisch',
+      de: 'Thunfisch, Thunfischfilet, Tunfisch, ~Tonno',
       parent: 'fish',
       usual: '300 g',
       forms: ['tinned', 'fresh', 'frozen'],

@@ -18,7 +18,7 @@ export const hardCheese: Aisle = {
     },
     'grated-cheese': {
       en: 'grated cheese, shredded cheese, shred cheese, cheese shreds, pizza cheese, cheese blend, ~=shreds, =perfect pizza',
-      de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse',
+      de: 'Reibekäse, geriebener Käse, Streukäse, Pizzakäse, Gratinkäse, Raspelkäse, Reibkäse, =Spätzlekäse, Auflaufkäse',
       parent: 'cheese',
       usual: '250 g',
     },

@@ -229,7 +229,7 @@ export const potatoesAndRoots: Aisle = {
       icon: 'onion',
     },
     'spring-onion': {
-      en: 'spring onions, green onions, scallions, salad onions',
+      en: 'spring onions, green onions, scallions, salad onions, =shallots bunch',
       de: 'Frühlingszwiebeln, Lauchzwiebeln, Jungzwiebeln, Bundzwiebeln',
       parent: 'vegetable',
       usual: '120 g',

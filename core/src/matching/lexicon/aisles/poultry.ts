@@ -33,14 +33,20 @@ export const poultry: Aisle = {
     },
     'chicken-breast': {
       en: 'chicken breast, chicken breast fillet, chicken fillet, chicken cutlet, chicken steak, chicken breast steak, breast of chicken, chicken sizzle steak, ~breast fillet, =thin sliced chicken breasts, =thin sliced chicken breast fillets',
-      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchenminutenschnitzel, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet, =Hühnerschnitzel, =Hendlschnitzel',
+      de: 'Hähnchenbrust, Hähnchenbrustfilet, Hähnchenfilet, Hühnerbrust, Hühnerfilet, Hühnerbrustfilet, Hendlbrust, Hendlfilet, Hähnchensteak, Pouletbrust, Hühnchenbrust, ~Brustfilet',
       parent: 'chicken',
       usual: '600 g',
       pieceGrams: 180,
     },
+    'chicken-escalope': {
+      en: '?chicken escalope',
+      de: 'Hähnchenminutenschnitzel, =Hühnerschnitzel, =Hendlschnitzel',
+      parent: 'chicken-breast',
+      also: ['escalope'],
+    },
     'chicken-mini-fillet': {
       en: 'chicken mini fillets, chicken tenderloins, chicken breast mini fillets, chicken breast tenderloins, chicken inner fillets',
-      de: 'Hähncheninnenfilet, Hühnerinnenfilet, Hähnchenministeak',
+      de: 'Hähncheninnenfilet, Hühnerinnenfilet, Hähnchenministeak, Hendlinnenfilet',
       parent: 'chicken-breast',
       pieceGrams: 50,
     },
@@ -69,7 +75,7 @@ export const poultry: Aisle = {
       pieceGrams: 110,
     },
     'chicken-wing': {
-      en: 'chicken wings, wingettes, drumettes, chicken nibbles, ~wings',
+      en: 'chicken wings, wingettes, drumettes, chicken nibbles, ~wings, =party wings',
       de: 'Hähnchenflügel, Hühnerflügel, Chicken Wings, Hendlflügerl',
       parent: 'chicken',
       pieceGrams: 80,

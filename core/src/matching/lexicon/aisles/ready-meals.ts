@@ -151,9 +151,15 @@ export const readyMeals: Aisle = {
     },
     'sweet-dumpling': {
       en: 'sweet dumplings',
-      de: '>Germknödel, >Marillenknödel, >Topfenknödel, >Zwetschkenknödel, >Dampfnudel, >Hefeklöße, >Mohnnudeln, >Kaiserschmarrn',
+      de: '>Dampfnudel, >Hefeklöße, >Mohnnudeln, >Kaiserschmarrn',
       category: 'frozen',
       icon: 'dumpling',
+    },
+    'fruit-dumpling': {
+      en: 'fruit dumplings',
+      de: 'Fruchtknödel, >Germknödel, >Marillenknödel, >Topfenknödel, >Zwetschkenknödel',
+      parent: 'sweet-dumpling',
+      also: ['potato-dumpling'],
     },
     'spring-roll': {
       en: 'spring rolls, egg roll',
@@ -193,7 +199,7 @@ export const readyMeals: Aisle = {
       icon: 'potato',
     },
     stuffing: {
-      en: 'stuffing, stuffing mix, stuffing balls',
+      en: 'stuffing, stuffing mix, stuffing balls, >cornbread stuffing',
       de: 'Semmelfülle, Bratenfüllung',
       brands: 'Paxo, Stove Top',
       role: 'ingredient',

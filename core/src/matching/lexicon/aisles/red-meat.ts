@@ -135,7 +135,7 @@ export const redMeat: Aisle = {
     },
     'beef-strip': {
       en: 'beef strips, stir fry beef, beef stir fry strips, shaved beef, shaved steak, ?sliced beef, beef stir fry',
-      de: 'Rindergeschnetzeltes, Rinderstreifen',
+      de: 'Rindergeschnetzeltes, Rinderstreifen, Rindsgeschnetzeltes',
       parent: 'beef',
       also: ['meat-strip'],
     },
@@ -145,7 +145,7 @@ export const redMeat: Aisle = {
       parent: 'beef',
     },
     'beef-shin': {
-      en: 'beef shin, beef shank, shin of beef, ox cheek, beef cheek',
+      en: 'beef shin, beef shank, shin of beef, ox cheek, beef cheek, ~osso buco, ~osso bucco',
       de: '>Beinscheibe, >Suppenfleisch, >Wadschinken, >Ochsenbäckchen, >Beinfleisch',
       parent: 'beef',
     },
@@ -157,7 +157,7 @@ export const redMeat: Aisle = {
     },
     oxtail: { en: 'oxtail', de: 'Ochsenschwanz, Ochsenschlepp', parent: 'beef' },
     veal: {
-      en: 'veal, veal cutlet, osso buco',
+      en: 'veal, veal cutlet',
       de: 'Kalbfleisch, Kalb, >Kalbsbraten, >Kalbsrücken, >Kalbsgulasch',
       parent: 'meat',
     },

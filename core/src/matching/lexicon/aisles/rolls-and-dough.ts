@@ -174,9 +174,11 @@ export const rollsAndDough: Aisle = {
     },
     'shortcrust-pastry': {
       en: 'shortcrust pastry, shortcrust, short crust pastry, pie dough',
-      de: 'Mürbeteig, Mürbteig, Quicheteig, Tarteteig, Kuchenteig',
+      de: 'Mürbeteig, Mürbteig, Quicheteig, Tarteteig',
       parent: 'pastry-dough',
+      also: ['cake-dough'],
     },
+    'cake-dough': { en: 'cake dough', de: 'Kuchenteig, Rührteig', parent: 'dough' },
     'filo-pastry': {
       en: 'filo pastry, filo, phyllo, phyllo dough, fillo, fillo pastry, strudel pastry',
       de: 'Filoteig, Strudelteig, Yufkateig, Strudelblätter',

@@ -19,7 +19,7 @@ export const saladLeaves: Aisle = {
     },
     lettuce: {
       en: 'lettuce',
-      de: 'grüner Salat, Salatkopf, Salatköpfe',
+      de: 'grüner Salat, Salatkopf, Salatköpfe, Lattich',
       parent: 'salad',
       also: ['vegetable'],
       role: 'flavour',
@@ -35,7 +35,7 @@ export const saladLeaves: Aisle = {
     },
     'romaine-lettuce': {
       en: 'romaine lettuce, romaine, romaine hearts, cos lettuce, cos hearts, ~cos',
-      de: 'Romanasalat, Römersalat, Romana',
+      de: 'Romanasalat, Römersalat, Romana, Kochsalat, Bindesalat',
       parent: 'lettuce',
       pieceGrams: 400,
     },
@@ -60,7 +60,7 @@ export const saladLeaves: Aisle = {
       pieceGrams: 280,
     },
     'mixed-salad': {
-      en: 'mixed salad, salad mix, salad leaves, mixed leaves, mixed leaf salad, baby leaf salad, leaf salad, bagged salad, salad bag, salad blend, salad greens, mixed greens, spring mix, mesclun, garden salad, leaf mix, lettuce mix, ~=baby leaves',
+      en: 'mixed salad, salad mix, salad leaves, mixed leaves, mixed leaf salad, baby leaf salad, leaf salad, bagged salad, salad bag, salad blend, salad greens, mixed greens, spring mix, mesclun, garden salad, leaf mix, lettuce mix, ~=baby leaves, =leafy mix, =leaf blend',
       de: 'Salatmischung, Salatmix, Mischsalat, gemischter Salat, Blattsalatmix, Beutelsalat, Wildkräutersalat, Gartensalat',
       parent: 'salad',
       plain: false,

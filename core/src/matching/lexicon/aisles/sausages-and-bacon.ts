@@ -47,7 +47,7 @@ export const sausagesAndBacon: Aisle = {
     },
     'hot-dog': {
       en: 'hot dogs, hotdog, frankfurters, =franks, wieners, beef franks, frankfurts, hot dog sausage, vienna sausage, saveloy',
-      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Wiener, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli, =Schinkenwürstchen',
+      de: 'Wiener Würstchen, Wienerle, Frankfurter Würstchen, ~Frankfurter, >Bockwurst, Bockwürste, Saitenwürstchen, Sacherwürstel, Hot Dog, Wienerli, =Schinkenwürstchen, ~Wiener @DE @CH',
       parent: 'sausage',
       pieceGrams: 50,
       secondary: true,
@@ -60,10 +60,15 @@ export const sausagesAndBacon: Aisle = {
       secondary: true,
     },
     'smoked-sausage': {
-      en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, knackwurst, =smokies',
-      de: '>Krakauer, >Käsekrainer, >Krainer, >Debreziner, >Knacker, >Knackwurst, >Mettenden, >Mettendchen, >Kohlwurst, >Burenwurst, >Berner Würstel, >Rauchenden',
+      en: 'smoked sausage, kielbasa, polish sausage, andouille, kransky, =smokies',
+      de: '>Krakauer, >Käsekrainer, >Krainer, >Debreziner, >Mettenden, >Mettendchen, >Kohlwurst, >Burenwurst, >Berner Würstel, >Rauchenden',
       parent: 'sausage',
       pieceGrams: 100,
+    },
+    knackwurst: {
+      en: 'knackwurst, knockwurst',
+      de: 'Knackwurst, Knackwürste, Knacker, ~Augsburger',
+      parent: 'smoked-sausage',
     },
     weisswurst: { en: 'weisswurst', de: 'Weißwurst, Weißwürste', parent: 'sausage' },
     merguez: { en: 'merguez, lamb sausage', de: 'Merguez, Lammbratwurst', parent: 'sausage' },

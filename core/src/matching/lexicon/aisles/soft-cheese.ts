@@ -45,7 +45,8 @@ export const softCheese: Aisle = {
     'blue-cheese': {
       en: 'blue cheese, bleu cheese, blue vein cheese, danish blue, shropshire blue, blue cheese crumbles',
       de: 'Blauschimmelkäse, Edelpilzkäse, Schimmelkäse, Edelschimmelkäse',
-      brands: 'Saint Agur, Cambozola, Bavaria Blu, Österkron',
+      brands:
+        'Saint Agur, Cambozola, Bavaria Blu, Österkron, Dolce Bianca, Österzola, Castello Blue',
       parent: 'cheese',
       usual: '150 g',
     },
@@ -142,14 +143,15 @@ export const softCheese: Aisle = {
     'cheese-spread': {
       en: 'cheese spread, spreadable cheese, cheese triangles, pimento cheese',
       de: 'Schmelzkäse, Streichkäse, Käseecken, Eckerlkäse, Käseaufstrich, Schmelzkäsezubereitung, Kochkäse',
-      brands: 'Dairylea, Laughing Cow, La Vache qui rit, Primula, Cheez Whiz, Milkana',
+      brands:
+        'Dairylea, Laughing Cow, La Vache qui rit, Primula, Cheez Whiz, Milkana, !Easy Cheese',
       role: 'product',
       plain: false,
     },
     'processed-cheese': {
       en: 'processed cheese, american cheese, cheese singles, processed cheese slices, burger cheese, cheese product, cheesy slices',
       de: 'Schmelzkäsescheiben, Scheibletten, Toastkäse, Schmelzscheiben, Toastscheiben',
-      brands: 'Kraft Singles, Velveeta',
+      brands: 'Kraft Singles, Velveeta, Rupp Toast',
       plain: false,
       usual: '250 g',
       pieceGrams: 18,

@@ -39,7 +39,7 @@ export const vegetables: Aisle = {
     'cut-produce': { en: 'cut produce', de: 'Schnittgemüse' },
     tomato: {
       en: 'tomatoes, tomato, salad tomatoes, slicing tomatoes',
-      de: 'Tomaten, Paradeiser, Salattomaten',
+      de: 'Tomaten, Paradeiser, Salattomaten, Fruchttomaten',
       brands: 'Kumato',
       parent: 'vegetable',
       madeOf: ['honey', 'salad', 'snack', 'cherry', 'plum', 'orange', 'date', 'strawberry'],
@@ -155,7 +155,7 @@ export const vegetables: Aisle = {
       icon: 'bell-pepper',
     },
     'chilli-pepper': {
-      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies, bird eye chillies, finger chillies, =rocket chillies',
+      en: 'chillies, chilli, chilies, chiles, chilli peppers, chili peppers, chile peppers, hot peppers, serrano peppers, poblano peppers, anaheim peppers, birds eye chillies, bird eye chillies, finger chillies, =rocket chillies, =chilli cayenne, =cayenne chillies',
       de: 'Chili, Chilischoten, Pfefferoni, Peperoni @DE @AT',
       usual: '60 g',
       pieceGrams: 15,

@@ -82,7 +82,7 @@ export const yogurtAndDesserts: Aisle = {
     lassi: { en: 'lassi', de: 'Lassi', parent: 'yogurt-drink' },
     quark: {
       en: 'quark, curd cheese, twarog, ?curd',
-      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark, Cremetopfen, Bröseltopfen, Bauerntopfen',
+      de: 'Quark, =Topfen, Speisequark, Speisetopfen, Sahnequark, Cremetopfen, Bröseltopfen, Bauerntopfen, =Milchtopfen',
       role: 'ingredient',
       plain: true,
       madeOf: ['milk', 'cream'],
