@@ -6,14 +6,15 @@ export const baby: Aisle = {
     nappy: {
       en: 'nappies, nappy, diapers',
       de: 'Windeln, Windel',
-      brands: 'Pampers, Huggies, Luvs, BabyLove, Rascals, Swaddlers',
+      brands:
+        'Pampers, Huggies, Luvs, BabyLove, Rascals, Swaddlers, Little Movers, Little Snugglers, Baby-Dry, Millie Moon',
       usual: '44 piece',
       icon: 'baby',
     },
     'nappy-pant': {
       en: 'nappy pants, training pants, diaper pants, pull ups, pyjama pants',
       de: 'Windelhosen, Windelpants, Höschenwindeln',
-      brands: 'DryNites, Goodnites',
+      brands: 'DryNites, Goodnites, Ninjamas, Easy Ups',
       parent: 'nappy',
       usual: '30 piece',
       secondary: true,
@@ -39,7 +40,7 @@ export const baby: Aisle = {
       icon: 'baby',
     },
     'changing-mat': {
-      en: 'changing mats, changing pads',
+      en: 'changing mats, changing pads, >bed mats',
       de: 'Wickelunterlagen',
       usual: '10 piece',
       icon: 'baby',
@@ -59,7 +60,7 @@ export const baby: Aisle = {
       icon: 'lotion-bottle',
     },
     'baby-lotion': {
-      en: '>baby lotion, >baby oil',
+      en: '>baby lotion, >baby oil, >baby moisturiser, >baby moisturizer',
       de: 'Babylotion, >Babyöl, Babypflege',
       usual: '300 ml',
       icon: 'lotion-bottle',
@@ -73,7 +74,8 @@ export const baby: Aisle = {
     'baby-formula': {
       en: 'baby formula, infant formula, baby milk, infant milk, formula milk, follow on milk, first milk, ~formula',
       de: 'Babymilch, Anfangsmilch, Folgemilch, Säuglingsnahrung, Säuglingsmilch, Milchnahrung, Pre-Nahrung',
-      brands: 'Aptamil, SMA, Kendamil, Similac, Enfamil, Karicare, Beba, Milumil',
+      brands:
+        "Aptamil, SMA, Kendamil, Similac, Enfamil, Karicare, Beba, Milumil, Nutramigen, Good Start, Bobbie @US, NAN Optipro, NAN Supreme, NAN Comfort, S-26, a2 Platinum, Bellamy's, Alula, Novalac, Humana, Combiotik, Combiotic, Nannycare",
       usual: '800 g',
     },
     'toddler-milk': {
@@ -83,9 +85,9 @@ export const baby: Aisle = {
     },
     'baby-food': {
       en: 'baby food, baby meal, toddler meal, baby jars',
-      de: 'Babynahrung, Babykost, Beikost, Babygläschen, Gläschen, Babymenü',
+      de: 'Babynahrung, Babykost, Beikost, Babygläschen, Gläschen, Babymenü, Juniormenü, Kindermenü',
       brands:
-        "Ella's Kitchen, HiPP, Cow & Gate, Gerber, Beech-Nut, Rafferty's Garden, Bebivita, Alete, Little Freddie, Piccolo Organic, Heinz By Nature, Plum Organics, Happy Baby, Earth's Best, Little Bellies",
+        "Ella's Kitchen, HiPP, Cow & Gate, Gerber, Beech-Nut, Rafferty's Garden, Bebivita, Alete, Little Freddie, Piccolo Organic, Heinz By Nature, Plum Organics, Happy Baby, Earth's Best, Little Bellies, Happy Tot, Happy Family Organics, Once Upon a Farm, Serenity Kids, Sprout Organic, Cerebelly, Baby Gourmet, Love Child, Heinz Baby, Heinz for Baby, Heinz Little Kids, Only Organic, Baby Bellies, Bubs Organic, CUB Organic, Smiling Tums, Whole Kids, Babease, For Aisha, Holle, Löwenzahn Organics, Pumpkin Organics, FruchtBar, Alnatura Baby, NaturNes",
       usual: '190 g',
     },
     'baby-pouch': {
@@ -97,7 +99,7 @@ export const baby: Aisle = {
     },
     'baby-cereal': {
       en: 'baby cereal, baby porridge, baby rice, infant cereal',
-      de: 'Babybrei, Milchbrei, Getreidebrei',
+      de: 'Babybrei, Milchbrei, Getreidebrei, Abendbrei, Gute-Nacht-Brei',
       brands: 'Milupa, Cerelac, Farex',
       parent: 'baby-food',
       usual: '250 g',
@@ -105,9 +107,14 @@ export const baby: Aisle = {
     'baby-snack': {
       en: 'baby snacks, toddler snacks, baby biscuits, baby rusks, baby puffs, teething wafers',
       de: 'Babykekse, Kinderkekse, Babyzwieback',
-      brands: "Organix, Kiddylicious, Farley's",
+      brands: "Organix, Kiddylicious, Farley's, Baby Mum-Mum, Lil' Crunchies, Gerber Puffs",
       parent: 'baby-food',
       usual: '50 g',
+    },
+    'baby-drink': {
+      en: '=baby juice, =baby water',
+      de: 'Babywasser, Babysaft, Babytee',
+      usual: '500 ml',
     },
     'baby-bottle': {
       en: 'baby bottle, feeding bottle, teats, sippy cup',

@@ -5,27 +5,29 @@ export const beerAndCider: Aisle = {
   kinds: {
     beer: {
       en: 'beer',
-      de: 'Bier, Dosenbier, Flaschenbier, >Kellerbier, >Landbier, >Bockbier, >Festbier, >Zwickl, >Kölsch, >Altbier',
-      brands: 'Paulaner, Oettinger, Leffe, Mönchshof',
+      de: 'Bier, Dosenbier, Flaschenbier, >Kellerbier, >Landbier, >Bockbier, >Festbier, >Zwickl, >Kölsch, >Altbier, >Doppelbock, >Maibock, ~Urtyp, ~Fasstyp',
+      brands:
+        "Paulaner, Oettinger, Leffe, Mönchshof, Samuel Adams, Alexander Keith's, Störtebeker, Allgäuer Büble, Hacker-Pschorr, Einbecker, Leikeim, Turmbräu, Kulmbacher",
     },
     lager: {
       en: 'lager, lager beer, >light beer',
       de: 'Lagerbier, >Märzen, Exportbier, Vollbier, ~Helles',
       brands:
-        "Stella Artois, Heineken, Budweiser, Bud Light, Coors, Miller Lite, Michelob, Busch, Corona, Modelo, Carling, Carlsberg, Foster's, Peroni, Birra Moretti, San Miguel, Madri, Estrella Damm, Kronenbourg, Tennent's, Amstel, Asahi, Yuengling, Molson, Labatt, Victoria Bitter, XXXX, Great Northern Brewing, Tooheys, Augustiner, Gösser, Stiegl, Ottakringer, Zipfer, Puntigamer, Schwechater, Wieselburger, Desperados, Cruzcampo, Tyskie",
+        "Stella Artois, Heineken, Budweiser, Bud Light, Coors, Miller Lite, Michelob, Busch, Corona, Modelo, Carling, Carlsberg, Foster's, Peroni, Birra Moretti, San Miguel, Madri, Estrella Damm, Kronenbourg, Tennent's, Amstel, Asahi, Yuengling, Molson, Labatt, Victoria Bitter, XXXX, Great Northern Brewing, Tooheys, Augustiner, Gösser, Stiegl, Ottakringer, Zipfer, Puntigamer, Schwechater, Wieselburger, Desperados, Cruzcampo, Tyskie, Carlton Draught, Carlton Dry, Carlton Mid, Great Northern Original, Great Northern Super Crisp, Hahn @AU, Pure Blonde, Boag's, Furphy, Pabst, Keystone Light, Natural Light @US, Dos Equis, Pacifico @US, Tecate, Moosehead, Sleeman, Kokanee, Sapporo, Tsingtao, Red Stripe, Staropramen, Budvar, Murauer, Villacher, Egger, Hirter, Mohrenbräu, Freistädter, Zwettler, Fohrenburger, Tegernseer, Löwenbräu, Bayreuther, Chiemseer, Sternburg, Astra @DE",
       parent: 'beer',
     },
     pilsner: {
       en: 'pilsner, pilsener, pils',
       de: 'Pils, Pilsener, Pilsner',
       brands:
-        "Beck's, Krombacher, Bitburger, Warsteiner, Veltins, Jever, Radeberger, Hasseröder, Holsten, Flensburger",
+        "Beck's, Krombacher, Bitburger, Warsteiner, Veltins, Jever, Radeberger, Hasseröder, Holsten, Flensburger, Pilsner Urquell, Grolsch, Trumer, Lübzer, Wernesgrüner, Perlenbacher, Karlskrone, Dithmarscher",
       parent: 'lager',
     },
     ale: {
       en: 'ale, amber ale, golden ale, best bitter',
       de: 'Ale',
-      brands: "Doom Bar, Old Speckled Hen, John Smith's, Hobgoblin, London Pride",
+      brands:
+        "Doom Bar, Old Speckled Hen, John Smith's, Hobgoblin, London Pride, Newcastle Brown, Boddingtons, Old Peculier, Bishops Finger, Timothy Taylor's, James Squire, Little Creatures, Stone & Wood, Fat Tire",
       parent: 'beer',
     },
     'pale-ale': {
@@ -43,7 +45,8 @@ export const beerAndCider: Aisle = {
     'wheat-beer': {
       en: 'wheat beer, witbier',
       de: 'Weißbier, Weizenbier, Hefeweizen, Hefeweißbier',
-      brands: 'Erdinger, Franziskaner, Schöfferhofer, Hoegaarden, Blue Moon',
+      brands:
+        "Erdinger, Franziskaner, Schöfferhofer, Hoegaarden, Blue Moon, Maisel's Weisse, Schneider Weisse, Shock Top",
       parent: 'beer',
     },
     'alcohol-free-beer': {
@@ -54,19 +57,21 @@ export const beerAndCider: Aisle = {
     shandy: {
       en: 'shandy, radler',
       de: 'Radler, Alsterwasser, Biermischgetränk, Biermix, ~Alster',
+      brands: 'Mixery',
     },
     cider: {
       en: 'cider @GB @IE @AU, hard cider, apple cider @GB @IE @AU, >pear cider, perry, scrumpy, ~cyder, apple cyder',
       de: 'Cider, Cidre, Apfelwein, Most @AT',
       brands:
-        'Strongbow, Magners, Bulmers, Thatchers, Kopparberg, Rekorderlig, Somersby, Angry Orchard, Old Mout, Westons',
+        "Strongbow, Magners, Bulmers, Thatchers, Kopparberg, Rekorderlig, Somersby, Angry Orchard, Old Mout, Westons, Aspall Draught, Inch's, Frosty Jack's, Crumpton Oaks, Stowford Press",
       also: ['any-cider'],
     },
     'any-cider': { en: 'cider @US @CA', de: '?Apfelmost', umbrella: true },
     'hard-seltzer': {
       en: 'hard seltzer, hard lemonade, hard iced tea, hard tea, alcopop',
       de: 'Hard Seltzer, Alkopop',
-      brands: 'White Claw, Twisted Tea, Smirnoff Ice, WKD, High Noon, Vodka Cruiser',
+      brands:
+        "White Claw, Twisted Tea, Smirnoff Ice, WKD, High Noon, Vodka Cruiser, Mike's Hard, Hard Rated, Truly Hard, Bacardi Breezer",
     },
   },
 };

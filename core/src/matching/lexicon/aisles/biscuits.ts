@@ -5,14 +5,15 @@ export const biscuits: Aisle = {
   kinds: {
     biscuit: {
       en: 'biscuits @GB @IE @AU, cookies, sweet biscuits, bikkies, biscuit assortment, biscuit selection',
-      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks, Biscuits, Guetzli, ?Gebäck @DE @CH',
+      de: 'Kekse, Cookies, Plätzchen, Gebäckmischung, Keksmischung, Keks, Biscuits, Guetzli, ?Gebäck @DE @CH, Russisch Brot, Schweinsöhrchen, Kaffeekränze, Butterringe, Linzer Augen, Linzer Stangerl',
       brands:
-        "McVitie's, Fox's, Arnott's, Bahlsen, Griesson, De Beukelaer, Keebler, Crawford's, Peek Freans, Tiny Teddy, Party Rings",
+        "McVitie's, Fox's, Arnott's, Bahlsen, Griesson, De Beukelaer, Keebler, Crawford's, Peek Freans, Tiny Teddy, Party Rings, Pepperidge Farm Milano, Tate's Bake Shop, Voortman, Dare Bear Paws, Teddy Grahams, Biscolata, Gullón, Baiocchi, Kinder Cards, Iced VoVo",
     },
     'chocolate-biscuit': {
       en: 'chocolate biscuits, chocolate cookies, chocolate fingers, biscuit bars',
       de: 'Schokokekse, Schokoladenkekse, Keksriegel',
-      brands: "Tim Tam, Pick Up, Mikado, Pocky, Mint Slice, Tunnock's",
+      brands:
+        "Tim Tam, Pick Up, Mikado, Pocky, Mint Slice, Tunnock's, Cadbury Fingers, Wagon Wheels, Fudge Stripes, Choco Leibniz",
       parent: 'biscuit',
     },
     'chocolate-chip-cookie': {
@@ -45,7 +46,7 @@ export const biscuits: Aisle = {
       parent: 'biscuit',
     },
     'oat-biscuit': {
-      en: 'oat biscuits, oatmeal cookies, oat cookies, anzac biscuits, oaties',
+      en: 'oat biscuits, oatmeal cookies, oat cookies, oaties, >anzac biscuits, >anzac cookies',
       de: 'Haferkekse, Hafertaler, Hafercookies',
       brands: 'Hobnobs, Hobbits',
       parent: 'biscuit',
@@ -82,8 +83,9 @@ export const biscuits: Aisle = {
     },
     wafer: {
       en: 'wafers, wafer biscuits, wafer rolls, wafer bars, stroopwafels',
-      de: 'Neapolitaner, Waffelschnitten, Waffelröllchen, Waffelmischung, Waffelgebäck, Haselnussschnitten, Mannerschnitten',
-      brands: 'Loacker, Hanuta, Knoppers, Blue Riband, Amicelli',
+      de: 'Neapolitaner, Waffelschnitten, Waffelröllchen, Waffelmischung, Waffelgebäck, Haselnussschnitten, Mannerschnitten, Cremewaffeln, Schokowaffeln',
+      brands:
+        'Loacker, Hanuta, Knoppers, Blue Riband, Amicelli, Manner Neapolitaner, Grzeski, Prince Polo, Dragee Keksi',
       parent: 'biscuit',
     },
     'sponge-finger': {
@@ -92,6 +94,12 @@ export const biscuits: Aisle = {
       usual: '200 g',
       themes: ['baking'],
     },
+    meringue: {
+      en: '=meringues, meringue nests, meringue shells',
+      de: 'Baisers, Meringues, Windbäckerei',
+      usual: '100 g',
+      role: 'ingredient',
+    },
     'graham-cracker': {
       en: 'graham crackers, ~=grahams',
       de: 'Grahamkekse',
@@ -99,7 +107,7 @@ export const biscuits: Aisle = {
       usual: '400 g',
     },
     gingerbread: {
-      en: 'gingerbread, gingerbread men, lebkuchen, ?christmas cookies',
+      en: 'gingerbread, gingerbread men, lebkuchen, ?christmas cookies, gingerbread biscuits, gingerbread cookies',
       de: 'Lebkuchen, Lebkuchenherzen, >Printen, >Dominosteine, >Pfeffernüsse, >Zimtsterne, ?Weihnachtsgebäck, ?Weihnachtskekse',
     },
     'snack-bar': {
@@ -110,9 +118,10 @@ export const biscuits: Aisle = {
       icon: 'chocolate-bar',
     },
     'cereal-bar': {
-      en: 'cereal bars, granola bars, muesli bars, oat bars, breakfast bars, chewy bars',
+      en: 'cereal bars, granola bars, muesli bars, oat bars, breakfast bars, chewy bars, crispy rice treats, crispy rice squares, oat slice @AU',
       de: 'Müsliriegel, Getreideriegel, Haferriegel, Cerealienriegel',
-      brands: 'Nature Valley, Corny, Rice Krispies Treats, !Fibre One, Fiber One, LCMs, Brunch Bar',
+      brands:
+        'Nature Valley, Rice Krispies Treats, !Fibre One, Fiber One, LCMs, Brunch Bar, Rice Krispies Squares, Quaker Chewy, Quaker Dipps, Nutri-Grain @US @CA @GB, !Corny',
       parent: 'snack-bar',
       pieceGrams: 28,
     },

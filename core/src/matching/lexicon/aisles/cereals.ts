@@ -5,9 +5,9 @@ export const cereals: Aisle = {
   kinds: {
     cereal: {
       en: 'cereal, breakfast cereal, honey hoops, choco hoops, multigrain hoops, honey nut flakes, wheat flakes',
-      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes, Haferfleks',
+      de: 'Cerealien, Frühstückscerealien, Frühstücksflocken, Cereals, Honigringe, Schokokissen, Choco Chips, Schoko Flakes, Haferfleks, Knusperfrühstück',
       brands:
-        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips, Rice Chex, Corn Chex, Crunchy Nut, Cocoa Pebbles, Cocoa Puffs",
+        "Cheerios, Honey Bunches of Oats, Special K, Shreddies, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Chex, Krave, Cini Minis, Smacks, Golden Nuggets, Cookie Crisp, Apple Jacks, Fruity Pebbles, Grape-Nuts, Weetos, Nougat Bits, Zimt Chips, Rice Chex, Corn Chex, Crunchy Nut, Cocoa Pebbles, Cocoa Puffs, Nutri-Grain @AU, Just Right @AU, Uncle Tobys Plus, Light 'n' Tasty, Trix @US @CA, Reese's Puffs, Corn Pops, Golden Grahams, Honey Smacks, Kashi, Malt-O-Meal, Magic Spoon, Vector @CA, Curiously Cinnamon, Zauberfleks, Kellogg's Tresor, Nesquik Minis",
       forms: ['dried'],
     },
     cornflake: {
@@ -56,10 +56,15 @@ export const cereals: Aisle = {
     muesli: {
       en: 'muesli, bircher muesli, museli, ~bircher',
       de: 'Müsli, Früchtemüsli, Schokomüsli, Birchermüsli, Knuspermüsli, Hafer Crunchy, Schoko Crunchy, ~Crunchy',
-      brands: 'Vitalis Knusper',
+      brands: 'Vitalis Knusper, Alpen @GB @IE',
       parent: 'cereal',
     },
-    granola: { en: 'granola, oat clusters', de: 'Granola', parent: 'cereal' },
+    granola: {
+      en: 'granola, oat clusters',
+      de: 'Granola',
+      parent: 'cereal',
+      brands: 'Harvest Crunch, Bear Naked, Love Crunch',
+    },
     oat: {
       en: 'oats, porridge oats, rolled oats, oatmeal, porridge, quick oats, steel cut oats, jumbo oats, old fashioned oats',
       de: 'Haferflocken, Porridge, Haferbrei, Schmelzflocken, Köllnflocken',

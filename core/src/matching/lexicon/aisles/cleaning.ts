@@ -13,32 +13,34 @@ export const cleaning: Aisle = {
       icon: 'bubbles',
     },
     'all-purpose-cleaner': {
-      en: 'all purpose cleaner, multi purpose cleaner, surface cleaner, surface spray, cleaning spray, multipurpose spray, surface cleanser',
+      en: 'all purpose cleaner, multi purpose cleaner, surface cleaner, surface spray, cleaning spray, multipurpose spray, surface cleanser, =sugar soap',
       de: 'Allzweckreiniger, Universalreiniger, Allesreiniger, Neutralreiniger',
       parent: 'cleaner',
+      brands: "Spray n' Wipe, Formula 409, Fantastik, Der General",
     },
     'kitchen-cleaner': {
-      en: 'kitchen cleaner, kitchen spray, degreaser',
+      en: 'kitchen cleaner, kitchen spray, degreaser, kitchen cleaning spray',
       de: 'Küchenreiniger, Fettlöser',
       brands: 'Elbow Grease',
       parent: 'cleaner',
     },
     'bathroom-cleaner': {
-      en: 'bathroom cleaner, bathroom spray, shower cleaner, shower spray',
-      de: 'Badreiniger',
-      brands: 'Scrubbing Bubbles',
+      en: 'bathroom cleaner, bathroom spray, shower cleaner, shower spray, bathroom cleaning spray, bathroom foam, bathroom mousse',
+      de: 'Badreiniger, Duschreiniger, Sanitärreiniger',
+      brands: 'Scrubbing Bubbles, Biff, Shower Power, Tilex',
       parent: 'cleaner',
     },
     'glass-cleaner': {
       en: 'glass cleaner, window cleaner, glass cleaning spray, window spray',
       de: 'Glasreiniger, Fensterreiniger',
-      brands: 'Windex, Windolene, Sidolin',
+      brands: 'Windex, Windolene, Sidolin, Clin @AT',
       parent: 'cleaner',
     },
     'floor-cleaner': {
       en: 'floor cleaner',
       de: 'Bodenreiniger, Parkettreiniger, Bodenpflege',
       parent: 'cleaner',
+      brands: 'Emsal',
     },
     'cream-cleaner': {
       en: 'cream cleaner, scouring cream, cleaning paste',
@@ -49,14 +51,14 @@ export const cleaning: Aisle = {
     'toilet-cleaner': {
       en: 'toilet cleaner, toilet bowl cleaner, toilet gel',
       de: 'WC-Reiniger, Toilettenreiniger, Kloreiniger, WC-Gel',
-      brands: 'Harpic, Toilet Duck, WC-Ente',
+      brands: 'Harpic, Toilet Duck, WC-Ente, Null Null',
       parent: 'cleaner',
       icon: 'toilet',
     },
     'toilet-block': {
-      en: 'toilet block, rim block, cistern block',
+      en: 'toilet block, rim block, cistern block, toilet discs',
       de: 'WC-Stein, Duftspüler, WC-Spüler, Klostein',
-      brands: 'Bloo, WC Frisch',
+      brands: 'Bloo, WC Frisch, Harpic Fresh Power',
       usual: '2 piece',
       icon: 'toilet',
     },
@@ -104,9 +106,10 @@ export const cleaning: Aisle = {
       usual: '500 ml',
     },
     'cleaning-wipe': {
-      en: 'cleaning wipes, disinfecting wipes, disinfectant wipes, antibacterial wipes, surface wipes, floor wipes',
+      en: 'cleaning wipes, disinfecting wipes, disinfectant wipes, antibacterial wipes, surface wipes, floor wipes, all purpose wipes, multipurpose wipes, household wipes, kitchen wipes, bathroom wipes',
       de: 'Reinigungstücher, Allzwecktücher, Bodentücher, Desinfektionstücher, Hygienetücher',
       usual: '80 piece',
+      brands: 'Lysol Wipes, Clorox Wipes, Dettol Wipes',
     },
     'furniture-polish': {
       en: 'furniture polish, ~polish',
@@ -128,8 +131,8 @@ export const cleaning: Aisle = {
     },
     'cleaning-cloth': {
       en: 'cleaning cloths, dishcloths, microfibre cloths, microfiber cloths, dusters, ~cloths, cleaning rags',
-      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel, Universaltücher, Allzwecktuch, Bodentuch, Spüllappen, Wischtuch, Wischtücher',
-      brands: 'Chux, J Cloth',
+      de: 'Putztücher, Putztuch, Putzlappen, Spültücher, Schwammtücher, Schwammtuch, Mikrofasertücher, Mikrofasertuch, Staubtücher, Staubwedel, Universaltücher, Allzwecktuch, Bodentuch, Spüllappen, Wischtuch, Wischtücher, Microfasertuch, Microfasertücher, Staubtuch, Spültuch, Haushaltstuch, Fensterleder, Putzfetzen',
+      brands: 'Chux, J Cloth, Wettex',
       usual: '5 piece',
     },
     'rubber-glove': {
@@ -149,8 +152,8 @@ export const cleaning: Aisle = {
       icon: 'broom',
     },
     'dish-brush': {
-      en: 'dish brush, washing up brush, scrubbing brush',
-      de: 'Spülbürste, Scheuerbürste',
+      en: 'dish brush, washing up brush, scrubbing brush, >bottle brush',
+      de: 'Spülbürste, Scheuerbürste, >Flaschenbürste',
       brands: 'Dishmatic',
     },
     'toilet-brush': {

@@ -18,7 +18,7 @@ export const condiments: Aisle = {
       themes: ['barbecue'],
     },
     'curry-ketchup': {
-      en: 'curry ketchup',
+      en: 'curry ketchup, curry tomato ketchup',
       de: 'Curryketchup, Gewürzketchup',
       parent: 'sauce',
       also: ['ketchup'],
@@ -30,6 +30,7 @@ export const condiments: Aisle = {
       de: 'Grillsauce, Grillsoße, Barbecuesauce, Barbecuesoße, BBQ-Sauce, BBQ-Soße',
       parent: 'sauce',
       themes: ['barbecue'],
+      brands: "Sweet Baby Ray's, Bull's-Eye",
     },
     'brown-sauce': {
       en: 'brown sauce, steak sauce',
@@ -46,7 +47,7 @@ export const condiments: Aisle = {
     'hot-sauce': {
       en: 'hot sauce, chilli sauce, chili sauce, hot pepper sauce, peri peri sauce, piri piri sauce, buffalo sauce, wing sauce',
       de: 'Chilisauce, Chilisoße, scharfe Sauce, scharfe Soße',
-      brands: "Tabasco, Cholula, Frank's RedHot",
+      brands: "Tabasco, Cholula, Frank's RedHot, Texas Pete, Tapatío",
       parent: 'sauce',
       usual: '150 ml',
       icon: 'hot-pepper',
@@ -110,6 +111,7 @@ export const condiments: Aisle = {
       role: 'ingredient',
       usual: '450 g',
       themes: ['barbecue'],
+      brands: 'Best Foods, Kewpie, Perinaise',
     },
     aioli: {
       en: 'aioli, garlic mayonnaise, garlic mayo',
@@ -128,7 +130,7 @@ export const condiments: Aisle = {
       role: 'ingredient',
       usual: '200 g',
       themes: ['barbecue'],
-      brands: 'Löwensenf',
+      brands: "Löwensenf, Grey Poupon, Bautz'ner",
     },
     'dijon-mustard': { en: 'dijon mustard, ~dijon', de: 'Dijonsenf', parent: 'mustard' },
     'wholegrain-mustard': {
@@ -152,10 +154,11 @@ export const condiments: Aisle = {
       parent: 'mustard',
     },
     'salad-dressing': {
-      en: 'salad dressing, dressing',
+      en: 'salad dressing, dressing, dressing and dip',
       de: 'Dressing, Salatdressing, Salatsauce, Salatsoße, Joghurtdressing',
       usual: '250 ml',
       icon: 'green-salad',
+      brands: 'Hidden Valley, Wish-Bone',
     },
     vinaigrette: {
       en: 'vinaigrette, french dressing, italian dressing, balsamic dressing',
@@ -177,16 +180,18 @@ export const condiments: Aisle = {
     'mango-chutney': { en: 'mango chutney', de: 'Mangochutney', parent: 'chutney' },
     relish: { en: 'relish, pickle relish', de: 'Relish' },
     'sandwich-pickle': {
-      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle, original pickle @GB, >chilli pickle, >mango pickle",
+      en: "sandwich pickle, sweet pickle @GB @IE, >piccalilli, mustard pickle, >lime pickle, ploughman's pickle, chunk pickle, original pickle @GB, >chilli pickle, >mango pickle, =pickle @GB @IE",
       de: 'Piccalilli',
       brands: 'Branston Pickle',
+      role: 'ingredient',
     },
     gherkin: {
       en: 'gherkins, pickles, dill pickles, cornichons, pickled cucumbers, pickle spears, dill spears, pickle chips, dill chips, bread and butter chips, bread and butter pickles, bread and butter pickle chips',
-      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken, Gurkensticks, Burgergurken, Sandwichgurken',
+      de: 'Gewürzgurken, Essiggurken, >Cornichons, saure Gurken, Essiggurkerl, >Senfgurken, >Salzgurken, Dillgurken, Gürkchen, Gurkerl, Gurkentopf, Delikatessgurken, Gurkensticks, Burgergurken, Sandwichgurken, Gurkenhappen, Honiggurken, Salzdillgurken, Spreewaldgurken, Knoblauchgurken',
       role: 'ingredient',
       usual: '500 g',
       icon: 'cucumber',
+      brands: "Vlasic, Claussen, Mt. Olive, Bick's, Schlemmertöpfchen",
     },
     'pickled-onion': {
       en: 'pickled onions, silverskin onions, cocktail onions',

@@ -4,9 +4,10 @@ export const confectionery: Aisle = {
   defaults: { category: 'snacks', usual: '200 g', icon: 'candy' },
   kinds: {
     sweet: {
-      en: '=sweets, candy, candies, lollies @AU, confectionery, pick and mix',
+      en: '=sweets, candy, candies, lollies @AU, confectionery, pick and mix, =circus peanuts, >dolly mixture',
       de: 'Süßigkeiten, Süßwaren, Naschzeug, Naschereien',
-      brands: "Swizzels, Barratt, Allen's, Nerds, PEZ, Ahoj-Brause, SweeTarts",
+      brands:
+        "Swizzels, Barratt, Allen's, Nerds, PEZ, Ahoj-Brause, SweeTarts, Natural Confectionery, Candy Kittens, Cavendish & Harvey, Pascall, Chewits, Bebeto, Warheads",
       umbrella: true,
     },
     dextrose: {
@@ -19,7 +20,7 @@ export const confectionery: Aisle = {
       en: 'chocolate, chocolate block, block chocolate, ~choc',
       de: 'Schokolade, Tafelschokolade, Schokoladentafel, Schokotafel, Schoki, ~Tafel, ~Schoko, Schoggi',
       brands:
-        "Milka, Cadbury, Lindt, !Ritter Sport, Hershey's, Toblerone, !Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, !Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's",
+        "Milka, Cadbury, Lindt, !Ritter Sport, Hershey's, Toblerone, !Tony's Chocolonely, Ghirardelli, Whittaker's, Green & Black's, !Schogetten, Moser Roth, Choceur, Fin Carré, Marabou, Zotter, Terry's, Feodora, Cailler, Côte d'Or, Feastables, Dairyfine, Alpia",
       role: 'ingredient',
       usual: '100 g',
       icon: 'chocolate-bar',
@@ -46,7 +47,7 @@ export const confectionery: Aisle = {
       en: 'chocolate bars, candy bars',
       de: 'Schokoriegel, Schokoladenriegel, Kinderriegel',
       brands:
-        'Twix, Snickers, Mars, KitKat, Milky Way, Bounty, Twirl, Wispa, Crunchie, Double Decker, Curly Wurly, Toffee Crisp, Coffee Crisp, Cherry Ripe, Violet Crumble, Butterfinger, Baby Ruth, 3 Musketeers, Almond Joy, Oh Henry, Kinder Bueno, Kinder Country, Duplo, Balisto, Yogurette, Kinder Schokolade',
+        'Twix, Snickers, Mars, KitKat, Milky Way, Bounty, Twirl, Wispa, Crunchie, Double Decker, Curly Wurly, Toffee Crisp, Coffee Crisp, Cherry Ripe, Violet Crumble, Butterfinger, Baby Ruth, 3 Musketeers, Almond Joy, Oh Henry, Kinder Bueno, Kinder Country, Duplo, Balisto, Yogurette, Kinder Schokolade, Boost Bar, Chomp @AU @GB, Chokito, Wunderbar @CA, Mr. Big, PayDay, Kinder Maxi, Happy Hippo, Lion Bar',
       parent: 'chocolate',
       also: ['sweet'],
       role: 'product',
@@ -58,7 +59,7 @@ export const confectionery: Aisle = {
       en: 'boxed chocolates, box of chocolates, chocolate box, chocolate truffles, assorted chocolates, ~pralines, =chocolates',
       de: 'Pralinen, Pralinés, Konfekt, Mozartkugeln, Weinbrandbohnen',
       brands:
-        'Lindor, Ferrero Rocher, Raffaello, Mon Chéri, Ferrero Küsschen, Giotto, Toffifee, Merci, Celebrations, Quality Street, Milk Tray, After Eight, Thorntons, Guylian, Russell Stover, Godiva',
+        "Lindor, Ferrero Rocher, Raffaello, Mon Chéri, Ferrero Küsschen, Giotto, Toffifee, Merci, Celebrations, Quality Street, Milk Tray, After Eight, Thorntons, Guylian, Russell Stover, Godiva, Cadbury Roses, Cadbury Heroes, Cadbury Favourites, Edle Tropfen, Whitman's, Pot of Gold, Mozarttaler",
       parent: 'chocolate',
       also: ['sweet'],
       role: 'product',
@@ -71,7 +72,7 @@ export const confectionery: Aisle = {
       en: 'chocolate buttons, chocolate candies, chocolate candy, chocolate coins, chocolate raisins, chocolate peanuts',
       de: 'Schokolinsen, Schokobons, Schokokugeln, Schokorosinen, Schokotaler',
       brands:
-        "M&M's, Maltesers, Smarties, Minstrels, Revels, Munchies, Rolo, Whoppers, Milk Duds, Choco Crossies",
+        "M&M's, Maltesers, Smarties, Minstrels, Revels, Munchies, Rolo, Whoppers, Milk Duds, Choco Crossies, Schoko-Bons, Hershey's Kisses, Raisinets, Brookside, Clinkers",
       parent: 'chocolate',
       also: ['sweet'],
       role: 'product',
@@ -91,13 +92,13 @@ export const confectionery: Aisle = {
     },
     'easter-egg': {
       en: 'easter eggs, chocolate eggs, creme eggs, mini eggs, surprise eggs, caramel eggs',
-      de: 'Schokoeier, Schokoladeneier, Überraschungsei, Überraschungseier, Ü-Ei, Nougateier, Dragee-Eier',
+      de: 'Schokoeier, Schokoladeneier, Überraschungsei, Überraschungseier, Ü-Ei, Nougateier, Dragee-Eier, Schoko-Ostereier, Marzipaneier, Trüffeleier, Dottereier, Fondanteier, Geleeeier, Krokanteier',
       brands: 'Kinder Surprise, Kinder Joy, Kinder Überraschung',
       icon: 'chocolate-bar',
     },
     'chocolate-figure': {
       en: 'chocolate bunny, chocolate santa, chocolate reindeer, chocolate figures',
-      de: 'Schokohase, Osterhase, Goldhase, Schokoweihnachtsmann, Schokonikolaus, Hohlfigur, ~Weihnachtsmann',
+      de: 'Schokohase, Osterhase, Goldhase, Schokoweihnachtsmann, Schokonikolaus, Hohlfigur, ~Weihnachtsmann, Schokofigur, Schokoladenhase',
       usual: '100 g',
       icon: 'chocolate-bar',
     },
@@ -108,10 +109,10 @@ export const confectionery: Aisle = {
       icon: 'christmas-tree',
     },
     gummy: {
-      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies, >hard gums, >midget gems, ~=gums, >bubblegum bottles',
+      en: 'gummy sweets, gummy candy, gummi candy, gummy bears, gummi bears, >gummy worms, >jelly sweets, >wine gums, >fruit gums, >fruit pastilles, >jelly babies, =cola bottles, >strawberry laces, ~>gummies, >hard gums, >midget gems, ~=gums, >bubblegum bottles, ~=lances, ~=laces, >mini gems, ~=belts, ~=snakes',
       de: 'Fruchtgummi, Gummibärchen, Gummibären, Weingummi, Goldbären, >Geleebananen, >Geleefrüchte',
       brands:
-        "!Haribo, !Trolli, !Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler",
+        "!Haribo, !Trolli, !Katjes, Rowntree's, Maynards, Sour Patch Kids, Swedish Fish, Lachgummi, Percy Pig, Squashies, Hitschler, Red Band, Hitschies, Albanese",
       parent: 'sweet',
     },
     'jelly-bean': {
@@ -134,7 +135,7 @@ export const confectionery: Aisle = {
       parent: 'sweet',
     },
     lollipop: {
-      en: 'lollipops, ~suckers',
+      en: 'lollipops, ~suckers, ?lollis, lolly pops',
       de: 'Lutscher, Lollis, Schlecker',
       brands: 'Chupa Chups, Dum Dums',
       parent: 'sweet',
@@ -187,7 +188,7 @@ export const confectionery: Aisle = {
     },
     brittle: {
       en: 'peanut brittle, nut brittle',
-      de: 'Erdnusskrokant, gebrannte Mandeln',
+      de: 'Erdnusskrokant, gebrannte Mandeln, gebrannte Erdnüsse, ~Krokant, Haselnusskrokant, Mandelkrokant',
       parent: 'sweet',
     },
     halva: { en: 'halva, halwa', de: 'Halva, Helva', parent: 'sweet' },
@@ -200,7 +201,8 @@ export const confectionery: Aisle = {
     'breath-mint': {
       en: 'breath mints, mint sweets, mint imperials, strong mints, sugar free mints, humbugs, softmints',
       de: 'Pfefferminzbonbons, Minzbonbons, Minzpastillen',
-      brands: '!Tic Tac, Mentos, Trebor, Altoids, Ice Breakers, Vivil, Minties',
+      brands:
+        '!Tic Tac, Mentos, Trebor, Altoids, Ice Breakers, Vivil, Minties, Polo Mints, Breath Savers, Eclipse Mints, Smint',
       parent: 'sweet',
       usual: '50 g',
     },

@@ -6,7 +6,7 @@ export const cookingSauces: Aisle = {
     'pasta-sauce': {
       en: 'pasta sauce, spaghetti sauce, pasta bake sauce, lasagne sauce, stir through sauce, stir in sauce',
       de: 'Nudelsauce, Nudelsoße, Pastasauce, Pastasoße, Sugo',
-      brands: 'Dolmio, Prego',
+      brands: "Dolmio, Prego, Classico @US @CA, Rao's, Ragú Old World, Raguletto",
       parent: 'sauce',
       usual: '500 g',
       themes: ['quick-dinner'],
@@ -15,6 +15,7 @@ export const cookingSauces: Aisle = {
       en: 'tomato pasta sauce, tomato sauce @US @CA, marinara, marinara sauce, arrabbiata, arrabbiata sauce, napoletana sauce, tomato and basil sauce, vodka sauce',
       de: 'Tomatensauce, Tomatensoße, ~Arrabbiata, Paradeissauce, Paradeissoße',
       parent: 'pasta-sauce',
+      brands: 'Barilla Basilico, Barilla Napoletana',
     },
     'bolognese-sauce': {
       en: 'bolognese sauce, bolognese pasta sauce, meat sauce, ~bolognese, ~ragu',
@@ -85,9 +86,8 @@ export const cookingSauces: Aisle = {
       usual: '250 ml',
     },
     'soy-sauce': {
-      en: 'soy sauce, soya sauce, ~tamari, shoyu, kecap manis',
+      en: 'soy sauce, soya sauce, ~tamari, shoyu, kecap manis, kicap manis',
       de: 'Sojasauce, Sojasoße, Tamari, Ketjap Manis',
-      brands: 'Kikkoman',
       parent: 'sauce',
       usual: '250 ml',
     },
@@ -166,7 +166,11 @@ export const cookingSauces: Aisle = {
       de: 'Ingwerpaste',
       parent: 'cooking-paste',
     },
-    'tamarind-paste': { en: 'tamarind paste', de: 'Tamarindenpaste', parent: 'cooking-paste' },
+    'tamarind-paste': {
+      en: 'tamarind paste, tamarind pulp',
+      de: 'Tamarindenpaste',
+      parent: 'cooking-paste',
+    },
     'wasabi-paste': {
       en: 'wasabi paste, ~wasabi',
       de: 'Wasabipaste, ~Wasabi',
@@ -196,7 +200,7 @@ export const cookingSauces: Aisle = {
     },
     'bamboo-shoot': {
       en: 'bamboo shoots',
-      de: 'Bambussprossen',
+      de: 'Bambussprossen, Bambusstreifen, Bambusscheiben',
       usual: '225 g',
       icon: 'canned-food',
     },

@@ -72,7 +72,7 @@ export const flourAndSugar: Aisle = {
       usual: '400 g',
     },
     breadcrumb: {
-      en: 'breadcrumbs, bread crumbs, coating mix',
+      en: 'breadcrumbs, bread crumbs, coating mix, corn flake crumbs',
       de: 'Paniermehl, Semmelbrösel, Brösel, Semmelmehl',
       role: 'ingredient',
       usual: '300 g',
@@ -151,7 +151,7 @@ export const flourAndSugar: Aisle = {
     sweetener: {
       en: 'sweetener, sugar substitute, >sucralose, >erythritol, >xylitol',
       de: 'Süßstoff, Süßungsmittel, Zuckerersatz, >Erythrit, >Xylit, >Birkenzucker',
-      brands: "Canderel, Splenda, Hermesetas, Sweet'N Low",
+      brands: "Canderel, Splenda, Hermesetas, Sweet'N Low, Natreen, Kandisin, Sugar Twin",
       usual: '100 g',
       icon: 'spoon',
     },

@@ -4,11 +4,18 @@ export const flowersAndGarden: Aisle = {
   defaults: { category: 'other', usual: '1 piece', icon: 'potted-plant' },
   kinds: {
     flower: {
-      en: 'flowers, bouquet, cut flowers, flower bouquet',
-      de: 'Blumen, Blumenstrauß, Schnittblumen, ~Strauß, ~Sträuße',
+      en: 'flowers, cut flowers',
+      de: 'Blumen, Schnittblumen, ~Strauß, ~Sträuße',
       role: 'flavour',
       plain: true,
       icon: 'bouquet',
+    },
+    bouquet: {
+      en: 'bouquet, flower bouquet, flower arrangement',
+      de: 'Blumenstrauß',
+      parent: 'flower',
+      role: 'product',
+      plain: false,
     },
     rose: {
       en: 'rose bouquet, ~=roses',
@@ -62,8 +69,8 @@ export const flowersAndGarden: Aisle = {
       icon: 'seedling',
     },
     weedkiller: {
-      en: 'weedkiller, slug pellets',
-      de: 'Unkrautvernichter, Schneckenkorn',
+      en: 'weedkiller, slug pellets, ?pesticides, herbicide',
+      de: 'Unkrautvernichter, Schneckenkorn, Pflanzenschutzmittel, ?Pestizide',
       brands: 'Roundup',
       usual: '1 l',
     },
@@ -73,7 +80,7 @@ export const flowersAndGarden: Aisle = {
     },
     'garden-tool': {
       en: 'garden tools, >secateurs, >pruner, >spade, >shovel, >trowel, >hedge trimmer, >wheelbarrow, ~>rake, >garden hoe',
-      de: 'Gartengeräte, >Gartenschere, >Heckenschere, >Spaten, >Schaufel, >Rechen, >Schubkarre, =>Hacke',
+      de: 'Gartengeräte, >Gartenschere, >Heckenschere, >Spaten, >Schaufel, >Rechen, >Schubkarre, =>Hacke, Gartenwerkzeug',
     },
     'garden-hose': {
       en: 'garden hose, hose reel, >sprinkler, >watering can',
@@ -91,8 +98,8 @@ export const flowersAndGarden: Aisle = {
       icon: 'fire',
     },
     'garden-furniture': {
-      en: 'garden furniture, patio set, parasol, sun lounger, gazebo, hammock',
-      de: 'Gartenmöbel, Sonnenschirm, Gartenliege, Pavillon, Hängematte',
+      en: 'garden furniture, patio set, sun lounger, gazebo, hammock, >parasol',
+      de: 'Gartenmöbel, Gartenliege, Pavillon, Hängematte, >Sonnenschirm',
       icon: 'umbrella-on-ground',
     },
   },

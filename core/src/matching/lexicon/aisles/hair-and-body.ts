@@ -7,7 +7,7 @@ export const hairAndBody: Aisle = {
       en: 'shampoo',
       de: 'Shampoo, Haarshampoo, Haarwaschmittel',
       brands:
-        'Head & Shoulders, Pantene, Herbal Essences, TRESemmé, Elvive, Elvital, Schauma, Fructis, Guhl, Alpecin, Alberto Balsam',
+        'Head & Shoulders, Pantene, Herbal Essences, TRESemmé, Elvive, Elvital, Schauma, Fructis, Guhl, Alpecin, Alberto Balsam, Sunsilk, Glem Vital, Wahre Schätze, Selsun Blue, Plantur',
       usual: '400 ml',
     },
     conditioner: {
@@ -17,18 +17,18 @@ export const hairAndBody: Aisle = {
     },
     'dry-shampoo': { en: 'dry shampoo', de: 'Trockenshampoo', brands: 'Batiste', usual: '200 ml' },
     'hair-treatment': {
-      en: 'hair mask, hair treatment, >hair oil, >hair serum, hair food, detangler',
-      de: 'Haarkur, Haarmaske, >Haaröl, >Haarwasser',
+      en: 'hair mask, hair treatment, >hair oil, >hair serum, hair food, detangler, heat protection spray, heat protectant',
+      de: 'Haarkur, Haarmaske, >Haaröl, >Haarwasser, Intensivkur, Hitzeschutzspray, Hitzeschutzlotion, ~Kur',
     },
     hairspray: {
-      en: 'hairspray',
+      en: 'hairspray, freeze spray, finishing spray',
       de: 'Haarspray, Haarlack',
       brands: 'Elnett, Drei Wetter Taft, Silvikrin',
     },
     'hair-gel': {
-      en: 'hair gel, styling gel, >hair wax, >hair clay, >pomade, >styling cream, >curl cream, >styling paste',
+      en: 'hair gel, styling gel, >hair wax, >hair clay, >pomade, >styling cream, >curl cream, >styling paste, >styling wax, >hair paste, hold gel',
       de: 'Haargel, >Haarwachs, Stylinggel',
-      brands: 'got2b, Brylcreem',
+      brands: 'Brylcreem',
       usual: '150 ml',
     },
     'hair-mousse': {
@@ -38,18 +38,19 @@ export const hairAndBody: Aisle = {
     'hair-dye': {
       en: 'hair dye, hair colour, hair color, root touch up, permanent colour, permanent color, colouration',
       de: 'Haarfarbe, Coloration, Haartönung, Blondierung, Aufheller',
-      brands: "Nice'n Easy, Nutrisse, Just For Men, Poly Palette",
+      brands:
+        "Nice'n Easy, Nutrisse, Just For Men, Poly Palette, Clairol, Garnier Olia, Casting Crème Gloss, Magic Retouch, ColorSilk, Schwarzkopf Diadem",
       usual: '1 piece',
     },
     hairbrush: {
-      en: 'hairbrush, comb',
+      en: 'hairbrush, comb, paddle brush',
       de: 'Haarbürste, Haarkamm',
       brands: 'Tangle Teezer',
       usual: '1 piece',
     },
     'hair-tie': {
       en: 'hair ties, hair bands, hair clips, scrunchies, bobby pins',
-      de: 'Haargummis, Haarspangen, Haarreif',
+      de: 'Haargummis, Haarspangen, Haarreif, Zopfhalter, Zopfgummis',
       usual: '10 piece',
       icon: 'ribbon',
     },
@@ -80,37 +81,38 @@ export const hairAndBody: Aisle = {
     },
     'bubble-bath': {
       en: 'bubble bath, bath foam, bath soak, bath oil, bath milk, bath cream',
-      de: 'Schaumbad, Badezusatz, Badeöl, Cremebad',
+      de: 'Schaumbad, Badezusatz, Badeöl, Cremebad, Kräuterbad, Wellnessbad, Erkältungsbad, Pflegebad, Entspannungsbad',
       usual: '500 ml',
       icon: 'bathtub',
     },
     'bath-salt': {
       en: 'bath salts, >epsom salts, >bath bomb',
-      de: 'Badesalz, Badekugel, Badekristalle',
+      de: 'Badesalz, Badekugel, Badekristalle, Badebombe',
       usual: '500 g',
       icon: 'bathtub',
     },
     'bath-sponge': {
-      en: 'bath sponge, shower puff, loofah',
+      en: 'bath sponge, shower puff, loofah, baby sponges, body puff, exfoliating sponge',
       de: 'Badeschwamm, Duschschwamm',
       usual: '1 piece',
       icon: 'sponge',
     },
     'essential-oil': {
-      en: 'essential oil, >tea tree oil, >eucalyptus oil, >massage oil',
+      en: 'essential oil, >tea tree oil, >eucalyptus oil, >massage oil, >lavender oil, >tea tree spray',
       de: 'ätherisches Öl, >Teebaumöl, >Massageöl',
       usual: '30 ml',
     },
     deodorant: {
-      en: 'deodorant, antiperspirant, body spray, roll on',
+      en: 'deodorant, antiperspirant, body spray, roll on, anti-perspirant',
       de: 'Deo, Deodorant, Deospray, Deoroller, Deostick, Antitranspirant',
-      brands: 'Lynx, Axe, Rexona, Old Spice, Right Guard, Mitchum, Speed Stick, 8x4',
+      brands:
+        'Lynx, Axe, Rexona, Old Spice, Right Guard, Mitchum, Speed Stick, 8x4, Degree @US @CA, Lady Speed Stick, Hidrofugal, !Sure @GB @IE',
       usual: '150 ml',
     },
     'body-lotion': {
-      en: 'body lotion, lotion, body milk, body cream, >body butter, >body oil, body yogurt',
-      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, >Körperöl, Hautcreme, Pflegecreme, ~Lotion',
-      brands: 'Aveeno, E45, Jergens, Eucerin',
+      en: 'body lotion, lotion, body milk, body cream, >body butter, >body oil, body yogurt, >skincare oil, >skin oil, body moisturiser, body moisturizer',
+      de: 'Bodylotion, Körperlotion, Körpermilch, Körpercreme, Körperbutter, >Körperöl, Hautcreme, Pflegecreme, ~Lotion, >Pflegeöl, >Hautöl',
+      brands: 'Aveeno, E45, Jergens, Eucerin, Bio-Oil @GB @AU @US @CA',
     },
     'body-scrub': { en: 'body scrub, face scrub, facial scrub, exfoliator, ~scrub', de: 'Peeling' },
     'hand-cream': {
@@ -121,13 +123,13 @@ export const hairAndBody: Aisle = {
     },
     'foot-cream': {
       en: 'foot cream, heel balm, foot spray',
-      de: 'Fußcreme, Fußbalsam, Fußbutter',
+      de: 'Fußcreme, Fußbalsam, Fußbutter, Fußmaske, Hornhautcreme',
       usual: '75 ml',
     },
     moisturiser: {
-      en: 'moisturiser, moisturizer, face cream, >day cream, >night cream, moisturising cream, moisturizing cream, >eye cream, skin cream, wrinkle cream',
-      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, >Nachtcreme, >Augencreme, Tagespflege, Nachtpflege, Gesichtspflege, Feuchtigkeitspflege',
-      brands: 'Olay, CeraVe, Cetaphil, Revitalift',
+      en: 'moisturiser, moisturizer, face cream, >day cream, >night cream, moisturising cream, moisturizing cream, >eye cream, skin cream, wrinkle cream, gel cream, facial cream',
+      de: 'Gesichtscreme, Feuchtigkeitscreme, Tagescreme, >Nachtcreme, >Augencreme, Tagespflege, Nachtpflege, Gesichtspflege, Feuchtigkeitspflege, Antifaltencreme, Cremegel, Gesichtsfluid',
+      brands: 'Olay, CeraVe, Cetaphil, Revitalift, Nivea Soft, Nivea Creme',
       usual: '50 ml',
     },
     'face-serum': {
@@ -136,14 +138,14 @@ export const hairAndBody: Aisle = {
       usual: '30 ml',
     },
     'face-cleanser': {
-      en: 'face wash, facial wash, cleanser, cleansing milk, cleansing gel, cleansing foam, cleansing balm, cleansing oil',
-      de: 'Waschgel, Reinigungsmilch, Gesichtsreinigung, Reinigungsschaum',
+      en: 'face wash, facial wash, cleanser, cleansing milk, cleansing gel, cleansing foam, cleansing balm, cleansing oil, clarifying wash, =gel wash, =foaming wash',
+      de: 'Waschgel, Reinigungsmilch, Gesichtsreinigung, Reinigungsschaum, Waschlotion, Reinigungslotion',
       brands: 'Clearasil',
       usual: '150 ml',
     },
     'micellar-water': {
       en: 'micellar water, cleansing water',
-      de: 'Mizellenwasser',
+      de: 'Mizellenwasser, Reinigungswasser',
       parent: 'face-cleanser',
       also: ['makeup-remover'],
       usual: '400 ml',
@@ -160,8 +162,8 @@ export const hairAndBody: Aisle = {
       usual: '25 piece',
     },
     'face-mask': {
-      en: 'face mask, sheet mask, clay mask, eye patches, pimple patches',
-      de: 'Gesichtsmaske, Tuchmaske, Augenpads',
+      en: 'face mask, sheet mask, clay mask, eye patches, pimple patches, peel off mask, nose strips, pore strips, mud mask, blemish patches, acne patches, tissue mask, ~mask',
+      de: 'Gesichtsmaske, Tuchmaske, Augenpads, Feuchtigkeitsmaske, Peel-Off-Maske, Reinigungsmaske, ~Maske',
       usual: '1 piece',
     },
     'lip-balm': {
@@ -178,9 +180,10 @@ export const hairAndBody: Aisle = {
       usual: '100 ml',
     },
     sunscreen: {
-      en: 'sunscreen, sun cream, sun lotion, sunblock, sun spray, sun milk, sunscreen lotion, ~spf',
+      en: 'sunscreen, sun cream, sun lotion, sunblock, sun spray, sun milk, sunscreen lotion, ~spf, spf lotion, sun protection, sun care',
       de: 'Sonnencreme, Sonnenmilch, Sonnenspray, Sonnenschutz, Sonnenöl, ~LSF',
-      brands: 'Ambre Solaire, Banana Boat, Coppertone, Piz Buin, Hawaiian Tropic',
+      brands:
+        'Ambre Solaire, Banana Boat, Coppertone, Piz Buin, Hawaiian Tropic, Cancer Council, Nivea Sun, Sundance @DE @AT, Soltan, Ombrelle',
       usual: '200 ml',
       icon: 'sun',
     },
@@ -204,12 +207,12 @@ export const hairAndBody: Aisle = {
       icon: 'cloud',
     },
     'cotton-pad': {
-      en: 'cotton pads, cotton wool pads, cotton rounds',
+      en: 'cotton pads, cotton wool pads, cotton rounds, makeup pads, makeup rounds, cosmetic pads',
       de: 'Wattepads, Watterondellen',
       parent: 'cotton-wool',
     },
     'cotton-bud': {
-      en: 'cotton buds, cotton swabs, cotton tips, cotton wool buds',
+      en: 'cotton buds, cotton swabs, cotton wool buds, =cotton tips',
       de: 'Wattestäbchen',
       brands: 'Q-tips',
       usual: '200 piece',

@@ -58,6 +58,7 @@ export const homeAndClothes: Aisle = {
       de: 'Weihnachtsbaum, Christbaum, Nordmanntanne',
       icon: 'christmas-tree',
     },
+    tinsel: { en: 'tinsel', de: 'Lametta' },
     'storage-box': {
       en: 'storage box, storage basket, storage bin, laundry basket, organiser, organizer',
       de: 'Aufbewahrungsbox, Wäschekorb, Klappbox',
@@ -142,5 +143,9 @@ export const homeAndClothes: Aisle = {
       icon: 'luggage',
     },
     eyewear: { en: 'reading glasses, sunglasses', de: 'Lesebrille, Sonnenbrille', icon: 'glasses' },
+    jewellery: {
+      en: 'jewellery, jewelry, >earrings, >necklace, >bracelet',
+      de: 'Modeschmuck, >Ohrringe, >Halskette',
+    },
   },
 };

@@ -7,7 +7,7 @@ export const hotDrinks: Aisle = {
       en: 'coffee, ~dark roast, ~medium roast, ~french roast',
       de: 'Kaffee, Röstkaffee, Bohnenkaffee',
       brands:
-        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob, Jacobs @DE @AT @CH, Meinl, Darboven, Costa Coffee, Dunkin', Eight O'Clock, Van Houtte, Hornig, Café Intención",
+        "Lavazza, Illy, Jacobs Krönung, Dallmayr, Tchibo, Eduscho, Melitta, Segafredo, Julius Meinl, Folgers, Maxwell House, Douwe Egberts, Café Bustelo, Peet's, Tim Hortons, Vittoria, Nabob, Jacobs @DE @AT @CH, Meinl, Darboven, Costa Coffee, Dunkin', Eight O'Clock, Van Houtte, Hornig, Café Intención, McCafé, Seattle's Best, Community Coffee, Chock full o'Nuts, Green Mountain Coffee, Kicking Horse, Gevalia, Yuban, Grinders @AU, Campos @AU, Robert Timms, Cafédirect, Kimbo, Amaroy, Bellarom, Jacobs Monarch",
       role: 'ingredient',
       plain: true,
       madeOf: ['bean'],
@@ -30,15 +30,16 @@ export const hotDrinks: Aisle = {
     'instant-coffee': {
       en: 'instant coffee, coffee granules, soluble coffee, freeze dried coffee',
       de: 'löslicher Kaffee, Instantkaffee, Löskaffee',
-      brands: "Nescafé, Kenco, Moccona, Azera, Taster's Choice",
+      brands: "Nescafé, Kenco, Moccona, Azera, Taster's Choice, International Roast, Blend 43",
       parent: 'coffee',
       usual: '200 g',
       role: 'product',
     },
     'coffee-pod': {
-      en: 'coffee pods, coffee capsules, k-cups, k-cup pods, espresso capsules, espresso pods, ~lungo, ~ristretto',
+      en: 'coffee pods, coffee capsules, k-cups, k-cup pods, espresso capsules, espresso pods, ~lungo, ~ristretto, single serve cups @US @CA',
       de: 'Kaffeekapseln, Espressokapseln',
-      brands: 'Nespresso, Tassimo, Dolce Gusto, Cafissimo',
+      brands:
+        'Nespresso, Tassimo, Dolce Gusto, Cafissimo, Cafissimo Caffè Crema, Cremesso, Martello, A Modo Mio',
       parent: 'coffee',
       role: 'product',
       usual: '16 piece',
@@ -48,7 +49,7 @@ export const hotDrinks: Aisle = {
     'coffee-pad': {
       en: 'coffee pads, coffee bags',
       de: 'Kaffeepads',
-      brands: 'Senseo',
+      brands: 'Senseo, Senseo Caffè Crema',
       parent: 'coffee',
       role: 'product',
       usual: '16 piece',
@@ -87,9 +88,10 @@ export const hotDrinks: Aisle = {
       usual: '150 g',
     },
     tea: {
-      en: 'tea, tea bags, tea cup bags',
+      en: 'tea, tea bags, tea cup bags, iced tea bags',
       de: 'Tee, Teebeutel',
-      brands: 'Twinings, Teekanne, Meßmer, Bigelow, Dilmah, Teapigs, Tazo, Milford',
+      brands:
+        'Twinings, Teekanne, Meßmer, Bigelow, Dilmah, Teapigs, Tazo, Milford, Harney & Sons, Stash @US @CA, Madura, Nerada, Goldmännchen, Willi Dungl, Lord Nelson, Westminster @DE @AT, Bünting @DE',
       usual: '40 piece',
       forms: ['dried'],
       themes: ['breakfast'],
@@ -99,7 +101,8 @@ export const hotDrinks: Aisle = {
     'black-tea': {
       en: 'black tea, breakfast tea, english breakfast, >assam, >darjeeling, >ceylon tea, orange pekoe',
       de: 'Schwarztee, schwarzer Tee, Ostfriesentee',
-      brands: 'PG Tips, Tetley, Typhoo, Yorkshire Tea, Bushells',
+      brands:
+        "PG Tips, Tetley, Typhoo, Yorkshire Tea, Bushells, Luzianne, Barry's @GB @IE, King Cole, Scottish Blend, Teefix",
       parent: 'tea',
       pieceGrams: 3,
     },
@@ -125,7 +128,8 @@ export const hotDrinks: Aisle = {
     'herbal-tea': {
       en: 'herbal tea, herb tea, herbal infusion, tisane, ~=infusion',
       de: 'Kräutertee',
-      brands: 'Pukka Herbs, Yogi Tea, Celestial Seasonings',
+      brands:
+        'Pukka Herbs, Yogi Tea, Celestial Seasonings, Traditional Medicinals, Bad Heilbrunner, Sleepytime',
       parent: 'tea',
       usual: '20 piece',
       secondary: true,
@@ -168,9 +172,9 @@ export const hotDrinks: Aisle = {
       usual: '250 g',
     },
     'hot-chocolate': {
-      en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix, ?cocoa drink',
+      en: 'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot choc, chocolate drink mix, ?cocoa drink, hot chocolate drink, hot chocolate powder, hot chocolate mix, hot cocoa mix',
       de: 'Trinkschokolade, Kakao, heiße Schokolade, Trinkkakao, kakaohaltiges Getränkepulver, Kakaogetränkepulver',
-      brands: 'Swiss Miss, Nesquik, Kaba, Benco, Suchard Express',
+      brands: 'Swiss Miss, Nesquik, Kaba, Benco, Suchard Express, Schocofix, Cadbury Highlights',
       role: 'ingredient',
       usual: '400 g',
     },

@@ -5,9 +5,9 @@ export const householdSupplies: Aisle = {
   kinds: {
     'toilet-paper': {
       en: 'toilet paper, toilet roll, toilet tissue, bath tissue, bathroom tissue, loo roll, loo paper, toilet tissue rolls, TP',
-      de: 'Toilettenpapier, Klopapier, WC-Papier',
+      de: 'Toilettenpapier, Klopapier, WC-Papier, Toilettepapier',
       brands:
-        'Andrex, Charmin, Cushelle, Cottonelle, Quilted Northern, Angel Soft, Quilton, Sorbent, Hakle',
+        'Andrex, Charmin, Cushelle, Cottonelle, Quilted Northern, Angel Soft, Quilton, Sorbent, Hakle, Cashmere @CA, Kleenex Complete Clean, Who Gives a Crap, Cosy @AT',
       usual: '12 piece',
     },
     'moist-toilet-tissue': {
@@ -19,20 +19,21 @@ export const householdSupplies: Aisle = {
     'kitchen-roll': {
       en: 'kitchen roll, paper towels, kitchen towel @GB @IE @AU, kitchen paper, household towels',
       de: 'Küchenrolle, Küchenpapier, Küchentücher, Haushaltstücher, Haushaltsrolle, Haushaltspapier',
-      brands: 'Zewa, Brawny, Regina Blitz, SpongeTowels, Handee',
+      brands:
+        'Brawny, Regina Blitz, SpongeTowels, Handee, Plenty @GB @AT @CH, Tiger Towel, Select-A-Size, Wisch & Weg, Choose-A-Sheet, Bounty @US @CA',
       usual: '4 piece',
     },
     tissue: {
       en: 'tissues, facial tissues',
       de: 'Papiertücher, >Kosmetiktücher, >Gesichtstücher',
-      brands: 'Kleenex, Scotties',
+      brands: 'Kleenex, Scotties, Puffs Plus, Puffs Ultra',
       usual: '100 piece',
       icon: 'sneezing-face',
     },
     'pocket-tissue': {
       en: 'pocket tissues, hankies',
       de: 'Taschentücher, Taschentuch, Papiertaschentücher, Nastücher',
-      brands: 'Tempo, Softis',
+      brands: 'Tempo, Softis, Feh @AT',
       parent: 'tissue',
     },
     napkin: {
@@ -55,6 +56,7 @@ export const householdSupplies: Aisle = {
       en: 'baking paper, parchment paper, baking parchment, greaseproof paper, air fryer liners',
       de: 'Backpapier',
       themes: ['baking'],
+      brands: 'Glad Bake',
     },
     'wax-paper': { en: 'wax paper', de: 'Butterbrotpapier', usual: '1 piece' },
     'baking-case': {
@@ -65,22 +67,22 @@ export const householdSupplies: Aisle = {
       icon: 'cupcake',
     },
     'foil-tray': {
-      en: 'foil trays, foil pans, foil containers',
+      en: 'foil trays, foil pans, foil containers, alfoil trays',
       de: 'Aluschalen, Grillschalen',
       usual: '5 piece',
       themes: ['barbecue'],
     },
     'food-bag': {
-      en: 'food bags, >freezer bags, >sandwich bags, storage bags, zipper bags, >ice cube bags, >roasting bags, oven bags',
-      de: 'Frischhaltebeutel, >Gefrierbeutel, >Frühstücksbeutel, >Butterbrottüten, Zipperbeutel, >Bratschlauch, Jausensackerl, >Eiswürfelbeutel, >Eiskugelbeutel',
+      en: 'food bags, >freezer bags, >sandwich bags, storage bags, zipper bags, >ice cube bags, >roasting bags, oven bags, snap lock bags, slider bags',
+      de: 'Frischhaltebeutel, >Gefrierbeutel, >Frühstücksbeutel, >Butterbrottüten, Zipperbeutel, >Bratschlauch, Jausensackerl, >Eiswürfelbeutel, >Eiskugelbeutel, Tiefkühlbeutel, Gefriersackerl, Allzweckbeutel',
       brands: 'Ziploc, Toppits',
       usual: '40 piece',
       icon: 'package',
     },
     'bin-bag': {
-      en: 'bin bags, bin liners, trash bags, garbage bags, rubbish bags, refuse sacks, kitchen bags, kitchen tidy bags, caddy liners, waste bags, outdoor bags, indoor bags, wheelie bin liners, compost bags',
-      de: 'Müllbeutel, Müllsäcke, Müllsack, Mülltüten, Abfallbeutel, Müllsackerl, Mistsackerl, Abfallsäcke, Abfallsack, Kehrichtsäcke, Kompostbeutel',
-      brands: 'Hefty',
+      en: 'bin bags, bin liners, trash bags, garbage bags, rubbish bags, refuse sacks, kitchen bags, kitchen tidy bags, caddy liners, waste bags, outdoor bags, indoor bags, wheelie bin liners, compost bags, tidy bags, lawn and leaf bags, rubbish sacks, refuse bags, bin sacks',
+      de: 'Müllbeutel, Müllsäcke, Müllsack, Mülltüten, Abfallbeutel, Müllsackerl, Mistsackerl, Abfallsäcke, Abfallsack, Kehrichtsäcke, Kompostbeutel, Zugbandbeutel, Zugbandsäcke, Abfalltüten, Mistsäcke',
+      brands: 'Hefty, ForceFlex, Kitchen Catchers',
       usual: '20 piece',
       icon: 'wastebasket',
     },
@@ -144,7 +146,7 @@ export const householdSupplies: Aisle = {
     battery: {
       en: 'batteries, battery',
       de: 'Batterien, Batterie',
-      brands: 'Duracell, Energizer, Varta, Eveready',
+      brands: 'Duracell, Energizer, Varta, Eveready, Rayovac',
       usual: '8 piece',
       icon: 'battery',
     },
@@ -158,9 +160,9 @@ export const householdSupplies: Aisle = {
       secondary: true,
     },
     'light-bulb': {
-      en: 'light bulbs, LED bulbs, light globes, ~=bulbs',
-      de: 'Glühbirne, Glühlampe, Leuchtmittel, LED-Lampe, LED-Birne',
-      brands: 'Osram',
+      en: 'light bulbs, LED bulbs, light globes, ~=bulbs, LED globes, candle globes, candle bulbs, halogen bulbs, halogen globes, LED GLS',
+      de: 'Glühbirne, Glühlampe, Leuchtmittel, LED-Lampe, LED-Birne, Halogenlampe, Energiesparlampe',
+      brands: 'Osram, Mirabella, Sylvania, Philips LED',
       usual: '2 piece',
       icon: 'light-bulb',
     },
@@ -172,7 +174,7 @@ export const householdSupplies: Aisle = {
     },
     'tea-light': {
       en: 'tea lights',
-      de: 'Teelichter, Teelichte, Teelicht',
+      de: 'Teelichter, Teelichte, Teelicht, Duftlichte',
       parent: 'candle',
       usual: '30 piece',
       secondary: true,
@@ -197,7 +199,7 @@ export const householdSupplies: Aisle = {
     },
     firelighter: {
       en: 'firelighters, fire starters, lighter fluid',
-      de: 'Grillanzünder, Kaminanzünder, Anzünder',
+      de: 'Grillanzünder, Kaminanzünder, Anzünder, Anzündwürfel, Anzündwolle, Brennspiritus',
       usual: '24 piece',
       themes: ['barbecue'],
       icon: 'fire',

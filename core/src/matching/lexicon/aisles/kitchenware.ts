@@ -16,7 +16,7 @@ export const kitchenware: Aisle = {
     },
     bakeware: {
       en: 'bakeware, >baking tray, >baking sheet, >cookie sheet, >cake tin, >cake pan, >loaf tin, >loaf pan, >muffin tray, >muffin pan, >roasting tin, >baking dish, >pie dish, >oven tray, >pizza stone, >pizza tray',
-      de: 'Backform, >Backblech, >Springform, >Kastenform, >Auflaufform, >Muffinform, >Pizzastein',
+      de: 'Backform, >Backblech, >Springform, >Kastenform, >Auflaufform, >Muffinform, >Pizzastein, >Tortenring',
     },
     'kitchen-knife': {
       en: 'kitchen knife, knife, knives, knife block',
@@ -29,7 +29,7 @@ export const kitchenware: Aisle = {
     },
     'kitchen-utensil': {
       en: 'kitchen utensils, utensils, >spatula, >whisk, >tongs, >ladle, >masher, >rolling pin, >garlic press, >pizza cutter, >cookie cutter, >squeezer, >ice cream scoop, >vegetable peeler, >potato peeler, ~>slicer',
-      de: 'Küchenhelfer, >Pfannenwender, >Schneebesen, >Kochlöffel, >Grillzange, >Nudelholz, >Knoblauchpresse, >Zitruspresse, >Sparschäler, >Ausstecher, >Eierschneider',
+      de: 'Küchenhelfer, >Pfannenwender, >Schneebesen, >Kochlöffel, >Grillzange, >Nudelholz, >Knoblauchpresse, >Zitruspresse, >Sparschäler, >Ausstecher, >Eierschneider, >Zitronenpresse, >Burgerpresse, >Kartoffelpresse, >Nussknacker, >Fleischklopfer, >Teigschaber, >Teesieb',
       icon: 'spoon',
     },
     grater: { en: 'grater', de: 'Reibe, Gemüsehobel' },
@@ -66,17 +66,17 @@ export const kitchenware: Aisle = {
       icon: 'hot-beverage',
     },
     'drinking-glass': {
-      en: 'drinking glasses, wine glasses, beer glasses, pint glass, gin glass, champagne flutes, tumbler, glassware',
+      en: 'drinking glasses, wine glasses, beer glasses, pint glass, gin glass, champagne flutes, tumbler, glassware, =prosecco glass, =prosecco glasses, =champagne glass, =champagne glasses, champagne saucer, =whisky glasses, =cocktail glass, =cocktail glasses, shot glasses',
       de: 'Trinkglas, Trinkgläser, Weinglas, Weingläser, Bierglas, Biergläser, Sektgläser',
       icon: 'tumbler-glass',
     },
     teapot: {
-      en: 'teapot, cafetiere, french press, carafe',
+      en: 'teapot, cafetiere, french press, carafe, juice jug, =water jug, water pitcher, water dispenser',
       de: 'Glasteekanne, Kaffeekanne, Kaffeebereiter, Karaffe',
       icon: 'teapot',
     },
     'drinking-bottle': {
-      en: 'drinking bottle, ?drink bottle, reusable water bottle, insulated water bottle, steel water bottle, ~flask',
+      en: 'drinking bottle, ?drink bottle, reusable water bottle, insulated water bottle, steel water bottle, ~flask, plastic water bottle',
       de: 'Trinkflasche, Thermoskanne, Isolierkanne, Isolierflasche',
       brands: 'Thermos',
     },

@@ -4,10 +4,10 @@ export const laundryAndDishes: Aisle = {
   defaults: { category: 'household', usual: '1 l', icon: 'bubbles', themes: ['cleaning'] },
   kinds: {
     'laundry-detergent': {
-      en: 'laundry detergent, detergent, laundry soap, washing detergent',
+      en: 'laundry detergent, detergent, laundry soap, washing detergent, =wool wash, =delicates wash, ~non bio',
       de: 'Waschmittel, >Vollwaschmittel, >Colorwaschmittel, >Feinwaschmittel, >Wollwaschmittel',
       brands:
-        'Persil, Ariel, Tide, Daz, Omo, Surf, Gain, Purex, Woolite, Perwoll, Spee, Weißer Riese, Cold Power, Biozet, Dreft',
+        'Persil, Ariel, Tide, Daz, Omo, Surf, Gain, Purex, Woolite, Perwoll, Spee, Weißer Riese, Cold Power, Biozet, Dreft, Radiant @AU, Dynamo @AU, Fab @AU, Bold @GB @IE, Fairy Non Bio, Almat, Tandil, Coral @DE @AT, Dixan, Fewa, Xtra @US, Ivory Snow, Formil @DE @GB',
       icon: 'basket',
     },
     'laundry-liquid': {
@@ -32,12 +32,14 @@ export const laundryAndDishes: Aisle = {
     'fabric-softener': {
       en: 'fabric softener, fabric conditioner, ~softener',
       de: 'Weichspüler',
-      brands: 'Lenor, Downy, Snuggle, Vernel, Kuschelweich, Silan, Softlan, Suavitel, Fleecy',
+      brands:
+        'Lenor, Downy, Snuggle, Vernel, Kuschelweich, Silan, Softlan, Suavitel, Fleecy, Comfort @GB @IE @AU, Cuddly @AU',
     },
     'dryer-sheet': {
       en: 'dryer sheets, tumble dryer sheets, fabric softener sheets',
       de: 'Trocknertücher',
       usual: '40 piece',
+      brands: 'Bounce @US @CA',
     },
     'scent-booster': {
       en: 'scent booster, scent beads',
@@ -48,7 +50,8 @@ export const laundryAndDishes: Aisle = {
     'stain-remover': {
       en: 'stain remover, laundry soaker, laundry booster',
       de: 'Fleckenentferner, Fleckentferner, Fleckensalz, >Gallseife, Fleckenspray',
-      brands: 'Vanish, OxiClean, Napisan, Sard',
+      brands:
+        "Vanish, OxiClean, Napisan, Sard, Spray 'n Wash, Shout @US @CA, Preen @AU, Fleckenteufel",
       usual: '500 g',
     },
     'laundry-sanitiser': {
@@ -85,7 +88,7 @@ export const laundryAndDishes: Aisle = {
     },
     'dishwasher-detergent': { en: 'dishwasher detergent', de: 'Geschirrreiniger', usual: '1 kg' },
     'dishwasher-gel': {
-      en: 'dishwasher gel',
+      en: 'dishwasher gel, automatic dishwashing gel',
       de: 'Spülmaschinengel',
       parent: 'dishwasher-detergent',
       usual: '1 l',
@@ -98,8 +101,9 @@ export const laundryAndDishes: Aisle = {
     },
     'dishwasher-tablet': {
       en: 'dishwasher tablets, dishwasher tabs, dishwasher pods, dishwasher capsules, dishwashing tablets, dishwasher pacs, dishwasher detergent pods, dishwashing capsules, dishwasher detergent pacs, dish pacs, dish tabs, dishwasher packs, actionpacs',
-      de: 'Spülmaschinentabs, Geschirrspültabs, Geschirrreinigertabs, Spültabs, Spülmaschinencaps, Multitabs, Geschirrtabs, ?Tabs',
-      brands: 'Finish Powerball, Finish Quantum, Finish Ultimate, Somat, Cascade',
+      de: 'Spülmaschinentabs, Geschirrspültabs, Geschirrreinigertabs, Spültabs, Spülmaschinencaps, Multitabs, Geschirrtabs, ?Tabs, Geschirrspülertabs, Maschinentabs, Geschirrspülcaps',
+      brands:
+        'Finish Powerball, Finish Quantum, Finish Ultimate, Somat, Cascade, Finish All in 1, Claro @AT @DE',
       parent: 'dishwasher-detergent',
       usual: '40 piece',
       pieceGrams: 16,

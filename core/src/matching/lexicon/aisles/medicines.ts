@@ -4,14 +4,14 @@ export const medicines: Aisle = {
   defaults: { category: 'drugstore', usual: '20 piece', icon: 'pill' },
   kinds: {
     painkiller: {
-      en: 'painkillers, pain relief, pain reliever',
+      en: 'painkillers, pain relief, pain reliever, >naproxen',
       de: 'Schmerzmittel, Schmerztabletten, Kopfschmerztabletten',
       brands: 'Aleve, Excedrin, Anadin, Thomapyrin',
     },
     paracetamol: {
       en: 'paracetamol, acetaminophen',
       de: 'Paracetamol',
-      brands: 'Tylenol, Panadol, Calpol',
+      brands: 'Tylenol, Panadol, Calpol, Panamax',
       parent: 'painkiller',
     },
     ibuprofen: {
@@ -79,7 +79,7 @@ export const medicines: Aisle = {
       en: 'supplements, dietary supplement, food supplement, ~collagen, ~glucosamine, ~probiotics, ~softgels',
       de: 'Nahrungsergänzungsmittel, Nahrungsergänzung, Brausetabletten',
       brands:
-        "Doppelherz, Abtei, Tetesept, Nature Made, Nature's Bounty, Blackmores, Swisse, Jamieson, Vitabiotics",
+        "Doppelherz, Abtei, Tetesept, Nature Made, Nature's Bounty, Blackmores, Swisse, Jamieson, Vitabiotics, Nature's Way, Nature's Own @AU, Cenovis, Webber Naturals, Spring Valley @US, Mivolis, Seven Seas @GB, Ostelin, Solgar, A.Vogel",
       umbrella: true,
       role: 'flavour',
       usual: '60 piece',
@@ -92,7 +92,8 @@ export const medicines: Aisle = {
     multivitamin: {
       en: 'multivitamins',
       de: 'Multivitamintabletten',
-      brands: 'Centrum, Berocca, One A Day',
+      brands:
+        'Centrum, Berocca, One A Day, Flintstones, Wellman, Wellwoman, Wellkid, Wellbaby, Pregnacare, Haliborange, Sanatogen, Vitafusion, Supradyn',
       parent: 'vitamin',
     },
     'vitamin-c': { en: 'vitamin C', de: 'Vitamin C', brands: 'Emergen-C', parent: 'vitamin' },
@@ -128,9 +129,9 @@ export const medicines: Aisle = {
       icon: 'cup-with-straw',
     },
     plaster: {
-      en: 'plasters, bandages, adhesive bandages, band aids, >gauze, wound dressing, >blister plasters, >compresses',
-      de: 'Pflaster, Wundpflaster, >Mullbinden, >Kompressen, >Verband, >Blasenpflaster',
-      brands: 'Elastoplast, Hansaplast, Compeed',
+      en: 'plasters, bandages, adhesive bandages, band aids, >gauze, wound dressing, >blister plasters, >compresses, =plastic strips, =fabric strips',
+      de: 'Pflaster, Wundpflaster, >Mullbinden, >Kompressen, >Verband, >Blasenpflaster, >Fixierbinde, =>elastische Binde',
+      brands: 'Elastoplast, Hansaplast, Compeed, Nexcare, Curad',
       icon: 'adhesive-bandage',
     },
     'first-aid-kit': {
@@ -147,9 +148,9 @@ export const medicines: Aisle = {
       icon: 'adhesive-bandage',
     },
     'insect-repellent': {
-      en: 'insect repellent, bug spray, mosquito repellent',
+      en: 'insect repellent, bug spray, mosquito repellent, repellent wipes, repellent roll on, ~repellent',
       de: 'Mückenspray, Mückenschutz, Zeckenschutz, Gelsenspray, Insektenschutz, Insektenschutzmittel',
-      brands: 'Autan, Aerogard, Jungle Formula, Anti Brumm',
+      brands: 'Autan, Aerogard, Jungle Formula, Anti Brumm, Bushman @AU',
       usual: '100 ml',
       icon: 'mosquito',
     },
@@ -175,9 +176,9 @@ export const medicines: Aisle = {
     },
     insole: { en: 'insoles', de: 'Einlegesohlen', usual: '2 piece', icon: 'foot' },
     'contact-lens-solution': {
-      en: 'contact lens solution, contact solution',
-      de: 'Kontaktlinsenlösung, Kontaktlinsenpflege, Kontaktlinsenmittel, Linsenmittel, Kontaktlinsenflüssigkeit',
-      brands: 'Opti-Free, Biotrue',
+      en: 'contact lens solution, contact solution, multi purpose solution',
+      de: 'Kontaktlinsenlösung, Kontaktlinsenpflege, Kontaktlinsenmittel, Linsenmittel, Kontaktlinsenflüssigkeit, Kombilösung',
+      brands: 'Opti-Free, Biotrue, Renu',
       usual: '360 ml',
       icon: 'eye',
     },

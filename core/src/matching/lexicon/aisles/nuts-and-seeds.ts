@@ -131,7 +131,7 @@ export const nutsAndSeeds: Aisle = {
       parent: 'dried-fruit',
     },
     date: {
-      en: 'dates, medjool dates, deglet nour',
+      en: 'dates, medjool dates, deglet nour, >ajwa dates, >safawi dates, >khudri dates, >sukkari dates',
       de: 'Datteln, Dattel',
       parent: 'dried-fruit',
       icon: 'palm-tree',

@@ -9,7 +9,12 @@ export const oilsAndVinegars: Aisle = {
     plain: true,
   },
   kinds: {
-    'cooking-oil': { en: 'cooking oil, oil', de: 'Öl, Speiseöl', umbrella: true, usual: '1 l' },
+    'cooking-oil': {
+      en: 'cooking oil, oil, >stir fry oil, >wok oil',
+      de: 'Öl, Speiseöl, >Woköl',
+      umbrella: true,
+      usual: '1 l',
+    },
     'olive-oil': {
       en: 'olive oil',
       de: 'Olivenöl',
@@ -27,6 +32,7 @@ export const oilsAndVinegars: Aisle = {
       en: 'vegetable oil, frying oil, soybean oil',
       de: 'Pflanzenöl, Bratöl, Frittieröl, Tafelöl',
       parent: 'cooking-oil',
+      brands: 'Kronenöl',
     },
     'sunflower-oil': { en: 'sunflower oil', de: 'Sonnenblumenöl', parent: 'vegetable-oil' },
     'rapeseed-oil': {
@@ -85,7 +91,7 @@ export const oilsAndVinegars: Aisle = {
     'cooking-spray': {
       en: 'cooking spray, oil spray, spray oil, baking spray',
       de: 'Ölspray, Backtrennspray',
-      brands: 'Frylight',
+      brands: 'Frylight, PAM @US @CA',
       role: 'product',
       plain: false,
       usual: '200 ml',
@@ -105,7 +111,7 @@ export const oilsAndVinegars: Aisle = {
     shortening: {
       en: 'shortening, vegetable shortening, vegetable fat',
       de: 'Pflanzenfett, Backfett, Frittierfett',
-      brands: 'Trex, Copha, Palmin',
+      brands: 'Trex, Copha, Palmin, Ceres @AT, Biskin',
       usual: '450 g',
       themes: ['baking'],
       icon: 'butter',
@@ -137,14 +143,14 @@ export const oilsAndVinegars: Aisle = {
     'red-wine-vinegar': { en: 'red wine vinegar', de: 'Rotweinessig', parent: 'wine-vinegar' },
     'white-wine-vinegar': { en: 'white wine vinegar', de: 'Weißweinessig', parent: 'wine-vinegar' },
     'rice-vinegar': {
-      en: 'rice vinegar, rice wine vinegar',
+      en: 'rice vinegar, rice wine vinegar, sushi vinegar, sushi rice vinegar',
       de: 'Reisessig',
       parent: 'vinegar',
       usual: '250 ml',
     },
     'balsamic-glaze': {
       en: 'balsamic glaze',
-      de: 'Balsamicocreme, Crema di Balsamico',
+      de: 'Balsamicocreme, Crema di Balsamico, Crema con Aceto Balsamico, Cremaceto, Balsamico Glace',
       role: 'product',
       plain: false,
       usual: '250 ml',

@@ -11,8 +11,8 @@ export const pastaAndNoodles: Aisle = {
   },
   kinds: {
     pasta: {
-      en: 'pasta, pasta shapes, >gigli, >casarecce, >radiatori, >trofie, >gemelli, >campanelle, >mafalde, >strozzapreti, >cellentani, >trottole, >elbows',
-      de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln, Eiernudeln, >Fleckerl, >Gemelli, >Casarecce, >Girandole, >Riccioli, >Gabelspaghetti',
+      en: 'pasta, pasta shapes, >gigli, >casarecce, >radiatori, >trofie, >gemelli, >campanelle, >mafalde, >strozzapreti, >cellentani, >trottole, >elbows, >rotelle, >cavatelli, >spirelli',
+      de: 'Nudeln, Pasta, Teigwaren, Hartweizennudeln, Eiernudeln, >Fleckerl, >Gemelli, >Casarecce, >Girandole, >Riccioli, >Gabelspaghetti, >Dralli, >Wellenbänder, >Sternchennudeln',
       role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
@@ -63,7 +63,7 @@ export const pastaAndNoodles: Aisle = {
       parent: 'pasta',
     },
     'pasta-shell': {
-      en: 'pasta shells, conchiglie, conchiglioni, shell pasta, jumbo shells',
+      en: 'pasta shells, conchiglie, conchiglioni, shell pasta, jumbo shells, large shells, small shells, medium shells',
       de: 'Muschelnudeln, Conchiglie',
       parent: 'pasta',
     },
@@ -111,7 +111,7 @@ export const pastaAndNoodles: Aisle = {
       role: 'product',
       madeOf: ['egg', 'semolina', 'pasta', 'noodle'],
     },
-    'potato-noodle': { en: 'potato noodles', de: 'Schupfnudeln' },
+    'potato-noodle': { en: 'potato noodles', de: 'Schupfnudeln, Kartoffelnudeln, Erdäpfelnudeln' },
     noodle: {
       en: 'noodles, stir fry noodles, wok noodles, hokkien noodles',
       de: 'Asia-Nudeln, Woknudeln, Mie-Nudeln',
@@ -143,7 +143,7 @@ export const pastaAndNoodles: Aisle = {
       en: 'instant noodles, ramen, ramen noodles, cup noodles, noodle cup, noodle pot, noodle bowl, ramyun, mi goreng, ramen noodle soup, 2 minute noodles',
       de: 'Instantnudeln, Ramen, Nudelsnack, Cup Nudeln',
       brands:
-        '!Pot Noodle, !Super Noodles, Maruchan, Indomie, Nongshim, Buldak, !YumYum @DE @AT @CH, !=Naked Noodle',
+        '!Pot Noodle, !Super Noodles, Maruchan, Indomie, Nongshim, Buldak, !YumYum @DE @AT @CH, !=Naked Noodle, Mr. Noodles, Top Ramen, Suimin, Oyakata, Koka',
       parent: 'noodle',
       role: 'product',
       plain: false,

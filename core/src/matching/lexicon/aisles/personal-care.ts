@@ -7,7 +7,7 @@ export const personalCare: Aisle = {
       en: 'toothpaste',
       de: 'Zahnpasta, Zahncreme, Zahngel',
       brands:
-        'Colgate, Sensodyne, Crest, Aquafresh, Macleans, Elmex, Blend-a-med, Odol-med3, Meridol, Parodontax',
+        'Colgate, Sensodyne, Crest, Aquafresh, Macleans, Elmex, Blend-a-med, Odol-med3, Meridol, Parodontax, Pronamel, Oral-B Pro-Expert, Aronal, Mentadent, Ajona, Lacalut, Euthymol',
       usual: '100 ml',
       icon: 'tooth',
     },
@@ -27,7 +27,7 @@ export const personalCare: Aisle = {
     mouthwash: {
       en: 'mouthwash, mouth rinse, oral rinse',
       de: 'Mundspülung, Mundwasser',
-      brands: 'Listerine, Corsodyl',
+      brands: 'Listerine, Corsodyl, Plax, TheraBreath, CB12',
       usual: '500 ml',
       icon: 'tooth',
     },
@@ -36,8 +36,13 @@ export const personalCare: Aisle = {
       de: 'Zahnseide',
       icon: 'tooth',
     },
+    'teeth-whitening': {
+      en: 'whitening strips, whitening kit',
+      de: 'Zahnbleaching',
+      brands: 'Whitestrips',
+    },
     'interdental-brush': {
-      en: 'interdental brushes',
+      en: 'interdental brushes, =soft picks, dental picks',
       de: 'Interdentalbürsten',
       brands: 'TePe',
       usual: '8 piece',
@@ -50,13 +55,13 @@ export const personalCare: Aisle = {
       icon: 'tooth',
     },
     razor: {
-      en: 'razors, disposable razors',
+      en: 'razors, disposable razors, ?shavers @AU, shaving system, disposable shavers',
       de: 'Rasierer, Einwegrasierer, Rasierapparat',
       brands: 'Gillette, Wilkinson Sword, Schick',
       icon: 'razor',
     },
     'razor-blade': {
-      en: 'razor blades, blade refills, razor refills, razor cartridges',
+      en: 'razor blades, blade refills, razor refills, razor cartridges, replacement blades',
       de: 'Rasierklingen, Ersatzklingen, =Klingen',
       usual: '4 piece',
       icon: 'razor',
@@ -100,13 +105,14 @@ export const personalCare: Aisle = {
     'sanitary-pad': {
       en: 'sanitary pads, sanitary towels, sanitary napkins, period pads, maxi pads, pads with wings, ~pads',
       de: 'Binden, Damenbinden',
-      brands: 'Always Ultra, Always Infinity, Bodyform, Kotex, Stayfree, Libra',
+      brands:
+        'Always Ultra, Always Infinity, Bodyform, Kotex, Stayfree, Libra, Always Maxi, Always Sensitive, U by Kotex',
       parent: 'period-care',
     },
     'panty-liner': {
       en: 'panty liners, pantiliners, daily liners, ~liners',
       de: 'Slipeinlagen',
-      brands: 'Carefree',
+      brands: 'Carefree, Always Dailies, Alldays',
       parent: 'period-care',
       usual: '30 piece',
     },

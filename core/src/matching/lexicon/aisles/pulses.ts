@@ -62,6 +62,7 @@ export const pulses: Aisle = {
       role: 'product',
       plain: false,
       secondary: true,
+      brands: "Branston Beans, Grillin' Beans",
     },
     'chilli-bean': {
       en: 'chilli beans, chili beans, taco beans',

@@ -69,7 +69,7 @@ export const riceAndGrains: Aisle = {
     'microwave-rice': {
       en: 'microwave rice, microwavable rice, microwaveable rice, micro rice, ready rice, rice pouch, rice cups, steamed rice, savoury rice, pilau rice, rice pilaf, mexican rice, spanish rice, vegetable rice, coconut rice',
       de: 'Expressreis, Mikrowellenreis',
-      brands: 'Rice-A-Roni',
+      brands: "Rice-A-Roni, !Ben's Original Express, !Bistro Express",
       role: 'product',
       plain: false,
       usual: '250 g',
@@ -98,7 +98,10 @@ export const riceAndGrains: Aisle = {
     },
     polenta: { en: 'polenta, cornmeal, corn meal, maize meal', de: 'Polenta, Maisgrieß' },
     grit: { en: 'grits, hominy', de: 'Maisgrütze' },
-    semolina: { en: 'semolina, farina, cream of wheat', de: 'Grieß, Weizengrieß, Hartweizengrieß' },
+    semolina: {
+      en: 'semolina, farina, cream of wheat',
+      de: 'Grieß, Weizengrieß, Hartweizengrieß, Nockerlgrieß, Dinkelgrieß',
+    },
     'wheat-bran': {
       en: '>wheat bran, >oat bran, >wheat germ, >wheatgerm',
       de: 'Kleie, >Haferkleie, >Weizenkleie, >Weizenkeime',

@@ -12,7 +12,7 @@ export const savourySnacks: Aisle = {
       en: '=crisps, potato crisps, potato chips, chips @US @CA @AU, kettle chips, kettle cooked chips, ripple chips, wavy chips, hand cooked crisps, crinkle cut crisps',
       de: 'Chips @DE @AT, Kartoffelchips, Kesselchips, Stapelchips, Riffelchips',
       brands:
-        "!Pringles, Walkers, Lay's, Ruffles, McCoy's, Tyrrells, Seabrook, Smith's, Red Rock Deli, Cape Cod, Miss Vickie's, Utz, Herr's, Old Dutch, Popchips, funny-frisch, Chipsfrisch, Crunchips, Chio",
+        "!Pringles, Walkers, Lay's, Ruffles, McCoy's, Tyrrells, Seabrook, Smith's, Red Rock Deli, Cape Cod, Miss Vickie's, Utz, Herr's, Old Dutch, Popchips, funny-frisch, Chipsfrisch, Crunchips, Chio, Thins @AU, Samboy, Zapp's, Pipers, Kettle @AU, Kettle Brand",
       parent: 'snack',
       themes: ['party'],
     },
@@ -45,7 +45,7 @@ export const savourySnacks: Aisle = {
       en: 'corn snacks, maize snacks, potato snacks, corn puffs, potato sticks, potato hoops, ~=puffs',
       de: 'Maissnack, Kartoffelsnack, Kartoffelsticks, Weizensnack',
       brands:
-        'Monster Munch, Hula Hoops, Skips, Nik Naks, Frazzles, Pom-Bear, Pom-Bär, Bugles, Funyuns, SunChips, Sunbites, PopCorners, Grain Waves, Burger Rings',
+        'Monster Munch, Hula Hoops, Skips, Nik Naks, Frazzles, Pom-Bear, Pom-Bär, Bugles, Funyuns, SunChips, Sunbites, PopCorners, Grain Waves, Burger Rings, Pommels, Chipsticks, Wheat Crunchies, Hickory Sticks, Space Raiders, Ringli, Frit-Sticks, Jumpys',
       parent: 'snack',
     },
     'cheese-puff': {
@@ -56,14 +56,14 @@ export const savourySnacks: Aisle = {
     },
     'peanut-puff': {
       en: 'peanut puffs',
-      de: 'Erdnussflips, Flips, Erdnusslocken',
+      de: 'Erdnussflips, Flips, Erdnusslocken, Erdnuss-Snips',
       brands: 'Bamba',
       parent: 'corn-snack',
     },
     popcorn: {
       en: 'popcorn, kettle corn, caramel corn',
-      de: 'Popcorn',
-      brands: 'Butterkist, Propercorn, Smartfood, SkinnyPop',
+      de: 'Popcorn, Pop Corn',
+      brands: 'Butterkist, Propercorn, Smartfood, SkinnyPop, Boomchickapop, Cobs @AU',
       parent: 'snack',
       usual: '100 g',
       themes: ['party'],
@@ -71,13 +71,13 @@ export const savourySnacks: Aisle = {
     'microwave-popcorn': {
       en: 'microwave popcorn, popping corn, popcorn kernels',
       de: 'Mikrowellenpopcorn, Popcornmais',
-      brands: "Orville Redenbacher's, Pop Secret, Act II",
+      brands: "Orville Redenbacher's, Pop Secret, Act II, Jolly Time, Poppin",
       parent: 'popcorn',
     },
     pretzel: {
-      en: 'pretzels, pretzel sticks, pretzel twists, pretzel crisps, pretzel thins, pretzel rods, salt sticks',
-      de: 'Salzstangen, Salzbrezeln, Salzsticks',
-      brands: "Saltletts, Soletti, Snyder's, Rold Gold",
+      en: 'pretzels, pretzel sticks, pretzel twists, pretzel crisps, pretzel thins, pretzel rods, salt sticks, =salted sticks',
+      de: 'Salzstangen, Salzbrezeln, Salzsticks, Laugensticks, Salzbrezel, Knusperbrezeln, Salzbrezerl',
+      brands: "Saltletts, Soletti, Snyder's, Rold Gold, Brezli",
       parent: 'snack',
       icon: 'pretzel',
     },
@@ -95,7 +95,7 @@ export const savourySnacks: Aisle = {
       usual: '70 g',
     },
     'snack-mix': {
-      en: 'snack mix, bombay mix, bhuja, ~party mix',
+      en: 'snack mix, bombay mix, bhuja, ~party mix, bhujia',
       de: 'Knabbermix, Knabberbox, Snackmix',
       brands: "Chex Mix, Gardetto's, Twiglets",
       parent: 'snack',
@@ -110,7 +110,7 @@ export const savourySnacks: Aisle = {
       en: 'crackers, savoury biscuits, biscuits for cheese, cream crackers, water crackers, water biscuits, saltines, soda crackers, oyster crackers, wheat thins, matzo',
       de: 'Cracker, Kräcker, Salzkekse',
       brands:
-        "Ritz, TUC, Carr's, Triscuit, Jatz, Salada, Vita-Weat, Arnott's Shapes, Premium Plus, Town House, Jacob's @GB",
+        "Ritz, TUC, Carr's, Triscuit, Jatz, Salada, Vita-Weat, Arnott's Shapes, Premium Plus, Town House, Jacob's @GB, Breton @CA @US, Good Thins, Crispers @CA, Toasteds, Arnott's Savoy, Arnott's Sao, Arnott's Clix, Goldfischli, Kruspers, !ToastChee",
       parent: 'snack',
       usual: '200 g',
       icon: 'rice-cracker',
@@ -127,7 +127,7 @@ export const savourySnacks: Aisle = {
       parent: 'cracker',
     },
     'rice-cracker': {
-      en: 'rice crackers',
+      en: 'rice crackers, =rice snacks',
       de: 'Reiscracker, Reisgebäck',
       brands: 'Sakata',
       parent: 'cracker',
@@ -143,7 +143,7 @@ export const savourySnacks: Aisle = {
     'rice-cake': {
       en: 'rice cakes, rice thins, rice wafers',
       de: 'Reiswaffeln',
-      brands: 'Snack a Jacks',
+      brands: 'Snack a Jacks, Crispy Minis',
       usual: '130 g',
       icon: 'rice-cracker',
     },
@@ -156,7 +156,7 @@ export const savourySnacks: Aisle = {
     crispbread: {
       en: 'crispbread, crackerbread, crispbread crackers',
       de: 'Knäckebrot, Knäcke, Knusperbrot',
-      brands: 'Ryvita, Wasa, Finn Crisp, Cruskits, Filinchen, Leicht & Cross',
+      brands: 'Ryvita, Wasa, Finn Crisp, Cruskits, Filinchen, Leicht & Cross, Krisprolls',
       usual: '250 g',
       icon: 'flatbread',
     },
@@ -166,6 +166,11 @@ export const savourySnacks: Aisle = {
       usual: '125 g',
       icon: 'baguette-bread',
     },
-    rusk: { en: 'rusks, melba toast, crispbakes', de: 'Zwieback', usual: '225 g', icon: 'bread' },
+    rusk: {
+      en: 'rusks, melba toast, crispbakes, melba thins',
+      de: 'Zwieback',
+      usual: '225 g',
+      icon: 'bread',
+    },
   },
 };

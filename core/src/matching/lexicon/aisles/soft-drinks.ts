@@ -5,17 +5,29 @@ export const softDrinks: Aisle = {
   kinds: {
     'soft-drink': {
       en: 'soft drinks, fizzy drinks, soda, soda pop, carbonated drink, sparkling drink, lemon soda, grape soda, cherryade, ~pop @GB @US @CA',
-      de: 'Softdrinks, Erfrischungsgetränk, Brause, Kräuterlimonade, Limonadengetränk',
+      de: 'Softdrinks, Erfrischungsgetränk, Brause, Limonadengetränk',
       brands:
-        'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Almdudler, Bionade, Sinalco',
+        'Dr Pepper, Mountain Dew, Mtn Dew, Irn-Bru, Schweppes, Olipop, Poppi, Jarritos, Kirks, Fresca, Solo @AU, Passiona, Faygo, Shasta, Zevia, Squirt @US, Rivella, Uludag, Fever-Tree, Thomas Henry',
       also: ['beverage'],
       themes: ['party'],
+    },
+    'diet-soft-drink': {
+      en: 'diet soda, diet soft drinks, >soda zero, >zero sugar soda, >sugar free soda, >no sugar soda',
+      de: 'Softdrinks light, ?Light-Limonade, ?Limonade light, >Softdrinks zero, >Softdrinks ohne Zucker, >Softdrinks zuckerfrei',
+      parent: 'soft-drink',
     },
     cola: {
       en: 'cola',
       de: 'Cola, Kola',
-      brands: 'Coca-Cola, Pepsi, Pepsi Max, Diet Coke, Coke Zero, fritz-kola, Afri, Coke',
+      brands: 'Coca-Cola, Pepsi, fritz-kola, Afri, Coke',
       parent: 'soft-drink',
+    },
+    'diet-cola': {
+      en: 'diet cola, >cola zero, >zero sugar cola, >sugar free cola, >no sugar cola',
+      de: 'Cola light, >Cola Zero, >Cola ohne Zucker, >Cola zuckerfrei',
+      brands: 'Pepsi Max, Diet Coke, Coke Zero, Coca-Cola Zero, Coca-Cola Light',
+      parent: 'cola',
+      also: ['diet-soft-drink'],
     },
     'cola-mix': {
       en: 'orange cola',
@@ -24,16 +36,32 @@ export const softDrinks: Aisle = {
       parent: 'soft-drink',
     },
     lemonade: {
-      en: 'lemonade, limeade, lemon lime soda',
-      de: 'Limonade, Limo, Zitronenlimonade, Kracherl',
+      en: 'lemonade, limeade, lemon lime soda, limonata',
+      de: 'Limonade, Limo, Zitronenlimonade, Kracherl, Limonata',
       brands: "Sprite, 7UP, R White's, Starry",
+      parent: 'soft-drink',
+      also: ['fruit-soda'],
+    },
+    'fruit-soda': {
+      en: '?fruit soda',
+      de: '?Limonade, ?Limo, ?Kracherl',
+      umbrella: true,
+      brands: 'Bionade, Sinalco, Schartner Bombe, Bluna, Deit, Keli, Gröbi',
       parent: 'soft-drink',
     },
     orangeade: {
-      en: 'orangeade, orange soda',
-      de: 'Orangenlimonade, Orangeade',
+      en: 'orangeade, orange soda, aranciata',
+      de: 'Orangenlimonade, Orangeade, Aranciata',
       brands: 'Fanta, Tango, Orangina, Mirinda, Frucade',
       parent: 'soft-drink',
+      also: ['fruit-soda'],
+    },
+    'herbal-soda': {
+      en: 'herbal soda',
+      de: 'Kräuterlimonade',
+      brands: 'Almdudler',
+      parent: 'soft-drink',
+      also: ['fruit-soda'],
     },
     'ginger-ale': {
       en: 'ginger ale, dry ginger',
@@ -57,7 +85,6 @@ export const softDrinks: Aisle = {
     'tonic-water': {
       en: 'tonic water, tonic',
       de: 'Tonic Water, Tonic',
-      brands: 'Fever-Tree, Thomas Henry',
       parent: 'soft-drink',
       usual: '1 l',
     },
@@ -70,7 +97,7 @@ export const softDrinks: Aisle = {
     },
     'fruit-spritzer': {
       en: 'sparkling juice, sparkling cider @US @CA, ~pressé',
-      de: 'Schorle, >Apfelschorle, Saftschorle, Fruchtschorle',
+      de: 'Schorle, >Apfelschorle, Saftschorle, Fruchtschorle, Apfelsaft gespritzt',
       brands: 'Appletiser, Shloer',
       parent: 'soft-drink',
       usual: '1 l',
@@ -79,7 +106,8 @@ export const softDrinks: Aisle = {
     'iced-tea': {
       en: 'iced tea, ice tea, sweet tea, unsweet tea, unsweetened tea, tea drink, >yerba mate',
       de: 'Eistee, Teegetränk, Ice Tea',
-      brands: 'Fuze Tea, Nestea, Pure Leaf, Brisk, Club-Mate, !Snapple, AriZona, !Gold Peak',
+      brands:
+        'Fuze Tea, Nestea, Pure Leaf, Brisk, Club-Mate, !Snapple, AriZona, !Gold Peak, Mio Mio Mate, Peace Tea @US @CA, MyTea, Makava',
       also: ['beverage'],
       usual: '1.5 l',
     },
@@ -94,14 +122,15 @@ export const softDrinks: Aisle = {
       en: 'energy drink, energy shot',
       de: 'Energydrink, Energiegetränk',
       brands:
-        'Red Bull, Monster Energy, Monster, Rockstar, Relentless, Celsius, Alani Nu, Lucozade, Effect Energy',
+        'Red Bull, Monster Energy, Monster, Rockstar, Relentless, Celsius, Alani Nu, Lucozade, Effect Energy, V Energy, Mother Energy, 28 Black, Gönrgy, Red Thunder, Flying Power, 5-hour Energy, Boost Energy, Carabao, Tenzing',
       usual: '500 ml',
       icon: 'high-voltage',
     },
     'sports-drink': {
       en: 'sports drink, sport drink, isotonic drink, electrolyte drink, hydration drink, thirst quencher',
-      de: 'Sportgetränk, Isodrink, isotonisches Getränk',
-      brands: 'Gatorade, Powerade, Lucozade Sport, BodyArmor, Isostar, Electrolit',
+      de: 'Sportgetränk, Isodrink, isotonisches Getränk, Iso Sport, Fitnessdrink, Isotonic',
+      brands:
+        'Gatorade, Powerade, Lucozade Sport, BodyArmor, Isostar, Electrolit, Prime Hydration, Maximus @AU, Boost Sport, Staminade, Peeroton',
       usual: '750 ml',
     },
     'protein-shake': {

@@ -79,7 +79,7 @@ export const spices: Aisle = {
       themes: ['baking'],
     },
     'cinnamon-stick': {
-      en: 'cinnamon sticks, cinnamon quills, cassia bark',
+      en: 'cinnamon sticks, cinnamon quills, cassia bark, cinnamon bark',
       de: 'Zimtstangen, Zimtrinde',
       parent: 'cinnamon',
     },

@@ -14,7 +14,7 @@ export const spirits: Aisle = {
       en: 'vodka',
       de: 'Wodka, Vodka',
       brands:
-        "Smirnoff, Absolut, Grey Goose, Tito's, Gorbatschow, Russian Standard, Cîroc, Ketel One, Svedka, Eristoff",
+        "Smirnoff, Absolut, Grey Goose, Tito's, Gorbatschow, Russian Standard, Cîroc, Ketel One, Svedka, Eristoff, Stolichnaya, Belvedere, Finlandia, Skyy, Moskovskaya, Puschkin, Grasovka, Zubrowka",
       parent: 'spirit',
     },
     gin: {
@@ -24,23 +24,25 @@ export const spirits: Aisle = {
       parent: 'spirit',
     },
     rum: {
-      en: 'rum',
-      de: 'Rum',
-      brands: 'Bacardi, Captain Morgan, Havana Club, Kraken',
+      en: 'rum, >navy rum',
+      de: 'Rum, Inländerrum, Teerum',
+      brands:
+        "Bacardi, Captain Morgan, Havana Club, Kraken, Mount Gay, Sailor Jerry, Appleton Estate, Dead Man's Fingers, Diplomático, Botucal, Old Pascas, Lamb's Navy",
       parent: 'spirit',
     },
     cachaca: { en: 'cachaça', de: 'Cachaça', brands: 'Pitú', parent: 'spirit' },
     whisky: {
       en: 'whisky, whiskey',
       de: 'Whisky, Whiskey',
-      brands: 'Jameson, Tullamore Dew, Bushmills, Crown Royal, Canadian Club',
+      brands:
+        'Jameson, Tullamore Dew, Bushmills, Crown Royal, Canadian Club, Evan Williams, Woodford Reserve, Buffalo Trace',
       parent: 'spirit',
     },
     scotch: {
       en: 'scotch whisky, single malt, ~scotch',
       de: 'Scotch Whisky, Single Malt',
       brands:
-        "Johnnie Walker, Famous Grouse, Glenfiddich, Glenlivet, Glenmorangie, Ballantine's, Chivas Regal, Laphroaig, Talisker",
+        "Johnnie Walker, Famous Grouse, Glenfiddich, Glenlivet, Glenmorangie, Ballantine's, Chivas Regal, Laphroaig, Talisker, Monkey Shoulder, Macallan, Dewar's, Whyte & Mackay, Highland Park, Aberlour, Lagavulin, Dalwhinnie",
       parent: 'whisky',
     },
     bourbon: {
@@ -52,7 +54,8 @@ export const spirits: Aisle = {
     brandy: {
       en: 'brandy, >cognac, >armagnac, >calvados',
       de: 'Weinbrand, >Cognac',
-      brands: 'Hennessy, Courvoisier, Rémy Martin, Martell, Asbach, Metaxa, Chantré, Mariacron',
+      brands:
+        'Hennessy, Courvoisier, Rémy Martin, Martell, Asbach, Metaxa, Chantré, Mariacron, Wilthener Goldkrone, Three Barrels, Scharlachberg',
       parent: 'spirit',
     },
     tequila: {
@@ -63,7 +66,7 @@ export const spirits: Aisle = {
     },
     schnapps: {
       en: 'schnapps, >grappa, >aquavit, >fruit brandy',
-      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa, =>Obstwasser',
+      de: 'Schnaps, >Obstler, >Obstbrand, >Doppelkorn, >Weizenkorn, >Kornbrand, >Kirschwasser, >Himbeergeist, >Marillenbrand, >Williamsbrand, >Sliwowitz, >Grappa, =>Obstwasser, >Apfelkorn, >Zirbenschnaps, >Edelbrand, >Aquavit, >Doppelkümmel, >Birnenbrand, >Zwetschkenbrand, >Apfelbrand, >Zwetschgenwasser',
       parent: 'spirit',
       plain: false,
     },
@@ -127,11 +130,16 @@ export const spirits: Aisle = {
       icon: 'cocktail-glass',
     },
     'premixed-cocktail': {
-      en: 'premixed cocktail, canned cocktail, gin and tonic, gin & tonic, rum and cola, vodka soda, espresso martini, ~cocktail, ~margarita, ~mojito, ~pina colada, ~spritz',
+      en: 'premixed cocktail, canned cocktail, gin and tonic, gin & tonic, rum and cola, vodka soda, espresso martini, ~cocktail, ~margarita, ~mojito, ~pina colada, ~spritz, =vodka and diet cola, =rum and diet cola',
       de: 'Longdrink, Gin Tonic, Fertigcocktail, ~Cocktail, ~Mojito, ~Caipirinha, ~Pina Colada, ~Spritz, ~Hugo, Hugo Frizzante, Gin & Tonic, Gin und Tonic',
-      brands: 'BuzzBallz, Cutwater',
+      brands: 'BuzzBallz, Cutwater, Funkin, UDL',
       usual: '250 ml',
       icon: 'cocktail-glass',
+    },
+    'alcohol-free-spirit': {
+      en: 'alcohol free spirit, non alcoholic spirit, >alcohol free gin',
+      de: 'alkoholfreie Spirituose, >alkoholfreier Gin',
+      brands: 'Seedlip',
     },
   },
 };

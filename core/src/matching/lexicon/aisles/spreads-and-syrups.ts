@@ -4,13 +4,14 @@ export const spreadsAndSyrups: Aisle = {
   defaults: { category: 'pantry', usual: '350 g', icon: 'jar', themes: ['breakfast'] },
   kinds: {
     jam: {
-      en: 'jam, conserve, =preserves, jelly @US @CA, fruit spread',
+      en: 'jam, conserve, =preserves, jelly @US @CA, fruit spread, ~=preserve',
       de: 'Marmelade, Konfitüre, Fruchtaufstrich, >Gelee',
       role: 'ingredient',
-      brands: 'Schwartau Extra, Schwartau Samt, St Dalfour',
+      brands:
+        "Schwartau Extra, Schwartau Samt, St Dalfour, IXL, Schwartau Weniger Zucker, Darbo Naturrein, D'arbo Naturrein, Staud's, Darbo Tagtraum",
     },
     'strawberry-jam': {
-      en: 'strawberry jam, strawberry conserve, strawberry preserves, strawberry jelly @US @CA, strawberry fruit spread',
+      en: 'strawberry jam, strawberry conserve, strawberry preserves, strawberry fruit spread',
       de: 'Erdbeermarmelade, Erdbeerkonfitüre',
       parent: 'jam',
     },
@@ -55,7 +56,7 @@ export const spreadsAndSyrups: Aisle = {
       plain: true,
       madeOf: ['orange', 'herb', 'chestnut', 'lime'],
       icon: 'honey-pot',
-      brands: 'Flotte Biene',
+      brands: 'Flotte Biene, Capilano, Beechworth, Billy Bee, Rowse',
     },
     'manuka-honey': { en: 'manuka honey', de: 'Manukahonig', parent: 'honey', usual: '250 g' },
     'nut-butter': {
@@ -65,9 +66,9 @@ export const spreadsAndSyrups: Aisle = {
       icon: 'peanuts',
     },
     'peanut-butter': {
-      en: 'peanut butter, peanut spread',
+      en: 'peanut butter, peanut spread, peanut butter spread',
       de: 'Erdnussbutter, Erdnussmus, Erdnusscreme',
-      brands: 'Skippy',
+      brands: 'Skippy, Jif @US @CA, Sun-Pat',
       parent: 'nut-butter',
     },
     'almond-butter': { en: 'almond butter', de: 'Mandelmus', parent: 'nut-butter' },
@@ -99,7 +100,7 @@ export const spreadsAndSyrups: Aisle = {
       usual: '200 g',
     },
     'yeast-extract': {
-      en: 'yeast extract, yeast spread, beef extract, yeast extract spread',
+      en: 'yeast extract, yeast spread, beef extract, yeast extract spread, =>vegemite spread, =>marmite spread',
       de: 'Hefeextrakt',
       brands: 'Marmite, Vegemite, Promite, Bovril',
       usual: '250 g',
@@ -139,6 +140,7 @@ export const spreadsAndSyrups: Aisle = {
       de: 'Zuckerrübensirup, Melasse, Rübenkraut',
       role: 'ingredient',
       themes: ['baking'],
+      brands: 'Grafschafter Goldsaft',
     },
     'corn-syrup': {
       en: 'corn syrup, glucose syrup, liquid glucose',

@@ -5,7 +5,7 @@ export const stationeryAndLeisure: Aisle = {
   kinds: {
     pen: {
       en: 'pens, ballpoint, biro, =markers, felt tips, ?>highlighters',
-      de: 'Kugelschreiber, Filzstifte, Textmarker, Füller, ~Stifte',
+      de: 'Kugelschreiber, Filzstifte, Textmarker, Füller, ~Stifte, Fineliner, Tintenroller',
       brands: 'Sharpie, Stabilo',
       icon: 'pen',
     },
@@ -17,7 +17,7 @@ export const stationeryAndLeisure: Aisle = {
     },
     notebook: {
       en: 'notebook, notepad, exercise book, >sticky notes, A4 refill pad',
-      de: 'Notizbuch, Notizblock, Schulheft, Collegeblock, Haftnotizen',
+      de: 'Notizbuch, Notizblock, Schulheft, Collegeblock, Haftnotizen, Spiralblock, Schreibblock, Malblock, Zeichenblock, Vokabelheft',
       brands: 'Post-it',
       icon: 'notebook',
     },
@@ -36,7 +36,7 @@ export const stationeryAndLeisure: Aisle = {
     'postage-stamp': { en: 'stamps, postage stamps', de: 'Briefmarken', icon: 'envelope' },
     'sticky-tape': {
       en: 'sticky tape, tape, scotch tape, duct tape',
-      de: 'Klebeband, Klebefilm, Paketband, Tesafilm',
+      de: 'Klebeband, Klebefilm, Paketband, Tesafilm, Packband, Gewebeband',
       brands: 'Sellotape, Tesa, Tixo',
       icon: 'paperclip',
     },
@@ -48,7 +48,7 @@ export const stationeryAndLeisure: Aisle = {
     },
     'office-supply': {
       en: 'stationery, office supplies, school supplies, >scissors, >stapler, >paper clips, >ring binder, >folders, >eraser, >ruler, >calculator, >pencil case',
-      de: 'Schreibwaren, Bürobedarf, >Ordner, >Locher, >Radiergummi, >Lineal, >Taschenrechner, =>Schere',
+      de: 'Schreibwaren, Bürobedarf, >Ordner, >Locher, >Radiergummi, >Lineal, >Taschenrechner, =>Schere, >Büroklammern, >Anspitzer, >Reißnägel, >Gummiringe',
       icon: 'paperclip',
     },
     'craft-supply': {
@@ -57,7 +57,7 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'artist-palette',
     },
     'greeting-card': {
-      en: 'greeting card, birthday card, christmas cards',
+      en: "greeting card, birthday card, christmas cards, mother's day card, father's day card, valentine's card, thank you card, pop up card",
       de: 'Grußkarte, Glückwunschkarte, Geburtstagskarte',
       brands: 'Hallmark',
       icon: 'love-letter',
@@ -72,23 +72,25 @@ export const stationeryAndLeisure: Aisle = {
       de: 'Geschenkpapier',
       icon: 'wrapped-gift',
     },
-    'gift-bag': { en: 'gift bag, >gift tags', de: 'Geschenktüte, >Geschenkband' },
+    'gift-bag': { en: 'gift bag, >gift tags', de: 'Geschenktüte, >Geschenkband, Geschenktasche' },
     balloon: {
       en: 'balloons, party decorations, party poppers, ~bunting',
-      de: 'Luftballons, Girlande, Luftschlangen',
+      de: 'Luftballons, Girlande, Luftschlangen, Ballons',
       themes: ['party'],
       icon: 'balloon',
     },
     'birthday-candle': {
-      en: 'birthday candles, cake candles, party candles, number candle, numeral candle',
+      en: 'birthday candles, cake candles, party candles, number candle, numeral candle, numerical candle, fountain candle',
       de: 'Geburtstagskerzen, Wunderkerzen',
       themes: ['party'],
       icon: 'birthday-cake',
+      parent: 'candle',
+      secondary: true,
     },
     book: { en: 'book, paperback, cookbook', de: 'Buch, Bücher, Kochbuch, Malbuch', icon: 'books' },
     magazine: { en: 'magazine, newspaper', de: 'Zeitschrift, Zeitung', icon: 'newspaper' },
     toy: {
-      en: 'toys, doll, playset, action figure, soft toy, teddy bear, water pistol',
+      en: 'toys, doll, playset, action figure, soft toy, teddy bear, water pistol, =pool noodle',
       de: 'Spielzeug, Spielwaren, Puppe, Spielset, Plüschtier, Kuscheltier, Knete',
       brands: '!Lego, !Playmobil, Barbie, Hot Wheels, Play-Doh, Nerf, Fisher-Price, !Squishmallows',
       icon: 'teddy-bear',
@@ -126,12 +128,12 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'hammer-and-wrench',
     },
     fixing: {
-      en: '>screws, >wall plugs, >cable ties, >nuts and bolts, ?>nails',
+      en: '>screws, >wall plugs, >cable ties, >nuts and bolts, ?>nails, ?>bolts',
       de: '>Schrauben, >Dübel, >Kabelbinder, ?>Nägel',
       icon: 'nut-and-bolt',
     },
     paint: {
-      en: 'paint, spray paint, >paint brush, >paint roller',
+      en: 'paint, spray paint, >paint brush, >paint roller, ?>brush',
       de: 'Wandfarbe, Sprühlack, >Pinsel, >Farbroller',
       icon: 'paintbrush',
     },
@@ -149,12 +151,13 @@ export const stationeryAndLeisure: Aisle = {
       icon: 'automobile',
     },
     'car-accessory': {
-      en: 'car accessories, wiper blades, car shampoo, car wax, car battery, tyres, tires, ice scraper',
-      de: 'Autozubehör, Scheibenwischer, Autoshampoo, Autobatterie, Autoreifen, Eiskratzer',
+      en: 'car accessories, wiper blades, car shampoo, car wax, car battery, tyres, tires, ice scraper, >snow chains, automotive battery',
+      de: 'Autozubehör, Scheibenwischer, Autoshampoo, Autobatterie, Autoreifen, Eiskratzer, >Schneeketten',
       icon: 'automobile',
+      brands: '!Armor All',
     },
     'de-icing-salt': {
-      en: 'de-icing salt, road salt, ice melt',
+      en: 'de-icing salt, road salt, ice melt, >pool salt',
       de: 'Streusalz, Auftausalz',
       usual: '10 kg',
       icon: 'snowflake',
@@ -162,7 +165,8 @@ export const stationeryAndLeisure: Aisle = {
     cigarette: {
       en: 'cigarettes',
       de: 'Zigaretten',
-      brands: 'Marlboro, Pall Mall, Lucky Strike, Benson & Hedges',
+      brands:
+        'Marlboro, Pall Mall, Lucky Strike, Benson & Hedges, Gauloises, JPS, L&M, Peter Stuyvesant, Chesterfield, Winfield, Lambert & Butler',
       usual: '20 piece',
       icon: 'cigarette',
     },
@@ -172,10 +176,15 @@ export const stationeryAndLeisure: Aisle = {
       usual: '30 g',
       icon: 'cigarette',
     },
+    'cigarette-paper': {
+      en: 'rolling papers, cigarette papers, filter tips',
+      de: 'Zigarettenpapier, Drehpapier, Filterhülsen, Zigarettenhülsen',
+      brands: 'Rizla, Gizeh, OCB',
+    },
     vape: {
       en: 'vape, e-cigarette, e-liquid, vape pods, nicotine pouches, prefilled pods, pod kit, nic salts',
       de: 'E-Zigarette, Nikotinbeutel',
-      brands: '!Elf Bar, !Lost Mary, !Vuse, IQOS',
+      brands: '!Elf Bar, !Lost Mary, !Vuse, IQOS, Heets, Terea',
       icon: 'cigarette',
       role: 'kit',
     },

@@ -34,7 +34,7 @@ export const tinsAndSoups: Aisle = {
       plain: true,
     },
     'tomato-paste': {
-      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate, ?tomato purée @GB @IE, concentrate purée',
+      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate, ?tomato purée @GB @IE, concentrate purée, =tomato purée double concentrate',
       de: 'Tomatenmark, Tomatenkonzentrat, ?Tomatenpüree',
       plain: true,
       usual: '200 g',
@@ -47,6 +47,7 @@ export const tinsAndSoups: Aisle = {
       plain: true,
       usual: '280 g',
       icon: 'jar',
+      madeOf: ['herb', 'cooking-oil', 'caper', 'garlic'],
     },
     'coconut-milk': {
       en: 'coconut milk',
@@ -68,7 +69,11 @@ export const tinsAndSoups: Aisle = {
       usual: '360 g',
       icon: 'jar',
     },
-    compote: { en: 'compote, stewed fruit', de: 'Kompott, Zwetschkenröster', icon: 'jar' },
+    compote: {
+      en: 'compote, stewed fruit',
+      de: 'Kompott, Zwetschkenröster, Fruchtmus, Fruchtmark, Bananenmark, Mangomark, Aprikosenmark, Marillenröster',
+      icon: 'jar',
+    },
     'fruit-cocktail': { en: 'fruit cocktail, fruit cups', de: 'Fruchtcocktail, Obstcocktail' },
     'creamed-corn': { en: 'creamed corn, cream style corn', de: 'Rahmmais', icon: 'ear-of-corn' },
     soup: {
@@ -115,12 +120,14 @@ export const tinsAndSoups: Aisle = {
       de: 'Tütensuppe, Instantsuppe, Tassensuppe',
       parent: 'soup',
       usual: '80 g',
+      brands: '!Heisse Tasse',
     },
     stock: {
-      en: 'stock, broth, bouillon',
-      de: 'Brühe, Fond, Bouillon, Suppenwürze',
+      en: 'stock, broth, bouillon, consommé',
+      de: 'Brühe, Fond, Bouillon, Suppenwürze, klare Suppe',
       usual: '120 g',
       icon: 'pot-of-food',
+      brands: 'Massel',
     },
     'stock-cube': {
       en: 'stock cubes, stock pots, bouillon cubes, stock powder',
@@ -175,13 +182,13 @@ export const tinsAndSoups: Aisle = {
       icon: 'pot-of-food',
     },
     'sauce-thickener': {
-      en: 'sauce thickener, thickening granules, roux',
-      de: 'Soßenbinder, Saucenbinder, Mehlschwitze',
+      en: 'sauce thickener, thickening granules, roux, gravy browning',
+      de: 'Soßenbinder, Saucenbinder, Mehlschwitze, Zuckercouleur',
       usual: '250 g',
     },
     'recipe-mix': {
       en: 'recipe mix, recipe base, casserole mix, sauce mix',
-      de: 'Würzbasis, Fixprodukt',
+      de: 'Würzbasis, Fixprodukt, Saucenpulver, Soßenpulver',
       brands: 'Maggi Fix, Knorr Fix, Salatkrönung, Knorr Basis, Fix für',
       role: 'kit',
       usual: '40 g',

@@ -7,7 +7,7 @@ export const waterAndJuice: Aisle = {
       en: 'water, bottled water, mineral water, spring water, drinking water, purified water',
       de: 'Wasser, Mineralwasser, Tafelwasser, Quellwasser',
       brands:
-        'Gerolsteiner, Vöslauer, Römerquelle, Highland Spring, Adelholzener, Waldquelle, Saskia',
+        'Gerolsteiner, Vöslauer, Römerquelle, Highland Spring, Adelholzener, Waldquelle, Saskia, Vilsa, Gasteiner, Juvina, Alpquell, Rheinfels, Fürst Bismarck, RhönSprudel, Harrogate Spring, Ice Mountain, Ozarka, Eska, Cool Ridge, Frantelle',
       also: ['beverage'],
       role: 'ingredient',
       plain: true,
@@ -31,7 +31,8 @@ export const waterAndJuice: Aisle = {
     'flavoured-water': {
       en: 'flavoured water, flavored water, vitamin water, water beverage',
       de: 'Wasser mit Geschmack, Near Water, Aromawasser, Vitaminwasser',
-      brands: 'Vitaminwater, Sparkling Ice, Propel, Touch of Fruit',
+      brands:
+        'Vitaminwater, Sparkling Ice, Propel, Touch of Fruit, Vitamin Well, Active O2, Römerquelle Emotion, Vöslauer Balance, Volvic Touch',
       icon: 'droplet',
     },
     'coconut-water': {
@@ -162,7 +163,7 @@ export const waterAndJuice: Aisle = {
       en: 'fruit juice, exotic juice, breakfast juice',
       de: 'Fruchtsaft, Fruchtsäfte, Obstsaft, ~Direktsaft',
       brands:
-        'Tropicana, Hohes C, Granini, Valensina, Minute Maid, Happy Day, Copella, Amecke, Pago, Nudie, Rotbäckchen, Cappy, Beckers Bester',
+        "Tropicana, Hohes C, Granini, Valensina, Minute Maid, Happy Day, Copella, Amecke, Pago, Nudie, Rotbäckchen, Cappy, Beckers Bester, Juicy Juice, Daily Juice, Rio d'Oro, Solevita",
       parent: 'juice',
       umbrella: true,
     },
@@ -185,7 +186,7 @@ export const waterAndJuice: Aisle = {
       en: 'juice drink, fruit drink, juice cocktail, juice beverage, ?juice boxes, fruit punch, fruit nectar, ~nectar, sparkling juice drink, ?punch',
       de: 'Fruchtsaftgetränk, Fruchtgetränk, Nektar, Trinkpäckchen',
       brands:
-        'Capri-Sun, Fruit Shoot, SunnyD, Ribena, Rubicon, J2O, Hi-C, Hawaiian Punch, Durstlöscher',
+        'Capri-Sun, Fruit Shoot, SunnyD, Ribena, Rubicon, J2O, Hi-C, Hawaiian Punch, Durstlöscher, Fruitopia, Five Alive, Tampico, Pop Tops, Yippy, Monster Alarm',
     },
     smoothie: {
       en: 'smoothie',
@@ -201,7 +202,7 @@ export const waterAndJuice: Aisle = {
     },
     'squash-drink': {
       en: 'squash @GB @IE, cordial, fruit squash, >orange squash, diluting juice, =high juice, =hi juice',
-      de: 'Getränkesirup, Fruchtsirup, Verdünnsaft, Dicksaft, >Holunderblütensirup, >Himbeersirup, ?>Sirup',
+      de: 'Getränkesirup, Fruchtsirup, Verdünnsaft, Dicksaft, >Holunderblütensirup, >Himbeersirup, ?>Sirup, Verdünnungssaft, Verdünnungssirup, >Hollersirup, >Orangensirup, >Zitronensirup, >Waldmeistersirup',
       brands: "Robinsons, Vimto, Cottee's, MiWadi, Tri Top",
     },
     'drink-mix': {
