@@ -90,3 +90,11 @@ test('a dried subcategory of produce marks fruit as dried', () => {
   const product = { name: 'Talhof Äpfel', category: 'Obst > Trockenfrüchte' };
   expect(shelve(product, 'de-AT').kinds).toContain('apple:dried');
 });
+
+test('a fruit with a sugar claim is a flavour', () => {
+  expect(shelve('Fizzco Lemon Zero Sugar').kinds).toEqual(['lemon:mixed']);
+});
+
+test('a size joined to the noun is read separately', () => {
+  expect(shelve('Hillcrest Green Olives340g').kinds).toEqual(['green-olive']);
+});

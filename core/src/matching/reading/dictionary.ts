@@ -23,6 +23,11 @@ function signSense(token: string): Sense | undefined {
   return isMark(token) ? { ...unknown, cue: '&+/'.includes(token) ? 'and' : 'break' } : undefined;
 }
 
+/** Inserts the space that a feed omitted before a size: "Olives920g". */
+function separateSize(written: string): string {
+  return written.replace(/([a-z]{4})(\d+(?:k?g|ml))$/i, '$1 $2');
+}
+
 /** Everything that can be looked up in one country's language: names, cues and makers. */
 export class Dictionary {
   readonly language: Language;
@@ -64,7 +69,9 @@ export class Dictionary {
   }
 
   private readonly split = (written: string): readonly Word[] =>
-    tokenise(/^[-–—]$/.test(written) ? '|' : written.slice(0, longestWritten)).flatMap((token) => {
+    tokenise(
+      /^[-–—]$/.test(written) ? '|' : separateSize(written.slice(0, longestWritten)),
+    ).flatMap((token) => {
       const word = this.createWord(token);
       if (word.sense !== unknown) return word;
       return (

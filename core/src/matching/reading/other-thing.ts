@@ -141,6 +141,15 @@ function isNonDairyCream({ kind, head, pieces, department }: Named): boolean {
   return isPlural(head) || pieces.filter(isUnknown).length > 1;
 }
 
+/** Whether a singular fruit has a claim that only processed food makes: "Lemon Zero Sugar", "Pfirsich vegan". */
+function hasDietaryClaim({ kind, head, unused, department }: Named): boolean {
+  if (kind.category !== 'fruit' || isPlural(head) || department) return false;
+  return unused.some(
+    (piece) =>
+      piece.cue === 'imitation' || (piece.clause === 'absent' && piece.kind?.id === 'sugar'),
+  );
+}
+
 /** "Liver & Bacon" and "Sausages with Mash" are meals. */
 function isPartOfMeal({ kind, head, unused, pieces }: Named): boolean {
   if (!isRaw(kind) || head.name?.strength === 'brand') return false;
@@ -279,6 +288,7 @@ const signs = [
   isFlavourOfPantryMaker,
   isDryMix,
   isNonDairyCream,
+  hasDietaryClaim,
   isPartOfMeal,
   followsOtherBrand,
 ];

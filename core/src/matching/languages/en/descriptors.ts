@@ -12,7 +12,7 @@ const cuts = `slice, sliced, piece, chunk, chunky, cube, cubed, diced, chopped, 
   loin, shoulder, neck, shank, belly, bird, flesh, cap, combo, rump, joint, medallion, filet,
   side, back, center, centre, top, bottom, lean, rindless, seedless, stoneless, butterflied,
   deveined, grinder, mill, shaker, refill, squeezy, squeeze, resealable, skin off, tail off,
-  tail on, rind on, rind off, midloin, frenched`;
+  tail on, rind on, rind off, midloin, frenched, twist and squeeze`;
 
 const colours = `red, green, yellow, white, black, brown, blue, purple, pink, golden, gold, ruby, silver, dark,
   light, rainbow, blush, amber, clear, cloudy, tricolore, bianco, blanco, rosso`;

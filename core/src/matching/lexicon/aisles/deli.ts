@@ -128,7 +128,7 @@ export const deli: Aisle = {
       icon: 'pie',
     },
     'sausage-roll': {
-      en: 'sausage rolls, >cheese and onion rolls',
+      en: 'sausage rolls, >cheese and onion rolls, =>snack rolls',
       de: 'Würstchenrolle, Geflügelrolle',
       usual: '300 g',
       category: 'meat',

@@ -76,7 +76,7 @@ export const frozenFood: Aisle = {
     },
     'mozzarella-stick': {
       en: 'mozzarella sticks, jalapeno poppers, halloumi fries, breaded camembert, breaded brie',
-      de: 'Mozzarella Sticks, Chili Cheese Nuggets',
+      de: 'Mozzarella Sticks, Chili Cheese Nuggets, =Backcamembert',
       usual: '250 g',
       themes: ['party'],
       icon: 'cheese-wedge',

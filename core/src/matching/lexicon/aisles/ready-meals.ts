@@ -15,8 +15,8 @@ export const readyMeals: Aisle = {
       umbrella: true,
     },
     curry: {
-      en: 'curry, >jalfrezi, >madras, >rogan josh, >vindaloo, >balti, >bhuna, >dopiaza, >dhansak, >pasanda, >massaman, >rendang, >katsu curry, >saag aloo, >chana masala, >bombay potatoes, ?indian food',
-      de: 'Currygericht, Hähnchencurry, Gemüsecurry, Chicken Curry, ~Curry, ?indisches Essen',
+      en: 'curry, >jalfrezi, >madras, >rogan josh, >vindaloo, >balti, >bhuna, >dopiaza, >dhansak, >pasanda, >massaman, >rendang, >katsu curry, >saag aloo, >chana masala, >bombay potatoes, ?indian food, >biryani',
+      de: 'Currygericht, Hähnchencurry, Gemüsecurry, Chicken Curry, ~Curry, ?indisches Essen, >Biryani',
       parent: 'ready-meal',
       icon: 'curry-rice',
     },
@@ -96,8 +96,8 @@ export const readyMeals: Aisle = {
       icon: 'takeout-box',
     },
     'fried-rice': {
-      en: 'fried rice, egg fried rice, >nasi goreng, >biryani, >jambalaya, >rice bowl, >burrito bowl',
-      de: 'Nasi Goreng, gebratener Reis, Biryani, Reisfleisch, Reisgericht',
+      en: 'fried rice, egg fried rice, >nasi goreng, >jambalaya, >rice bowl, >burrito bowl',
+      de: 'Nasi Goreng, gebratener Reis, Reisfleisch, Reisgericht',
       parent: 'ready-meal',
       also: ['chinese-meal'],
       icon: 'curry-rice',

@@ -120,7 +120,7 @@ export const redMeat: Aisle = {
       parent: 'beef-steak',
     },
     'beef-joint': {
-      en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast, topside roast, silverside roast',
+      en: 'beef joint, beef roast, beef roasting joint, topside, silverside, chuck roast, rump roast, round roast, eye of round, rib roast, prime rib, rib of beef, sirloin tip roast, blade roast, tri tip, pot roast, topside roast, silverside roast, =beef rump joint',
       de: 'Rinderbraten, Rindsbraten, Rinderschmorbraten, >Tafelspitz, >Sauerbraten, Schulterscherzel, falsches Filet, >Meisel, >Hüferscherzel, >weißes Scherzel',
       parent: 'beef',
       also: ['roasting-joint'],

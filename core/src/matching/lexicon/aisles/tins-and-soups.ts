@@ -34,7 +34,7 @@ export const tinsAndSoups: Aisle = {
       plain: true,
     },
     'tomato-paste': {
-      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate, ?tomato purée @GB @IE, concentrate purée, =tomato purée double concentrate',
+      en: 'tomato paste, tomato purée @GB @IE, tomato concentrate, ?tomato purée @GB @IE, concentrate purée, =tomato purée double concentrate, =paste tomato',
       de: 'Tomatenmark, Tomatenkonzentrat, ?Tomatenpüree',
       plain: true,
       usual: '200 g',
