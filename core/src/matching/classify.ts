@@ -9,13 +9,14 @@ import { alternativesOf } from './reading/alternatives';
 import { departmentOf, holds } from './reading/department';
 import { shelfDictionaryOf, type Dictionary } from './reading/dictionary';
 import { findImpliedKind } from './reading/implied-kind';
+import { appendPackSize, type PackSize } from './reading/pack-size';
 import { readPieces, readWords, type Piece } from './reading/pieces';
 import { readProduct, type Reading } from './reading/product';
 
 /** Raise this with any change to the code that reads names. */
-const rulesVersion = 5;
+const rulesVersion = 6;
 
-interface Product {
+interface Product extends PackSize {
   name: string;
   brand: string | null;
   keywords: readonly string[];
@@ -27,8 +28,9 @@ interface Product {
 const capitalBrand = /^[^a-zß-ÿ]{5,} (?=[A-Z][a-z]{2})/;
 
 /** A name's pieces, with its brand in front, and the brand's own words marked as naming nothing. */
-function readProductPieces({ name, brand }: Product, dictionary: Dictionary): Piece[] {
-  const words = readWords(name, dictionary);
+function readProductPieces(product: Product, dictionary: Dictionary): Piece[] {
+  const { name, brand } = product;
+  const words = appendPackSize(readWords(name, dictionary), product, dictionary);
   const brandText = brand ?? capitalBrand.exec(name)?.[0];
   if (!brandText) return readPieces(words, dictionary);
   const brandWords = readWords(brandText, dictionary);

@@ -14,7 +14,12 @@ type Described = Parameters<typeof computeLexiconColumns>[0] &
 export async function redoKinds(tx: Session, store: StoreRow): Promise<boolean> {
   await tx.execute(sql`
     declare described cursor for
-    select id, name, brand, keywords, feed_category as category, feed_themes as themes
+    select id, name, brand, keywords, feed_category as category, feed_themes as themes,
+      case when size_value is not null
+        then json_build_object('value', size_value, 'measure', size_measure) end as size,
+      case when priced_per_value is not null
+        then json_build_object('value', priced_per_value, 'measure', priced_per_measure)
+      end as "pricedPer"
     from offers where store_id = ${store.id}`);
   let changed = 0;
   for (;;) {

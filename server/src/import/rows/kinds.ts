@@ -4,15 +4,17 @@ import { searchTokens } from '@grocery/core/matching/search';
 import type { LRUCache } from 'lru-cache';
 import { searchVector } from '../../catalog/search-words';
 
-type Product = Parameters<typeof classify>[0] & Pick<Offer, 'keywords' | 'themes'>;
+type Product = Parameters<typeof classify>[0] &
+  Pick<Offer, 'keywords' | 'themes' | 'size' | 'pricedPer'>;
 type Classification = Pick<Offer, 'kinds' | 'category' | 'themes'>;
 
 /** Classifications with their search tokens, by locale and product text. */
 export type LexiconCache = LRUCache<string, Classification & { tokens: string[] }>;
 
 function analyzeProduct(product: Product, locale: string, cache?: LexiconCache) {
-  const { name, brand, keywords } = product;
-  const cacheKey = [locale, name, brand, product.category, ...keywords].join('\n');
+  const { name, brand, keywords, size, pricedPer } = product;
+  const sizeKey = size && !pricedPer ? `${size.value} ${size.measure}` : '';
+  const cacheKey = [locale, name, brand, product.category, sizeKey, ...keywords].join('\n');
   const cached = cache?.get(cacheKey);
   if (cached) return cached;
 
