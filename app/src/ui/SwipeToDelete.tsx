@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,15 +23,17 @@ interface Props {
 export function SwipeToDelete({ onDelete, children }: Props) {
   const colours = useColours();
   const [swiping, setSwiping] = useState(false);
+  const rowRef = useRef<View>(null);
   const width = useSharedValue(0);
   const shift = useSharedValue(0);
 
-  // A browser takes the end of a swipe with the mouse for a click on what it began on.
+  // A browser fires `click` at the end of a mouse swipe, which would press the row.
   useEffect(() => {
-    if (!swiping || Platform.OS !== 'web') return;
-    const swallow = (event: Event) => event.stopPropagation();
-    document.addEventListener('click', swallow, true);
-    return () => document.removeEventListener('click', swallow, true);
+    const row = rowRef.current;
+    if (!swiping || Platform.OS !== 'web' || !(row instanceof HTMLElement)) return;
+    const suppressClick = (event: Event) => event.stopPropagation();
+    row.addEventListener('click', suppressClick, true);
+    return () => row.removeEventListener('click', suppressClick, true);
   }, [swiping]);
 
   const settle = (deletes: boolean) => {
@@ -63,6 +65,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View
+        ref={rowRef}
         collapsable={false}
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
         style={styles.frame}
