@@ -61,12 +61,13 @@ export function ZoomablePage({ page, index, reading, currency, frame, position }
         lastIndex,
         position,
         liftedAtMs,
+        areTapsEnabled: !failed,
         onTurn: turnTo,
         onPinched: (reached) => zoomTo({ scale: reached < leastZoom ? 1 : reached }),
         onDoubleTap: (focus) => zoomTo({ scale: live.scale.get() > 1 ? 1 : doubleTapScale, focus }),
         onTap: (point) => choose(hotspotAt(fit, placementNow(live), hotspots, point)?.offerId),
       }),
-    [fit, live, index, lastIndex, position, liftedAtMs, turnTo, zoomTo, choose, hotspots],
+    [fit, live, index, lastIndex, position, liftedAtMs, failed, turnTo, zoomTo, choose, hotspots],
   );
 
   function press(offerId: string): void {

@@ -34,6 +34,8 @@ interface Parts {
   position: SharedValue<number>;
   /** When a finger or the mouse last left the page. */
   liftedAtMs: SharedValue<number>;
+  /** False while the placeholder is shown, so that a tap on its buttons is not also a tap on the page. */
+  areTapsEnabled: boolean;
   onTurn: (index: number) => void;
   onPinched: (scale: number) => void;
   onDoubleTap: (point: Point) => void;
@@ -112,9 +114,10 @@ function pinch({ fit, live, onPinched }: Parts) {
     });
 }
 
-function taps(count: number, onDone: (point: Point) => void) {
+function createTapGesture(tapCount: number, isEnabled: boolean, onDone: (point: Point) => void) {
   return Gesture.Tap()
-    .numberOfTaps(count)
+    .enabled(isEnabled)
+    .numberOfTaps(tapCount)
     .maxDelay(secondTapWithinMs)
     .onEnd(({ x, y, pointerType }, done) => {
       'worklet';
@@ -130,6 +133,9 @@ export function followsTouch(liftedAtMs: SharedValue<number>): boolean {
 export function pageGestures(parts: Parts) {
   return Gesture.Race(
     Gesture.Simultaneous(drag(parts), pinch(parts)),
-    Gesture.Exclusive(taps(2, parts.onDoubleTap), taps(1, parts.onTap)),
+    Gesture.Exclusive(
+      createTapGesture(2, parts.areTapsEnabled, parts.onDoubleTap),
+      createTapGesture(1, parts.areTapsEnabled, parts.onTap),
+    ),
   );
 }
