@@ -18,7 +18,7 @@ export function fragmentOf(
 }
 
 /** The rows that contain each word of `fragment`, in any order. */
-function findCandidateRows(index: StoreIndex, fragment: string): number[] {
+export function findCandidateRows(index: StoreIndex, fragment: string): number[] {
   const masks = [];
   // A longer part is quicker to look up, and more often absent.
   for (const part of [...new Set(fragment.split(' '))].sort((a, b) => b.length - a.length)) {
@@ -27,11 +27,6 @@ function findCandidateRows(index: StoreIndex, fragment: string): number[] {
     masks.push(mask);
   }
   return intersectMasks(masks);
-}
-
-/** False if no row can contain `fragment`. Most fragments are typos, which then need no scan. */
-export function mayContain(index: StoreIndex, fragment: string): boolean {
-  return findCandidateRows(index, fragment).length > 0;
 }
 
 /** The rows whose brand and name contain `fragment`. */

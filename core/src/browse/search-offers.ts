@@ -64,6 +64,8 @@ export function appendDistinct(offers: Offer[], next: Offer[], limit: number): O
   return [...offers, ...next.filter(({ id }) => !ids.has(id))].slice(0, limit);
 }
 
+const shortLastWord = / [a-z]{1,2}$/i;
+
 /**
  * The offers of the product that the query names, in any language or by a synonym. For a partly
  * typed query, the offers of its likeliest completion that contain what was typed.
@@ -74,6 +76,8 @@ export function searchByProduct(indexes: readonly StoreIndex[], search: Search):
   const completionByLocale = new Memo<string, Term | null>(Infinity);
   return takeShortest(indexes, search, (index) => {
     const term = termAt(index, search.query, search.locale);
+    // In "olive o", the last word is still being typed, and is not a qualifier of olives.
+    if (term.qualifiers.length > 0 && shortLastWord.test(search.query)) return { rows: [] };
     if (term.kind && !term.corrected) return { rows: findMatchingRows(index, term) };
     const completion = completionByLocale.get(index.store.locale, (storeLocale) =>
       queryThing(search.query, { storeLocale, shopperLocale: search.locale }),

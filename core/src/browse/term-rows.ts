@@ -1,7 +1,7 @@
 import { matches, offerWords } from '../matching/match';
 import { readTerm, type Term } from '../matching/term';
 import type { Qualifier } from '../matching/terms/qualifiers';
-import { Memo } from '../memo';
+import { Memo, ScopedMemo } from '../memo';
 import type { StoreIndex } from './store-index';
 import { createTokenLookup, intersectMasks } from './word-index';
 
@@ -35,13 +35,24 @@ const findToken = createTokenLookup(offerWords);
 /** Up to this many rows, tokenising each is cheaper than a lookup in the word index. */
 const maxUnindexedRowCount = 8;
 
-/** Keeps the rows that have the longest token of one of the qualifier's spellings: a superset of those that meet it. */
-function prefilterRows(index: StoreIndex, rows: number[], qualifier: Qualifier): number[] {
-  if (rows.length <= maxUnindexedRowCount) return rows;
-  const masks = qualifier.map((spelling) => {
+/** Qualifiers such as "organic" and brands recur with many kinds. */
+const maxSpellingMaskBytes = 8_000_000;
+const spellingMasks = new ScopedMemo<string, Uint8Array>(
+  maxSpellingMaskBytes,
+  (mask) => mask.length,
+);
+
+function getSpellingMask(index: StoreIndex, spelling: string): Uint8Array {
+  return spellingMasks.get(index, spelling, () => {
     const [longest = ''] = spelling.split(' ').sort((a, b) => b.length - a.length);
     return findToken(index, longest, (tokens) => tokens.some((token) => token.includes(longest)));
   });
+}
+
+/** Keeps the rows that have the longest token of one of the qualifier's spellings: a superset of those that meet it. */
+function prefilterRows(index: StoreIndex, rows: number[], qualifier: Qualifier): number[] {
+  if (rows.length <= maxUnindexedRowCount) return rows;
+  const masks = qualifier.map((spelling) => getSpellingMask(index, spelling));
   return rows.filter((row) => masks.some((mask) => mask[row]));
 }
 

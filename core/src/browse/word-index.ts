@@ -68,7 +68,7 @@ function createEntryLookup(transform: (text: string) => string) {
     while (offset >= 0 && offset < text.length) {
       const entryIndex = firstPassing(endOffsets, (endOffset) => endOffset > offset);
       if (predicate?.(entries[entryIndex] ?? '') ?? true) {
-        getRows(entryIndex).forEach((row) => (mask[row] = 1));
+        for (const row of getRows(entryIndex)) mask[row] = 1;
       }
       offset = text.indexOf(substring, endOffsets[entryIndex]);
     }

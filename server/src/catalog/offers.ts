@@ -8,13 +8,9 @@ import { offers } from './tables';
 
 type StoredOffer = Offer & { renewedBy: string | null };
 
-/** The rows come in their final shape, since a store's worth of them is read at a time. */
-export async function readOffers<More = unknown>(
-  db: Database | Transaction,
-  where: SQL,
-  { table = 'offers', more = sql`` } = {},
-): Promise<(StoredOffer & More)[]> {
-  const { rows } = await db.execute(sql`
+/** Builds a query whose rows are `StoredOffer`s, so that a whole store needs no mapping in JavaScript. */
+export function buildOffersQuery(where: SQL, { table = 'offers', more = sql`` } = {}): SQL {
+  return sql`
     select offers.id, offers.store_id as "storeId", flyer_id as "flyerId", offers.name, brand, category,
       to_json(themes) as themes, to_json(keywords) as keywords, to_json(kinds) as kinds,
       price, regular_price as "regularPrice", card_price as "cardPrice",
@@ -28,7 +24,15 @@ export async function readOffers<More = unknown>(
       case when valid_to is null then source_id end as "renewedBy" ${more}
     from ${sql.identifier(table)} offers join sources on sources.id = offers.source_id
     where ${where}
-  `);
+  `;
+}
+
+export async function readOffers<More = unknown>(
+  db: Database | Transaction,
+  where: SQL,
+  options?: { table?: string; more?: SQL },
+): Promise<(StoredOffer & More)[]> {
+  const { rows } = await db.execute(buildOffersQuery(where, options));
   return rows as (StoredOffer & More)[];
 }
 

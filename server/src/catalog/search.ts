@@ -1,4 +1,4 @@
-import { fragmentOf, mayContain } from '@grocery/core/browse/search-fragment';
+import { findCandidateRows, fragmentOf } from '@grocery/core/browse/search-fragment';
 import {
   appendDistinct,
   compareByNameLength,
@@ -6,32 +6,44 @@ import {
   searchByTerm,
   type Search,
 } from '@grocery/core/browse/search-offers';
+import type { StoreIndex } from '@grocery/core/browse/store-index';
 import type { Offer } from '@grocery/core/catalog/offer';
 import { readQuery } from '@grocery/core/matching/search';
 import { sql, type SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect';
 import type { LoadedStore } from './index-cache';
-import { readOffers } from './offers';
+import { buildOffersQuery } from './offers';
 import { searchCondition } from './search-words';
 
-/** The first `search.limit` valid offers that meet `condition`, which may refer to `store.id` and `store.words`. */
+const dialect = new PgDialect();
+
+/** One store's parameters, which a condition reads as `store.words` and `store.offer_ids`. */
+interface StoreParameters {
+  index: StoreIndex;
+  words?: string;
+  offerIds?: string[];
+}
+
+/** The first `search.limit` valid offers that meet `condition`. The query is prepared as `name`. */
 async function readShortest(
   db: Database,
-  stores: (LoadedStore & { words?: string })[],
+  stores: StoreParameters[],
   search: Search,
-  condition: SQL,
+  { name, condition }: { name: string; condition: SQL },
 ): Promise<Offer[]> {
   if (stores.length === 0) return [];
-  const storeRows = stores.map(({ index, words }) => ({
+  const storeRows = stores.map(({ index, words, offerIds }) => ({
     id: index.store.id,
     words,
+    offer_ids: offerIds,
     day: index.dayOf(search),
   }));
-  const hits = await readOffers(
-    db,
+  const query = buildOffersQuery(
     sql`offers.id = any(array(
       select hit.id
-      from json_to_recordset(${JSON.stringify(storeRows)}) as store(id uuid, words tsquery, day date),
+      from json_to_recordset(${JSON.stringify(storeRows)})
+        as store(id uuid, words tsquery, offer_ids uuid[], day date),
       lateral (
         select offers.id, length(name) as length
         from offers
@@ -46,27 +58,36 @@ async function readShortest(
       order by length, hit.id limit ${search.limit}
     ))`,
   );
-  return hits.sort(compareByNameLength);
+  const { sql: text, params: values } = dialect.sqlToQuery(query);
+  const { rows } = await db.$client.query<Offer>({ name, text, values });
+  return rows.sort(compareByNameLength);
 }
 
 async function searchByWords(db: Database, stores: LoadedStore[], search: Search) {
   const query = readQuery(search.query);
   if (!query) return [];
-  const storesWithWords = stores.map((store) => ({
-    ...store,
-    words: searchCondition(store.searchKey, query),
+  const parameters = stores.map(({ index, searchKey }) => ({
+    index,
+    words: searchCondition(searchKey, query),
   }));
-  return readShortest(db, storesWithWords, search, sql`search @@ store.words`);
+  const condition = sql`search @@ store.words`;
+  return readShortest(db, parameters, search, { name: 'search_by_words', condition });
 }
 
 async function searchByFragment(db: Database, stores: LoadedStore[], search: Search) {
   const indexedStores = stores.map(({ index }) => index.store);
   const fragment = fragmentOf(search.query, indexedStores, search.locale);
   if (!fragment) return [];
-  const likelyStores = stores.filter(({ index }) => mayContain(index, fragment));
+  // `ilike` cannot use an index, so it is given only the offers that contain each word of `fragment`.
+  const parameters = stores
+    .map(({ index }) => ({
+      index,
+      offerIds: findCandidateRows(index, fragment).map((row) => index.digitsAt(row)),
+    }))
+    .filter(({ offerIds }) => offerIds.length > 0);
   const pattern = `%${fragment.replace(/[\\%_]/g, '\\$&')}%`;
-  const condition = sql`store_id = store.id and concat(brand, ' ', name) ilike ${pattern}`;
-  return readShortest(db, likelyStores, search, condition);
+  const condition = sql`offers.id = any(store.offer_ids) and concat(brand, ' ', name) ilike ${pattern}`;
+  return readShortest(db, parameters, search, { name: 'search_by_fragment', condition });
 }
 
 /** Core's `searchOffers`, with PostgreSQL's full-text index for words and `ilike` for substrings. */
