@@ -62,7 +62,7 @@ export function Results({ comparison, stale, onOpen }: Props) {
             small
             kind="tinted"
             glyph={ArrowDown}
-            label={wording.twoStopsHint(twoStops)}
+            label={wording.formatTwoStopsHint(twoStops, verdict)}
             onPress={showTwoStops}
             style={styles.hint}
           />

@@ -41,8 +41,13 @@ export function useComparisonWording(currency: string) {
       : t(`comparison.verdict.${lead}.${verdict.type}`, saved);
   }
 
-  function twoStopsHint({ adds, likeForLike: { sized, unsized } }: TwoStops): string {
+  function formatTwoStopsHint(
+    { adds, likeForLike: { sized, unsized } }: TwoStops,
+    verdict: Comparison['verdict'],
+  ): string {
     if (adds) return t('comparison.twoStops.hintAdds', { count: adds.terms.length });
+    // The saving is measured against the first card, and another single store already gives part of it.
+    if (verdict.type === 'cheaper-elsewhere') return t('comparison.twoStops.hintMaySave');
     return sized?.stands === 'cheaper' && unsized?.stands !== 'dearer'
       ? t('comparison.twoStops.hintSaves', { saving: formats.money(sized.by, currency) })
       : t('comparison.twoStops.hintMaySave');
@@ -50,7 +55,7 @@ export function useComparisonWording(currency: string) {
 
   return {
     evidence,
-    twoStopsHint,
+    formatTwoStopsHint,
     verdict: verdictText,
     gap: ({ stands, by }: Gap, againstStoreId: string) =>
       t(`comparison.gap.${stands}`, {
