@@ -6,6 +6,8 @@ export default defineConfig({
   globalSetup: './e2e/browser/support/setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A stalled CI machine can exceed the app's own timeouts. A test that needs its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
